@@ -1,0 +1,11 @@
+create table media (
+  id uuid primary key,
+  owner_id uuid not null references users,
+  purpose text not null,
+  -- The record that this belongs to. Its table follows from the purpose.
+  ref_id uuid,
+  size bigint not null,
+  created_at timestamptz not null,
+  -- Set once the file has arrived whole, passed its checks and been stored.
+  stored_at timestamptz
+);

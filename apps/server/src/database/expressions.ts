@@ -1,0 +1,22 @@
+import type { Named } from '@studio/domain/api/fields';
+import { foldForSearch } from '@studio/domain/language/search';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+
+export const EVERY_ROW = sql<SqlBool>`true`;
+export const NO_ROW = sql<SqlBool>`false`;
+
+/** For a column that holds `foldForSearch` text. An empty search matches every row. */
+export function matchesSearch(column: string, search: string | undefined): RawBuilder<SqlBool> {
+  return search ? sql`strpos(${sql.ref(column)}, ${foldForSearch(search)}) > 0` : EVERY_ROW;
+}
+
+/** The `{ id, name }` of the row that a nullable column points to. */
+export function namedBy(
+  table: 'users' | 'clients' | 'departments',
+  column: string,
+): RawBuilder<Named | null> {
+  return sql`(
+    select json_build_object('id', named.id, 'name', named.name)
+    from ${sql.table(table)} as named where named.id = ${sql.ref(column)}
+  )`;
+}

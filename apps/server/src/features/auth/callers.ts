@@ -1,0 +1,45 @@
+import type { Instant } from '@studio/domain/time/calendar';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Actor } from '../../context.ts';
+import type { Database } from '../../database/connect.ts';
+import type { DB } from '../../database/tables.ts';
+import { ACCESS_TOKEN_MINUTES, hashToken } from './tokens.ts';
+
+interface Caller extends Actor {
+  mustChoosePassword: boolean;
+  timeZone: string;
+}
+
+/** Read on every request and never cached, so that a deactivation takes effect at once. */
+function activeCallers(db: Database): SelectQueryBuilder<DB, 'signIns' | 'users', Caller> {
+  return db
+    .selectFrom('signIns')
+    .innerJoin('users', 'users.id', 'signIns.userId')
+    .select([
+      'users.id',
+      'users.name',
+      'users.role',
+      'users.clientId',
+      'signIns.id as signInId',
+      sql<boolean>`users.password_expires_at is not null`.as('mustChoosePassword'),
+      sql<string>`(select time_zone from company)`.as('timeZone'),
+    ])
+    .where('signIns.endedAt', 'is', null)
+    .where('users.active', 'is', true);
+}
+
+export function callerWithToken(
+  db: Database,
+  accessToken: string,
+  now: Instant,
+): Promise<Caller | undefined> {
+  return activeCallers(db)
+    .innerJoin('tokens', 'tokens.signInId', 'signIns.id')
+    .where('tokens.accessHash', '=', hashToken(accessToken))
+    .where(sql`tokens.issued_at + make_interval(mins => ${ACCESS_TOKEN_MINUTES})`, '>', now)
+    .executeTakeFirst();
+}
+
+export function callerWithSignIn(db: Database, signInId: string): Promise<Caller | undefined> {
+  return activeCallers(db).where('signIns.id', '=', signInId).executeTakeFirst();
+}

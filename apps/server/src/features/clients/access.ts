@@ -1,0 +1,34 @@
+import type { Role } from '@studio/domain/people/roles';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
+import type { Actor } from '../../context.ts';
+import type { Database, Tx } from '../../database/connect.ts';
+import { NO_ROW } from '../../database/expressions.ts';
+import type { DB } from '../../database/tables.ts';
+import { notFound } from '../../http/refusals.ts';
+import type { Audience } from '../../live/announce.ts';
+
+const SEE_EVERY_CLIENT: Role[] = ['operations', 'sales', 'accounts', 'management'];
+
+export function visibleClients(db: Database, actor: Actor): SelectQueryBuilder<DB, 'clients', object> {
+  const clients = db.selectFrom('clients').where('clients.deletedAt', 'is', null);
+
+  if (SEE_EVERY_CLIENT.includes(actor.role)) return clients;
+  if (actor.clientId) return clients.where('clients.id', '=', actor.clientId);
+  return clients.where(NO_ROW);
+}
+
+export function lockVisibleClient(
+  tx: Tx,
+  actor: Actor,
+  clientId: string,
+): Promise<Selectable<DB['clients']>> {
+  return visibleClients(tx, actor)
+    .selectAll()
+    .where('clients.id', '=', clientId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(notFound);
+}
+
+export function audienceOfClient(clientId: string): Audience {
+  return { roles: SEE_EVERY_CLIENT, clientId };
+}

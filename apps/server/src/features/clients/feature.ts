@@ -1,0 +1,14 @@
+import * as endpoints from '@studio/domain/clients/endpoints';
+import type { Feature } from '../../feature.ts';
+import { route, writeRoute } from '../../http/route.ts';
+import { getClient, listClients } from './readClients.ts';
+import { createClient, updateClient } from './saveClient.ts';
+
+export const clients: Feature = {
+  routes: [
+    route(endpoints.listClients, listClients),
+    route(endpoints.getClient, getClient),
+    writeRoute(endpoints.createClient, createClient),
+    writeRoute(endpoints.updateClient, updateClient),
+  ],
+};

@@ -1,0 +1,44 @@
+import type { InputOf } from '@studio/domain/api/endpoint';
+import type { Page } from '@studio/domain/api/paging';
+import type * as endpoints from '@studio/domain/clients/endpoints';
+import { normalizeTyped } from '@studio/domain/language/typing';
+import type { Expression, SelectQueryBuilder, SqlBool } from 'kysely';
+import type { RequestContext } from '../../context.ts';
+import { matchesSearch } from '../../database/expressions.ts';
+import { fetchPage } from '../../database/paging.ts';
+import type { DB } from '../../database/tables.ts';
+import { notFound } from '../../http/refusals.ts';
+import { holderOfRole } from '../people/directory.ts';
+import { visibleClients } from './access.ts';
+
+function clients({ db, actor }: RequestContext): SelectQueryBuilder<DB, 'clients', endpoints.Client> {
+  return visibleClients(db, actor).select([
+    'id',
+    'name',
+    'phone',
+    'email',
+    holderOfRole('clients.salespersonId', 'sales').as('salesperson'),
+  ]);
+}
+
+/** People type 0770 123…, and the number is stored as +964770123…. */
+function matchesPhone(search = ''): Expression<SqlBool> {
+  return matchesSearch('phone', normalizeTyped(search).replace(/^0+|\s/g, ''));
+}
+
+export function listClients(
+  context: RequestContext,
+  input: InputOf<typeof endpoints.listClients>,
+): Promise<Page<endpoints.Client>> {
+  const query = clients(context).where((where) =>
+    where.or([matchesSearch('searchText', input.search), matchesPhone(input.search)]),
+  );
+  return fetchPage(query, input, ['searchText', 'id']);
+}
+
+export function getClient(
+  context: RequestContext,
+  { clientId }: { clientId: string },
+): Promise<endpoints.Client> {
+  return clients(context).where('id', '=', clientId).executeTakeFirstOrThrow(notFound);
+}

@@ -1,0 +1,18 @@
+import * as endpoints from '@studio/domain/company/endpoints';
+import type { Feature } from '../../feature.ts';
+import { route, writeRoute } from '../../http/route.ts';
+import { createDepartment, listDepartments, renameDepartment } from './departments.ts';
+import { getSettings, updateSettings } from './settings.ts';
+import { stampPurpose } from './stamp.ts';
+
+export const company: Feature = {
+  routes: [
+    route(endpoints.getCompany, getSettings),
+    route(endpoints.getSettings, getSettings),
+    writeRoute(endpoints.updateSettings, updateSettings),
+    route(endpoints.listDepartments, listDepartments),
+    writeRoute(endpoints.createDepartment, createDepartment),
+    writeRoute(endpoints.renameDepartment, renameDepartment),
+  ],
+  mediaPurposes: [stampPurpose],
+};

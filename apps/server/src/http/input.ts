@@ -1,0 +1,47 @@
+import type { ErrorBody } from '@studio/domain/api/endpoint';
+import { explainIssuesIn } from '@studio/domain/api/explainIssue';
+import type { Language } from '@studio/domain/language/language';
+import type { FastifyRequest } from 'fastify';
+import type { z } from 'zod';
+
+const MAX_FIELDS_REPORTED = 20;
+
+export class InvalidInput extends Error {
+  readonly body: ErrorBody;
+
+  constructor(issues: z.core.$ZodIssue[]) {
+    const fields: Record<string, string> = {};
+    for (const issue of issues.slice(0, MAX_FIELDS_REPORTED)) fields[issue.path.join('.')] ??= issue.message;
+
+    super(
+      Object.entries(fields)
+        .map(([field, fault]) => `${field}: ${fault}`)
+        .join(' '),
+    );
+    this.body = { code: 'invalid_input', message: this.message, fields };
+  }
+}
+
+export function languageOf(request: FastifyRequest): Language {
+  return request.headers['accept-language']?.startsWith('ar') ? 'ar' : 'en';
+}
+
+export function validate<Schema extends z.ZodType>(
+  schema: Schema,
+  value: unknown,
+  language: Language,
+): z.output<Schema> {
+  const result = schema.safeParse(value, explainIssuesIn(language));
+  if (!result.success) throw new InvalidInput(result.error.issues);
+  return result.data;
+}
+
+/** Reads the path's parameters together with a GET's query or another method's body. */
+export function readInput<Schema extends z.ZodType>(
+  schema: Schema,
+  request: FastifyRequest,
+): z.output<Schema> {
+  const sent = request.body === undefined ? request.query : request.body;
+  const fields = typeof sent === 'object' ? sent : {};
+  return validate(schema, Object.assign({}, fields, request.params), languageOf(request));
+}

@@ -1,0 +1,27 @@
+import { defineRefusals } from '../http/refusals.ts';
+
+export const refusal = defineRefusals({
+  unknown_purpose: {
+    status: 400,
+    en: 'The server takes no files for this purpose.',
+    ar: 'لا يقبل الخادم ملفات لهذا الغرض.',
+  },
+  file_empty: { status: 400, en: 'This file is empty.', ar: 'هذا الملف فارغ.' },
+  file_too_large: {
+    status: 413,
+    en: 'This file is too large. The limit is {{megabytes}} MB.',
+    ar: 'هذا الملف كبير جداً. الحد الأعلى {{megabytes}} ميغابايت.',
+  },
+  already_uploaded: { en: 'This file has already been sent.', ar: 'سبق إرسال هذا الملف.' },
+  upload_in_progress: {
+    en: 'This upload has already begun. Resume it.',
+    ar: 'بدأ رفع هذا الملف من قبل. تابع رفعه.',
+  },
+  upload_incomplete: { en: 'The file has not arrived whole yet.', ar: 'لم يصل الملف كاملاً بعد.' },
+  upload_missing: { en: 'The file was not uploaded. Add it again.', ar: 'لم يُرفع الملف. أضفه من جديد.' },
+  not_an_image: {
+    status: 400,
+    en: 'This image is damaged, has too many pixels, or is not a JPEG, PNG or WebP.',
+    ar: 'هذه الصورة تالفة أو أبعادها كبيرة جداً أو ليست بصيغة JPEG أو PNG أو WebP.',
+  },
+});

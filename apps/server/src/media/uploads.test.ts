@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import { STAMP_UPLOAD } from '@studio/domain/company/endpoints';
+import { finishUpload } from '@studio/domain/media/endpoints';
+import { createUploadRequest, uploadChunkRequest, uploadOffsetRequest } from '@studio/domain/media/tus';
+import { expect } from 'vitest';
+import { test } from '../../test/companyTest.ts';
+import { picture } from '../../test/pictures.ts';
+import type { Company } from '../../test/startCompany.ts';
+
+const jpeg = await picture().jpeg().toBuffer();
+
+async function sendFirstBytes(company: Company, byteCount: number) {
+  const manager = await company.hire('management');
+  const target = { id: randomUUID(), purpose: STAMP_UPLOAD };
+
+  await manager.send(createUploadRequest(target, jpeg.length));
+  await manager.send(uploadChunkRequest(target.id, 0, jpeg.subarray(0, byteCount)));
+
+  const offset = async () =>
+    (await manager.send(uploadOffsetRequest(target.id))).headers.get('upload-offset');
+  return { manager, target, mediaId: target.id, offset };
+}
+
+test('the server tells how many bytes it holds', async ({ company }) => {
+  const { offset } = await sendFirstBytes(company, 100);
+
+  expect(await offset()).toBe('100');
+});
+
+test('creating an upload again keeps the bytes that arrived', async ({ company }) => {
+  const { manager, target, offset } = await sendFirstBytes(company, 100);
+
+  await manager.send(createUploadRequest(target, jpeg.length));
+
+  expect(await offset()).toBe('100');
+});
+
+test('an upload needs a sign-in', async ({ company }) => {
+  await expect(company.stranger.upload(STAMP_UPLOAD, undefined, jpeg)).rejects.toMatchObject({
+    code: 'unauthenticated',
+  });
+});
+
+test("nobody can add to another person's upload", async ({ company }) => {
+  const { mediaId } = await sendFirstBytes(company, 100);
+  const colleague = await company.hire('management');
+
+  const response = await colleague.send(uploadChunkRequest(mediaId, 100, jpeg.subarray(100)));
+
+  expect(response.status).toBe(404);
+});
+
+test("naming another person's upload in the query does not reach it", async ({ company }) => {
+  const theirs = await sendFirstBytes(company, 100);
+  const mine = await sendFirstBytes(company, 100);
+
+  await mine.manager.send(
+    uploadChunkRequest(`${mine.mediaId}?/${theirs.mediaId}`, 100, jpeg.subarray(100, 200)),
+  );
+
+  expect(await theirs.offset()).toBe('100');
+});
+
+test('an upload cannot be finished before its last byte', async ({ company }) => {
+  const { manager, mediaId } = await sendFirstBytes(company, 100);
+
+  await expect(manager.call(finishUpload, { mediaId })).rejects.toMatchObject({ code: 'upload_incomplete' });
+});
+
+test('finishing an upload is safe to repeat', async ({ company }) => {
+  const { manager, mediaId } = await sendFirstBytes(company, jpeg.length);
+  await manager.call(finishUpload, { mediaId });
+
+  await expect(manager.call(finishUpload, { mediaId })).resolves.toBeUndefined();
+});
+
+test('a file over the limit is refused before any of it is sent', async ({ company }) => {
+  const manager = await company.hire('management');
+
+  const response = await manager.send(
+    createUploadRequest({ id: randomUUID(), purpose: STAMP_UPLOAD }, 30_000_001),
+  );
+
+  expect(await response.json()).toEqual({
+    code: 'file_too_large',
+    message: 'This file is too large. The limit is 30 MB.',
+  });
+});
+
+test.for([
+  ['text', Buffer.from('not a picture')],
+  ['an SVG drawing', Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')],
+  ['half a JPEG', jpeg.subarray(0, jpeg.length / 2)],
+] as const)('%s is not taken as an image', async ([, bytes], { company }) => {
+  const manager = await company.hire('management');
+
+  await expect(manager.upload(STAMP_UPLOAD, undefined, bytes)).rejects.toMatchObject({
+    code: 'not_an_image',
+  });
+});

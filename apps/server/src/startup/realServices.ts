@@ -1,0 +1,9 @@
+import { openDiskMediaStore } from '../services/diskMediaStore.ts';
+import type { Services } from '../services/services.ts';
+import type { Settings } from './settings.ts';
+
+export async function realServices(settings: Settings): Promise<Services> {
+  return {
+    media: await openDiskMediaStore(settings.MEDIA_DIR),
+  };
+}

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { StartupProblem } from './StartupProblem.ts';
+
+const MIN_SECRET_LENGTH = 32;
+
+export const databaseUrlSetting = z.url({
+  protocol: /^postgres(ql)?$/,
+  error: 'an address such as postgres://user:password@host/database',
+});
+
+export const portSetting = z.coerce.number({ error: 'a port number' }).int().min(0).max(65_535).default(3000);
+
+const productionSettings = z.object({
+  DATABASE_URL: databaseUrlSetting,
+  SECRET_KEY: z
+    .string({ error: `${MIN_SECRET_LENGTH} or more random characters (openssl rand -hex 32)` })
+    .min(MIN_SECRET_LENGTH),
+  MEDIA_DIR: z.string({ error: 'the folder that keeps uploaded files' }).min(1),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: portSetting,
+  TRUSTED_PROXIES: z.string().optional(),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error'], { error: 'debug, info, warn or error' })
+    .default('info'),
+});
+export type Settings = z.infer<typeof productionSettings>;
+
+/** Each setting's `error` says what it should be set to. */
+export function parseSettings<Parsed>(schema: z.ZodType<Parsed>, environment: NodeJS.ProcessEnv): Parsed {
+  const result = schema.safeParse(environment);
+  if (result.success) return result.data;
+
+  const fixes = result.error.issues.map((issue) => `${issue.path.join('.')} to ${issue.message}`);
+  throw new StartupProblem(`Set ${fixes.join('; ')}.`);
+}
+
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  return parseSettings(productionSettings, environment);
+}

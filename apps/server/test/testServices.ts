@@ -1,0 +1,7 @@
+import { openDiskMediaStore } from '../src/services/diskMediaStore.ts';
+
+export async function testServices(mediaFolder: string) {
+  return {
+    media: await openDiskMediaStore(mediaFolder),
+  };
+}

@@ -1,0 +1,31 @@
+import { inZone, toInstant } from '@studio/domain/time/calendar';
+import { inTransaction, systemContext, type ChangeContext, type Runtime } from '@studio/server/context';
+import { seedCompany } from './company.ts';
+import type { Demo } from './demo.ts';
+import { seedEpisodes } from './episodes.ts';
+import { seedPeople } from './people.ts';
+
+const PARTS: ((demo: Demo) => Promise<void>)[] = [seedCompany, seedEpisodes];
+
+async function seed(context: ChangeContext): Promise<void> {
+  const { now, timeZone } = context;
+  const today = inZone(now, timeZone).startOf('day');
+
+  const demo: Demo = {
+    ...(await seedPeople(context)),
+    now,
+    at: (days, hour, minute = 0) => toInstant(today.plus({ days }).set({ hour, minute })),
+    as: (actor, time = now) => ({ ...context, actor, now: time, language: 'en' }),
+  };
+
+  for (const seedPart of PARTS) await seedPart(demo);
+}
+
+/** Fills a database that has nobody in it yet. It is one transaction, so an interrupted run leaves nothing. */
+export async function seedDemoCompany(runtime: Runtime): Promise<void> {
+  const somebody = await runtime.db.selectFrom('users').select('id').limit(1).executeTakeFirst();
+  if (somebody) return;
+
+  console.log('Creating the demo company…');
+  await inTransaction(await systemContext(runtime), seed);
+}

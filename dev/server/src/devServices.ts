@@ -1,0 +1,8 @@
+import { openDiskMediaStore } from '@studio/server/services/diskMediaStore';
+import type { Services } from '@studio/server/services/services';
+
+export async function devServices(mediaFolder: string): Promise<Services> {
+  return {
+    media: await openDiskMediaStore(mediaFolder),
+  };
+}

@@ -1,0 +1,8 @@
+/** The kinds of data that can change. A change to one makes phones refetch the reads that list it. */
+export type Topic = 'clients' | 'company' | 'episodes' | 'notifications' | 'people';
+
+export interface LiveEvent {
+  topic: Topic;
+  /** Such as `{ episodeId }`. A read that names another id under the same key is left alone. */
+  about?: Record<string, string>;
+}

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { leftToRight, type Language } from '../language/language.ts';
+import { formatNumber } from '../language/typing.ts';
+
+export const CURRENCIES = ['IQD', 'USD'] as const;
+export type Currency = (typeof CURRENCIES)[number];
+
+export const CURRENCY_DECIMALS: Record<Currency, number> = { IQD: 0, USD: 2 };
+
+const MAX_AMOUNT = 100_000_000_000;
+
+export const currency = z.enum(CURRENCIES);
+
+/** `amount` counts whole dinars or whole cents. */
+export const money = z.object({ amount: z.int(), currency });
+export type Money = z.infer<typeof money>;
+
+export const positiveMoney = money.extend({ amount: z.int().positive().max(MAX_AMOUNT) });
+
+/** "250,000 IQD" or "$1,250.50" */
+export function formatMoney({ amount, currency }: Money, language: Language): string {
+  const sign = amount < 0 ? '−' : '';
+  const figure = formatNumber(Math.abs(amount), CURRENCY_DECIMALS[currency]);
+
+  if (currency === 'USD') {
+    const dollars = `${sign}$${figure}`;
+    return language === 'en' ? dollars : leftToRight(dollars);
+  }
+  return language === 'en' ? `${sign}${figure} IQD` : `${leftToRight(sign + figure)} د.ع`;
+}

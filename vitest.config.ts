@@ -1,0 +1,14 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{packages/domain,apps/server,dev,scripts}/**/*.test.ts'],
+    globalSetup: 'apps/server/test/templateDatabase.ts',
+    // Each test starts its own server, so files can share a process and load the code once.
+    isolate: false,
+    maxWorkers: 2,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 20_000 } },
+  },
+});
