@@ -1,0 +1,40 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useState, type ReactElement } from 'react';
+import { ApiContext, createApi } from '../api/api.ts';
+import { KeepFresh } from '../api/KeepFresh.ts';
+import { createQueryCache } from '../api/queryCache.ts';
+import { useDevice } from '../device/device.ts';
+import { Navigator } from '../navigation/Navigator.tsx';
+import { FirstPasswordScreen } from './FirstPasswordScreen.tsx';
+import { AccountContext, useAccounts } from './hooks.ts';
+import { ProfileWatcher } from './ProfileWatcher.ts';
+import type { SavedAccount } from './savedAccounts.ts';
+
+/**
+ * Owns everything that belongs to one account. Switching accounts unmounts it, so a late reply can only
+ * reach the old account's cache.
+ */
+export function AccountScope({ account }: { account: SavedAccount }): ReactElement {
+  const accounts = useAccounts();
+  const { storage } = useDevice();
+  const [api] = useState(() => createApi(accounts, account.id));
+  const [cache] = useState(() => createQueryCache(storage, account));
+
+  return (
+    <AccountContext value={account}>
+      <ApiContext value={api}>
+        <PersistQueryClientProvider {...cache}>
+          <ProfileWatcher />
+          {account.mustChoosePassword ? (
+            <FirstPasswordScreen />
+          ) : (
+            <>
+              <KeepFresh />
+              <Navigator />
+            </>
+          )}
+        </PersistQueryClientProvider>
+      </ApiContext>
+    </AccountContext>
+  );
+}

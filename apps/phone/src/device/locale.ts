@@ -1,0 +1,22 @@
+import type { Language } from '@studio/domain/language/language';
+import { reloadAppAsync } from 'expo';
+import { getLocales } from 'expo-localization';
+import { I18nManager } from 'react-native';
+
+export interface Locale {
+  phoneLanguage(): Language;
+  /** May restart the app, so save whatever matters first. */
+  setRightToLeft(isRightToLeft: boolean): Promise<void>;
+}
+
+export const locale: Locale = {
+  phoneLanguage: () => (getLocales()[0].languageCode === 'ar' ? 'ar' : 'en'),
+
+  async setRightToLeft(isRightToLeft) {
+    if (I18nManager.isRTL === isRightToLeft) return;
+
+    I18nManager.allowRTL(isRightToLeft);
+    I18nManager.forceRTL(isRightToLeft);
+    await reloadAppAsync('The layout direction changed');
+  },
+};

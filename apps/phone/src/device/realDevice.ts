@@ -1,0 +1,19 @@
+import { confirm } from './confirm.ts';
+import { DatePicker } from './DatePicker.tsx';
+import type { Device } from './device.ts';
+import { files } from './files.ts';
+import { locale } from './locale.ts';
+import { watchNetwork } from './network.ts';
+import { photos } from './photos.ts';
+import { secrets, storage } from './storage.ts';
+
+export const realDevice: Device = {
+  confirm,
+  DatePicker,
+  files,
+  locale,
+  photos,
+  secrets,
+  storage,
+  watchNetwork,
+};

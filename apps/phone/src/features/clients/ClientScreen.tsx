@@ -1,0 +1,64 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { getClient, updateClient, type Client } from '@studio/domain/clients/endpoints';
+import { formatPhoneNumber } from '@studio/domain/clients/phoneNumber';
+import { createEpisodes } from '@studio/domain/episodes/endpoints';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { useMayCall } from '../../accounts/hooks.ts';
+import { useRead } from '../../api/queries.ts';
+import { Button, Card, Fact, IconButton, QueryView, Screen } from '../../ui/index.ts';
+import { ClientEpisodes } from '../episodes/ClientEpisodes.tsx';
+import { useText } from './text.ts';
+
+function ContactCard({ client: { phone, email, salesperson } }: { client: Client }): ReactElement {
+  const t = useText();
+
+  return (
+    <Card>
+      <Fact label={t('phone')} value={formatPhoneNumber(phone)} />
+      {email ? <Fact label={t('email')} value={email} /> : null}
+      {salesperson && <Fact label={t('salesperson')} value={salesperson.name} />}
+      <Button
+        look="secondary"
+        icon={Phone}
+        label={t('call')}
+        onPress={() => void Linking.openURL(`tel:${phone}`)}
+      />
+    </Card>
+  );
+}
+
+export function ClientScreen({ route }: StaticScreenProps<{ clientId: string }>): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const mayEdit = useMayCall(updateClient);
+  const mayPlanEpisodes = useMayCall(createEpisodes);
+  const query = useRead(getClient, route.params);
+
+  return (
+    <Screen
+      title={query.data?.name ?? ''}
+      headerAction={
+        mayEdit &&
+        query.data && (
+          <IconButton
+            icon={Pencil}
+            label={t('editClient')}
+            onPress={() => navigation.navigate('ClientForm', { client: query.data })}
+          />
+        )
+      }
+    >
+      <QueryView query={query}>
+        {(client) => (
+          <>
+            <ContactCard client={client} />
+            {mayPlanEpisodes && <ClientEpisodes client={client} />}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

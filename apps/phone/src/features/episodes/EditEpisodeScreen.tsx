@@ -1,0 +1,58 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { updateEpisode } from '@studio/domain/episodes/endpoints';
+import type { Episode } from '@studio/domain/episodes/episode';
+import { SEATS, STAGE_NAMES } from '@studio/domain/episodes/stages';
+import { ROLE_NAMES } from '@studio/domain/people/roles';
+import type { ReactElement } from 'react';
+import { useCall } from '../../api/queries.ts';
+import { DateTimeField, FormScreen, TextField, useSavingForm } from '../../forms/index.ts';
+import { Section } from '../../ui/index.ts';
+import { StaffField } from '../people/StaffField.tsx';
+import { useText } from './text.ts';
+
+export function EditEpisodeScreen({ route }: StaticScreenProps<{ episode: Episode }>): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const update = useCall(updateEpisode);
+  const { id, title, dueAt, stage, team, completedAt } = route.params.episode;
+
+  const form = useSavingForm({
+    schema: updateEpisode.input,
+    defaults: {
+      episodeId: id,
+      title,
+      dueAt,
+      team: Object.fromEntries(SEATS.map((seat) => [seat, team[seat]?.id])),
+    },
+    // An untouched deadline is left out, since the episode may have entered another stage meanwhile.
+    save: (values) => update({ ...values, dueAt: values.dueAt === dueAt ? undefined : values.dueAt }),
+    onSaved: navigation.goBack,
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen title={t('editEpisode')} form={form}>
+      <TextField control={control} name="title" label={t('title')} />
+      {!completedAt && (
+        <DateTimeField
+          control={control}
+          name="dueAt"
+          label={t('deadline', { stage: t(STAGE_NAMES[stage]) })}
+        />
+      )}
+      <Section title={t('team')}>
+        {SEATS.map((seat) => (
+          <StaffField
+            key={seat}
+            control={control}
+            name={`team.${seat}`}
+            role={seat}
+            optional
+            initial={team[seat]}
+            label={t(ROLE_NAMES[seat])}
+          />
+        ))}
+      </Section>
+    </FormScreen>
+  );
+}

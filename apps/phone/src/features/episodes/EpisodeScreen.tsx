@@ -1,0 +1,58 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { getEpisode, updateEpisode } from '@studio/domain/episodes/endpoints';
+import type { Episode } from '@studio/domain/episodes/episode';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { useMayCall } from '../../accounts/hooks.ts';
+import { useRead } from '../../api/queries.ts';
+import { Badge, IconButton, Inline, QueryView, Screen, Stack, Text } from '../../ui/index.ts';
+import { useText } from './text.ts';
+import { Timeline } from './timeline/Timeline.tsx';
+
+function Heading({ episode }: { episode: Episode }): ReactElement {
+  const t = useText();
+
+  return (
+    <Stack gap="none">
+      <Text variant="title" role="heading">
+        {episode.title}
+      </Text>
+      <Inline wrap>
+        <Text color="muted">{episode.clientName}</Text>
+        {episode.completedAt ? <Badge tone="success" label={t('completed')} /> : null}
+      </Inline>
+    </Stack>
+  );
+}
+
+function EditButton({ episode }: { episode: Episode }): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+
+  return (
+    <IconButton
+      icon={Pencil}
+      label={t('editEpisode')}
+      onPress={() => navigation.navigate('EditEpisode', { episode })}
+    />
+  );
+}
+
+export function EpisodeScreen({ route }: StaticScreenProps<{ episodeId: string }>): ReactElement {
+  const t = useText();
+  const mayEdit = useMayCall(updateEpisode);
+  const query = useRead(getEpisode, route.params);
+
+  return (
+    <Screen title={t('episode')} headerAction={mayEdit && query.data && <EditButton episode={query.data} />}>
+      <QueryView query={query} skeletonRows={6}>
+        {(episode) => (
+          <>
+            <Heading episode={episode} />
+            <Timeline episode={episode} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { Named } from '@studio/domain/api/fields';
+import { listClients } from '@studio/domain/clients/endpoints';
+import { createEpisodes, getLastTeam, MAX_EPISODES_AT_ONCE } from '@studio/domain/episodes/endpoints';
+import { SEATS } from '@studio/domain/episodes/stages';
+import { ROLE_NAMES } from '@studio/domain/people/roles';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useRead } from '../../api/queries.ts';
+import { FormScreen, PickerField, TextField, useNewId, useWriteForm } from '../../forms/index.ts';
+import { useStack } from '../../navigation/useStack.ts';
+import { Chip, Inline, Section } from '../../ui/index.ts';
+import { StaffField } from '../people/StaffField.tsx';
+import { newEpisodeLink } from './links.ts';
+import { useText } from './text.ts';
+
+export function NewEpisodesScreen({ route }: StaticScreenProps<{ client?: Named }>): ReactElement {
+  const t = useText();
+  const stack = useStack();
+  const { client } = route.params;
+
+  const form = useWriteForm(createEpisodes, {
+    defaults: { id: useNewId(), clientId: client?.id, titles: [''], team: {} },
+    onSaved({ episodeIds: [episodeId, second] }) {
+      if (episodeId && !second) stack.replace('Episode', { episodeId });
+      else stack.replace('Episodes', { clientId: form.getValues('clientId'), stage: 'prep' });
+    },
+  });
+  const { control, setValue, getFieldState } = form;
+  const [clientId, titles] = useWatch({ control, name: ['clientId', 'titles'] });
+  const lastTeam = useRead(getLastTeam, clientId ? { clientId } : null).data;
+
+  // The client's last team fills each seat that has not been chosen by hand.
+  useEffect(() => {
+    for (const seat of SEATS) {
+      if (!getFieldState(`team.${seat}`).isDirty) setValue(`team.${seat}`, lastTeam?.[seat]?.id);
+    }
+  }, [lastTeam, getFieldState, setValue]);
+
+  return (
+    <FormScreen
+      title={t(newEpisodeLink.label)}
+      form={form}
+      submitLabel={t('create', { count: titles.length })}
+    >
+      <PickerField
+        control={control}
+        name="clientId"
+        label={t('client')}
+        endpoint={listClients}
+        filters={{}}
+        initial={client}
+        emptyHint={t('noClients')}
+      />
+
+      {titles.map((_title, index) => (
+        <TextField
+          key={index}
+          control={control}
+          name={`titles.${index}`}
+          label={titles.length > 1 ? t('numberedTitle', { number: index + 1 }) : t('title')}
+        />
+      ))}
+      <Inline wrap>
+        {titles.length < MAX_EPISODES_AT_ONCE && (
+          <Chip icon={Plus} label={t('addAnother')} onPress={() => setValue('titles', [...titles, ''])} />
+        )}
+        {titles.length > 1 && (
+          <Chip
+            icon={Minus}
+            label={t('removeLast')}
+            onPress={() => setValue('titles', titles.slice(0, -1))}
+          />
+        )}
+      </Inline>
+
+      <Section title={t('team')}>
+        {SEATS.map((seat) => (
+          <StaffField
+            key={seat}
+            control={control}
+            name={`team.${seat}`}
+            role={seat}
+            optional
+            initial={lastTeam?.[seat]}
+            label={t(ROLE_NAMES[seat])}
+          />
+        ))}
+      </Section>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { EpisodeNoticeKind } from '@studio/domain/episodes/episode';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Plus from 'lucide-react-native/icons/plus';
+import type { Link, OpenRecord } from '../../navigation/links.ts';
+
+export const episodesLink: Link = {
+  label: { en: 'Episodes', ar: 'الحلقات' },
+  icon: Clapperboard,
+  open: (navigation) => navigation.navigate('Episodes', {}),
+};
+
+export const newEpisodeLink: Link = {
+  label: { en: 'New episode', ar: 'حلقة جديدة' },
+  icon: Plus,
+  open: (navigation) => navigation.navigate('NewEpisodes', {}),
+};
+
+export const openEpisode: OpenRecord = (navigation, episodeId) =>
+  navigation.navigate('Episode', { episodeId });
+
+export const episodeNoticeTargets: Record<EpisodeNoticeKind, OpenRecord> = {
+  assigned: openEpisode,
+  stage_advanced: openEpisode,
+  filming_started: openEpisode,
+  deadline_changed: openEpisode,
+  overdue: openEpisode,
+  publishing_postponed: openEpisode,
+  promotion_started: openEpisode,
+  promotion_stopped: openEpisode,
+  results_delivered: openEpisode,
+};

@@ -1,0 +1,38 @@
+import { defineText } from '../../language/defineText.ts';
+
+export const useText = defineText({
+  searchHint: { en: 'Title or client', ar: 'العنوان أو العميل' },
+  open: { en: 'In progress', ar: 'قيد العمل' },
+  overdue: { en: 'Overdue', ar: 'متأخرة' },
+  unassigned: { en: 'Unassigned', ar: 'بلا مسؤول' },
+  completed: { en: 'Completed', ar: 'مكتملة' },
+  late: { en: '{{duration}} late', ar: 'متأخرة منذ {{duration}}' },
+  due: { en: 'Due {{time}}', ar: 'الموعد {{time}}' },
+  budget: { en: 'Promotion {{amount}}', ar: 'ترويج {{amount}}' },
+  upNext: { en: 'Up next', ar: 'التالي' },
+  openEpisode: { en: 'Open the episode', ar: 'افتح الحلقة' },
+  allClear: { en: 'Nothing is waiting in {{stage}}', ar: 'لا شيء ينتظرك في {{stage}}' },
+  allClearHint: { en: 'You will be told when an episode reaches you.', ar: 'سنخبرك حين تصل إليك حلقة.' },
+  nothingOverdue: { en: 'Everything is on time', ar: 'كل شيء في موعده' },
+  inProduction: { en: 'Episodes in production', ar: 'حلقات قيد الإنتاج' },
+  client: { en: 'Client', ar: 'العميل' },
+  noClients: { en: 'Add the client first, under Clients.', ar: 'أضف العميل أولاً من قائمة العملاء.' },
+  title: { en: 'Title', ar: 'العنوان' },
+  numberedTitle: { en: 'Title {{number}}', ar: 'العنوان {{number}}' },
+  addAnother: { en: 'Add another episode', ar: 'أضف حلقة أخرى' },
+  removeLast: { en: 'Remove the last one', ar: 'احذف الأخيرة' },
+  team: { en: 'Team', ar: 'الفريق' },
+  create: {
+    en: { one: 'Create the episode', other: 'Create {{count}} episodes' },
+    ar: {
+      one: 'إنشاء الحلقة',
+      two: 'إنشاء حلقتين',
+      few: 'إنشاء {{count}} حلقات',
+      many: 'إنشاء {{count}} حلقة',
+      other: 'إنشاء {{count}} حلقة',
+    },
+  },
+  episode: { en: 'Episode', ar: 'الحلقة' },
+  editEpisode: { en: 'Edit episode', ar: 'تعديل الحلقة' },
+  deadline: { en: 'Deadline for {{stage}}', ar: 'الموعد النهائي لمرحلة {{stage}}' },
+});

@@ -1,0 +1,35 @@
+import type { Episode } from '@studio/domain/episodes/episode';
+import { STAGES, statusOfStage, type Stage } from '@studio/domain/episodes/stages';
+import type { ComponentType, ReactElement } from 'react';
+import { View } from 'react-native';
+import { FilmingStage } from './FilmingStage.tsx';
+import { PreparationStage } from './PreparationStage.tsx';
+import { PromotionStage } from './PromotionStage.tsx';
+import { PublishingStage } from './PublishingStage.tsx';
+import { ResultsStage } from './ResultsStage.tsx';
+import { StageFrame, type StageProps } from './StageFrame.tsx';
+
+const CONTENTS: Partial<Record<Stage, ComponentType<StageProps>>> = {
+  prep: PreparationStage,
+  filming: FilmingStage,
+  publishing: PublishingStage,
+  promotion: PromotionStage,
+  results: ResultsStage,
+};
+
+export function Timeline({ episode }: { episode: Episode }): ReactElement {
+  return (
+    <View>
+      {STAGES.map((stage) => {
+        const Content = CONTENTS[stage];
+        const status = statusOfStage(episode, stage);
+
+        return (
+          <StageFrame key={stage} episode={episode} stage={stage} status={status}>
+            {Content && <Content episode={episode} status={status} />}
+          </StageFrame>
+        );
+      })}
+    </View>
+  );
+}

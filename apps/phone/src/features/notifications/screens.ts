@@ -1,0 +1,3 @@
+import { FeedScreen } from './FeedScreen.tsx';
+
+export const notificationScreens = { Feed: FeedScreen };

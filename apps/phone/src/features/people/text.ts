@@ -1,0 +1,38 @@
+import { defineText } from '../../language/defineText.ts';
+
+export const useText = defineText({
+  staff: { en: 'Staff', ar: 'الموظفون' },
+  clients: { en: 'Clients', ar: 'العملاء' },
+  newLogin: { en: 'New login', ar: 'حساب جديد' },
+  editLogin: { en: 'Edit login', ar: 'تعديل الحساب' },
+  createLogin: { en: 'Create login', ar: 'إنشاء الحساب' },
+  name: { en: 'Full name', ar: 'الاسم الكامل' },
+  username: { en: 'Username', ar: 'اسم المستخدم' },
+  role: { en: 'Role', ar: 'الدور' },
+  department: { en: 'Department', ar: 'القسم' },
+  noDepartments: { en: 'Add departments from Tasks first.', ar: 'أضف الأقسام من المهام أولاً.' },
+  client: { en: 'Belongs to', ar: 'يتبع العميل' },
+  status: { en: 'Status', ar: 'الحالة' },
+  active: { en: 'Active', ar: 'نشط' },
+  deactivated: { en: 'Deactivated', ar: 'معطّل' },
+  awaitingPassword: { en: 'Password not set', ar: 'لم يختر كلمة مرور' },
+  resetPassword: { en: 'Reset password', ar: 'إعادة تعيين كلمة المرور' },
+  resetTitle: { en: 'Reset the password of {{name}}?', ar: 'إعادة تعيين كلمة مرور {{name}}؟' },
+  resetMessage: {
+    en: 'They are signed out everywhere, and you get a one-use password to give them.',
+    ar: 'سيُسجَّل الخروج من كل الأجهزة، وتحصل على كلمة مرور مؤقتة لتسليمها.',
+  },
+  deactivate: { en: 'Deactivate', ar: 'تعطيل الحساب' },
+  deactivateTitle: { en: 'Deactivate {{name}}?', ar: 'تعطيل حساب {{name}}؟' },
+  deactivateMessage: {
+    en: 'They are signed out at once, and their open work shows as unassigned.',
+    ar: 'سيُسجَّل الخروج فوراً، وتظهر الأعمال المفتوحة بلا مسؤول.',
+  },
+  reactivate: { en: 'Reactivate', ar: 'إعادة التفعيل' },
+  oneUsePassword: { en: 'One-use password', ar: 'كلمة مرور مؤقتة' },
+  handOver: {
+    en: 'Pass this on now: it is not shown again. It works until {{time}}, and the app then asks them to choose their own.',
+    ar: 'سلّمها الآن فلن تظهر مرة أخرى. تعمل حتى {{time}}، وعند الدخول يطلب التطبيق اختيار كلمة مرور خاصة.',
+  },
+  copy: { en: 'Copy the sign-in details', ar: 'نسخ بيانات الدخول' },
+});

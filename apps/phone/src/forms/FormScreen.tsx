@@ -1,0 +1,84 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { Unreachable } from '../api/http.ts';
+import { Button, ErrorText, Screen, Sheet, Stack, Text, useCommonText, useConfirm } from '../ui/index.ts';
+import type { Submission } from './useWriteForm.ts';
+
+interface SubmitProps {
+  form: Submission;
+  /** "Save" unless it is given. */
+  submitLabel?: string;
+}
+
+interface FormProps extends SubmitProps {
+  title: string;
+  children: ReactNode;
+}
+
+function useMayDiscard(): () => Promise<boolean> {
+  const t = useCommonText();
+  const confirm = useConfirm();
+
+  return () =>
+    confirm({
+      title: t('discardTitle'),
+      message: t('discardMessage'),
+      confirmLabel: t('discard'),
+      isDestructive: true,
+    });
+}
+
+export function SubmitButton({ form, submitLabel }: SubmitProps): ReactElement {
+  const t = useCommonText();
+  const label = form.error instanceof Unreachable ? t('retry') : (submitLabel ?? t('save'));
+
+  return (
+    <Stack gap="sm">
+      {form.hasFieldErrors ? (
+        <Text role="alert" variant="secondary" color="danger">
+          {t('checkFields')}
+        </Text>
+      ) : (
+        <ErrorText error={form.error} />
+      )}
+      <Button label={label} isBusy={form.isSaving} onPress={form.submit} />
+    </Stack>
+  );
+}
+
+export function FormScreen({ title, children, form, submitLabel }: FormProps): ReactElement {
+  const navigation = useNavigation();
+  const mayDiscard = useMayDiscard();
+
+  usePreventRemove(form.hasUnsavedChanges, async ({ data }) => {
+    if (await mayDiscard()) navigation.dispatch(data.action);
+  });
+
+  return (
+    <Screen title={title} canRefresh={false} footer={<SubmitButton form={form} submitLabel={submitLabel} />}>
+      {children}
+    </Screen>
+  );
+}
+
+/** For a form of a field or two, over the screen that it belongs to. */
+export function FormSheet({
+  title,
+  children,
+  form,
+  submitLabel,
+  onClose,
+}: FormProps & { onClose(): void }): ReactElement {
+  const mayDiscard = useMayDiscard();
+
+  async function close(): Promise<void> {
+    if (!form.hasUnsavedChanges || (await mayDiscard())) onClose();
+  }
+
+  return (
+    <Sheet title={title} onClose={() => void close()}>
+      {children}
+      <SubmitButton form={form} submitLabel={submitLabel} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,87 @@
+import { dayOf, inZone, toInstant, type Instant } from '@studio/domain/time/calendar';
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useState, type ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { serverNow } from '../accounts/clock.ts';
+import { useAccount } from '../accounts/hooks.ts';
+import type { DatePickerProps } from '../device/DatePicker.tsx';
+import { useDevice } from '../device/device.ts';
+import { useFormat } from '../language/useFormat.ts';
+import { PickedField, type FieldProps } from './Field.tsx';
+
+interface DateFieldProps<Values extends FieldValues> extends FieldProps<Values> {
+  mode: DatePickerProps['mode'];
+  show(value: string): string;
+  valueFrom(picked: Instant): string;
+}
+
+function DateField<Values extends FieldValues>({
+  control,
+  name,
+  mode,
+  show,
+  valueFrom,
+  ...labelling
+}: DateFieldProps<Values>): ReactElement {
+  const account = useAccount();
+  const { DatePicker } = useDevice();
+  const { field, fieldState } = useController({ control, name });
+  const [opensAt, setOpensAt] = useState<Instant>();
+
+  function open(): void {
+    setOpensAt(toInstant(inZone(field.value ?? serverNow(account), account.timeZone)));
+  }
+
+  function pick(picked: Instant): void {
+    setOpensAt(undefined);
+    field.onChange(valueFrom(picked));
+  }
+
+  return (
+    <>
+      <PickedField
+        {...labelling}
+        icon={Calendar}
+        shown={field.value ? show(field.value) : undefined}
+        error={fieldState.error?.message}
+        onPress={open}
+      />
+      {opensAt ? (
+        <DatePicker
+          title={labelling.label}
+          mode={mode}
+          value={opensAt}
+          timeZone={account.timeZone}
+          onPick={pick}
+          onCancel={() => setOpensAt(undefined)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+/** Its value is an instant, on a whole minute. */
+export function DateTimeField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
+  return (
+    <DateField
+      {...props}
+      mode="datetime"
+      show={useFormat().dateTime}
+      valueFrom={(picked) => toInstant(inZone(picked, 'utc').startOf('minute'))}
+    />
+  );
+}
+
+/** Its value is a day in the company's time zone. */
+export function DayField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
+  const { timeZone } = useAccount();
+
+  return (
+    <DateField
+      {...props}
+      mode="date"
+      show={useFormat().day}
+      valueFrom={(picked) => dayOf(picked, timeZone)}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import { isolateIn } from '@studio/domain/language/language';
+import { formatMoney, type Money } from '@studio/domain/money/money';
+import { inZone, type Day, type Instant, type Month } from '@studio/domain/time/calendar';
+import { formatDateTime, formatDay, formatMonth, formatTime } from '@studio/domain/time/format';
+import { useMemo } from 'react';
+import { serverNow } from '../accounts/clock.ts';
+import { useAccount } from '../accounts/hooks.ts';
+import { defineText } from './defineText.ts';
+import { useLanguage } from './language.ts';
+
+const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+
+const useText = defineText({
+  minutes: {
+    en: '{{count}} min',
+    ar: {
+      one: 'دقيقة',
+      two: 'دقيقتين',
+      few: '{{count}} دقائق',
+      many: '{{count}} دقيقة',
+      other: '{{count}} دقيقة',
+    },
+  },
+  hours: {
+    en: { one: '1 hour', other: '{{count}} hours' },
+    ar: {
+      one: 'ساعة',
+      two: 'ساعتين',
+      few: '{{count}} ساعات',
+      many: '{{count}} ساعة',
+      other: '{{count}} ساعة',
+    },
+  },
+  days: {
+    en: { one: '1 day', other: '{{count}} days' },
+    ar: { one: 'يوم', two: 'يومين', few: '{{count}} أيام', many: '{{count}} يوماً', other: '{{count}} يوم' },
+  },
+});
+
+/** In the person's language and the company's time zone. */
+export interface Format {
+  time(instant: Instant): string;
+  dateTime(instant: Instant): string;
+  day(day: Day): string;
+  month(month: Month): string;
+  money(money: Money): string;
+  /** In its largest whole unit: "40 min", "3 hours", "2 days". */
+  roughDuration(minutes: number): string;
+  /** Joins the parts that are there with a dot, and keeps each in its own direction. */
+  line(...parts: (string | null | undefined | false)[]): string;
+}
+
+export function useFormat(): Format {
+  const t = useText();
+  const language = useLanguage();
+  const account = useAccount();
+
+  return useMemo(() => {
+    const { timeZone } = account;
+    const currentYear = inZone(serverNow(account), timeZone).year;
+
+    return {
+      time: (instant) => formatTime(instant, timeZone, language),
+      dateTime: (instant) => formatDateTime(instant, timeZone, language, currentYear),
+      day: (day) => formatDay(day, language, currentYear),
+      month: (month) => formatMonth(month, language),
+      money: (money) => formatMoney(money, language),
+      line: (...parts) => parts.flatMap((part) => (part ? isolateIn(language, part) : [])).join(' · '),
+
+      roughDuration(minutes) {
+        if (minutes >= MINUTES_PER_DAY) return t('days', { count: Math.floor(minutes / MINUTES_PER_DAY) });
+        if (minutes >= MINUTES_PER_HOUR) return t('hours', { count: Math.floor(minutes / MINUTES_PER_HOUR) });
+        return t('minutes', { count: Math.floor(minutes) });
+      },
+    };
+  }, [t, language, account]);
+}

@@ -1,0 +1,13 @@
+import { episodeNoticeTargets } from '../features/episodes/links.ts';
+import type { Navigation, OpenRecord } from './links.ts';
+
+const TARGETS: Record<string, OpenRecord> = {
+  ...episodeNoticeTargets,
+};
+
+export function openNotification(
+  navigation: Navigation,
+  { kind, refId }: { kind: string; refId: string },
+): void {
+  TARGETS[kind]?.(navigation, refId);
+}

@@ -1,0 +1,20 @@
+import type { Bilingual } from '@studio/domain/language/language';
+import type { ComponentType } from 'react';
+import type { Link } from '../navigation/links.ts';
+
+export interface LinkGroup {
+  title: Bilingual;
+  links: Link[];
+}
+
+/** What one role sees inside the shell that all roles share. */
+export interface Panel {
+  /** The card that answers "what is next for me?". */
+  lead?: ComponentType;
+  /** Up to four. */
+  shortcuts: Link[];
+  /** The rest of Home. */
+  cards: ComponentType[];
+  /** Tasks is either the role's one list, with a few links above it, or a menu. */
+  tasks: { list: ComponentType; links: Link[] } | { menu: LinkGroup[] };
+}

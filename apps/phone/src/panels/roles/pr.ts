@@ -1,0 +1,7 @@
+import type { Panel } from '../panel.ts';
+
+export const prPanel: Panel = {
+  shortcuts: [],
+  cards: [],
+  tasks: { menu: [] },
+};

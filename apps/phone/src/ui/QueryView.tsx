@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { isRefusal } from '../api/http.ts';
+import { FailedState, Skeleton } from './states.tsx';
+
+interface QueryViewProps<Data> {
+  query: { data: Data | undefined; error: Error | null; refetch(): Promise<unknown> };
+  children(data: Data): ReactNode;
+  skeletonRows?: number;
+}
+
+/** A saved copy is shown through any failure, except when the server says that it may no longer be seen. */
+export function QueryView<Data>({
+  query: { data, error, refetch },
+  children,
+  skeletonRows,
+}: QueryViewProps<Data>): ReactNode {
+  if (data !== undefined && !isRefusal(error)) return children(data);
+  if (error) return <FailedState error={error} onRetry={() => void refetch()} />;
+  return <Skeleton rows={skeletonRows} />;
+}

@@ -1,0 +1,24 @@
+import { TextInput } from 'react-native';
+import type { DatePickerProps } from '../../src/device/DatePicker.tsx';
+import type { Device } from '../../src/device/device.ts';
+import type { Network } from '../network.ts';
+import { memoryFiles } from './memoryFiles.ts';
+import { memoryStore } from './memoryStore.ts';
+
+function TypedDatePicker({ onPick }: DatePickerProps) {
+  return <TextInput aria-label="Date picker" onChangeText={(time) => onPick(new Date(time).toISOString())} />;
+}
+
+/** A phone whose owner says yes to every question and picks nothing, until a test says otherwise. */
+export function testDevice(network: Network) {
+  return {
+    confirm: jest.fn(async () => true),
+    DatePicker: TypedDatePicker,
+    files: memoryFiles(),
+    locale: { phoneLanguage: jest.fn(() => 'en'), setRightToLeft: jest.fn() },
+    photos: { pick: jest.fn(async () => []) },
+    secrets: memoryStore(),
+    storage: memoryStore(),
+    watchNetwork: network.watch,
+  } satisfies Device;
+}

@@ -1,0 +1,90 @@
+import type { Company } from '@studio/server/test/startCompany';
+import { fireEvent, render, within, type RenderResult } from '@testing-library/react-native/pure';
+import { App } from '../src/App.tsx';
+import { afterThisTest } from './cleanUps.ts';
+import { testDevice } from './device/testDevice.tsx';
+import { startNetwork } from './network.ts';
+
+type Name = string | RegExp;
+type Credentials = { username: string; password: string; role: string };
+
+const TAPPABLE = /^(button|tab|radio|checkbox|switch|link)$/;
+
+/** One phone with the real app on it, used by what a person can see and tap. It starts with the app closed. */
+export async function newPhone(company: Company) {
+  const network = await startNetwork(company.url);
+  const device = testDevice(network);
+  let app: RenderResult | undefined;
+
+  const phone = {
+    device,
+    network,
+
+    /** Testing Library's queries, for this phone alone. */
+    get screen() {
+      return within(app.container);
+    },
+
+    async launch() {
+      app = await render(<App serverUrl={network.url} device={device} />);
+    },
+
+    /** Ends the app as the system would. What it stored stays on the phone. */
+    async kill() {
+      await app?.unmount();
+      app = undefined;
+    },
+
+    /** Fails unless the text comes into view. */
+    see: async (text: Name) => (await phone.screen.findAllByText(text))[0],
+
+    /** Of several with that name it takes the last, which is the one on a sheet that is open. */
+    async tap(name: Name) {
+      await fireEvent.press((await phone.screen.findAllByRole(TAPPABLE, { name, disabled: false })).at(-1));
+    },
+
+    async type(label: Name, text: string) {
+      await fireEvent.changeText(await phone.screen.findByLabelText(label), text);
+    },
+
+    async choose(field: Name, option: Name) {
+      await phone.tap(field);
+      await phone.tap(option);
+    },
+
+    async pickDate(field: Name, time: string) {
+      await phone.tap(field);
+      await phone.type('Date picker', time);
+    },
+
+    /** The system's own back button or swipe, which closes the top screen. */
+    async goBack() {
+      const screens = app.container.queryAll((element) => Boolean(element.props.onDismissed));
+      await fireEvent(screens.at(-1), 'dismissed', { nativeEvent: { dismissCount: 1 } });
+    },
+
+    async signIn({ username, password, role }: Credentials) {
+      await fireEvent.press(
+        await phone.screen.findByRole('radio', { name: role === 'client' ? 'Client' : 'Staff' }),
+      );
+      await phone.type('Username', username);
+      await phone.type('Password', password);
+      await phone.tap('Sign in');
+    },
+  };
+
+  afterThisTest(phone.kill);
+  return phone;
+}
+
+export type Phone = Awaited<ReturnType<typeof newPhone>>;
+
+/** A phone on which this person has signed in, showing their Home. */
+export async function phoneOf(company: Company, person: Credentials) {
+  const phone = await newPhone(company);
+
+  await phone.launch();
+  await phone.signIn(person);
+  await phone.see('Home');
+  return phone;
+}

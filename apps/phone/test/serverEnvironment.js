@@ -1,0 +1,13 @@
+const PhoneEnvironment = require('jest-expo/src/preset/nativeEnvironment');
+
+/** Runs the real server beside the test, outside Jest's sandbox, and lends the sandbox Node's networking. */
+module.exports = class ServerEnvironment extends PhoneEnvironment {
+  async setup() {
+    await super.setup();
+
+    this.global.outside = {
+      startCompany: (services) => require('@studio/server/test/startCompany').startCompany(services),
+      networking: { fetch, Headers, Request, Response, WebSocket, AbortController, AbortSignal, crypto },
+    };
+  }
+};
