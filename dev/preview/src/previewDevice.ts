@@ -1,16 +1,24 @@
 import type { Device } from '@studio/phone/src/device/device.ts';
+import { audio, permissions } from './audio.ts';
 import { DatePicker } from './DatePicker.tsx';
 import { files, pickFiles } from './files.ts';
 import { watchNetwork } from './network.ts';
 import { locale } from './PhoneFrame.tsx';
 import { storage } from './storage.ts';
 
+const PHOTO_TYPES = 'image/jpeg,image/png,image/webp';
+
 export const previewDevice: Device = {
+  audio,
   confirm: async ({ title, message = '' }) => window.confirm(`${title}\n\n${message}`),
   DatePicker,
   files,
   locale,
-  photos: { pick: (limit) => pickFiles('image/jpeg,image/png,image/webp', limit) },
+  permissions,
+  photos: {
+    pick: (limit) => pickFiles(PHOTO_TYPES, limit),
+    take: async () => (await pickFiles(PHOTO_TYPES, 1))[0],
+  },
   secrets: storage,
   storage,
   watchNetwork,

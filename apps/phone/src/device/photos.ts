@@ -1,4 +1,4 @@
-import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
+import { launchCameraAsync, launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 import { Image } from 'react-native-compressor';
 import { localFileAt, type LocalFile } from './files.ts';
 
@@ -7,6 +7,8 @@ const LONG_SIDE = 2560;
 export interface Photos {
   /** Opens the system's picker, which needs no permission. Empty when the person backs out. */
   pick(limit: number): Promise<LocalFile[]>;
+  /** Opens the system's camera, which needs the camera permission. Undefined when the person backs out. */
+  take(): Promise<LocalFile | undefined>;
 }
 
 /** A PNG keeps its transparency. All else becomes JPEG, since the server cannot read HEIC. */
@@ -29,5 +31,11 @@ export const photos: Photos = {
       selectionLimit: limit,
     });
     return Promise.all((assets ?? []).map(compress));
+  },
+
+  async take() {
+    const { assets } = await launchCameraAsync({ mediaTypes: 'images' });
+    const [photo] = assets ?? [];
+    return photo && compress(photo);
   },
 };

@@ -1,17 +1,21 @@
+import { audio } from './audio.ts';
 import { confirm } from './confirm.ts';
 import { DatePicker } from './DatePicker.tsx';
 import type { Device } from './device.ts';
 import { files } from './files.ts';
 import { locale } from './locale.ts';
 import { watchNetwork } from './network.ts';
+import { permissions } from './permissions.ts';
 import { photos } from './photos.ts';
 import { secrets, storage } from './storage.ts';
 
 export const realDevice: Device = {
+  audio,
   confirm,
   DatePicker,
   files,
   locale,
+  permissions,
   photos,
   secrets,
   storage,

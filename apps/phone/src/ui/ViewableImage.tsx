@@ -8,12 +8,14 @@ import { useCommonText } from './commonText.ts';
 import { MediaImage } from './MediaImage.tsx';
 import { FixedScheme, radius, useColors } from './theme.ts';
 import { Touchable } from './Touchable.tsx';
+import { Zoomable } from './Zoomable.tsx';
 
 interface ViewableImageProps {
   link: MediaLink;
   label: string;
   size?: 'thumbnail' | 'full';
   style: StyleProp<ViewStyle>;
+  onLongPress?(): void;
 }
 
 function Viewer({ link, label, onClose }: { link: MediaLink; label: string; onClose(): void }): ReactElement {
@@ -25,14 +27,16 @@ function Viewer({ link, label, onClose }: { link: MediaLink; label: string; onCl
     <Modal statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
       <View style={[styles.fill, { backgroundColor: colors.canvas, paddingTop: top, paddingBottom: bottom }]}>
         <IconButton icon={Cross} label={t('close')} onPress={onClose} />
-        <MediaImage link={link} size="full" fit="contain" label={label} style={styles.fill} />
+        <Zoomable>
+          <MediaImage link={link} size="full" fit="contain" label={label} style={styles.fill} />
+        </Zoomable>
       </View>
     </Modal>
   );
 }
 
 /** An image that opens to the full screen when it is tapped. */
-export function ViewableImage({ link, label, size, style }: ViewableImageProps): ReactElement {
+export function ViewableImage({ link, label, size, style, onLongPress }: ViewableImageProps): ReactElement {
   const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -41,6 +45,7 @@ export function ViewableImage({ link, label, size, style }: ViewableImageProps):
       <Touchable
         aria-label={label}
         onPress={() => setIsOpen(true)}
+        onLongPress={onLongPress}
         style={[styles.frame, { backgroundColor: colors.fill }, style]}
       >
         <MediaImage link={link} size={size} style={styles.fill} />

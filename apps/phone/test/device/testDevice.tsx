@@ -4,6 +4,7 @@ import type { Device } from '../../src/device/device.ts';
 import type { Network } from '../network.ts';
 import { memoryFiles } from './memoryFiles.ts';
 import { memoryStore } from './memoryStore.ts';
+import { grantedPermission, testAudio } from './testAudio.ts';
 
 function TypedDatePicker({ onPick }: DatePickerProps) {
   return <TextInput aria-label="Date picker" onChangeText={(time) => onPick(new Date(time).toISOString())} />;
@@ -11,12 +12,16 @@ function TypedDatePicker({ onPick }: DatePickerProps) {
 
 /** A phone whose owner says yes to every question and picks nothing, until a test says otherwise. */
 export function testDevice(network: Network) {
+  const files = memoryFiles();
+
   return {
+    audio: testAudio(files),
     confirm: jest.fn(async () => true),
     DatePicker: TypedDatePicker,
-    files: memoryFiles(),
+    files,
     locale: { phoneLanguage: jest.fn(() => 'en'), setRightToLeft: jest.fn() },
-    photos: { pick: jest.fn(async () => []) },
+    permissions: { camera: grantedPermission(), microphone: grantedPermission() },
+    photos: { pick: jest.fn(async () => []), take: jest.fn(async () => undefined) },
     secrets: memoryStore(),
     storage: memoryStore(),
     watchNetwork: network.watch,

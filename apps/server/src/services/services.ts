@@ -1,6 +1,9 @@
 import type { MediaStore } from './MediaStore.ts';
+import type { MessageChannel } from './MessageChannel.ts';
 
 /** Everything outside the process and its database. Each entry point hands its own in. */
 export interface Services {
   media: MediaStore;
+  /** Absent on a server without mail settings. */
+  messageChannel?: MessageChannel;
 }

@@ -1,0 +1,26 @@
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
+import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+
+interface Permission {
+  /** Whether the person has said no. Asks nothing. */
+  isDenied(): Promise<boolean>;
+  /** Shows the system's question if it is still open, and tells whether the answer is yes. */
+  request(): Promise<boolean>;
+}
+
+export type Permissions = Record<'camera' | 'microphone', Permission>;
+
+type Ask = () => Promise<{ granted: boolean; canAskAgain: boolean }>;
+
+function permission(check: Ask, request: Ask): Permission {
+  return {
+    // Android reports a lapsed "only this time" as a denial that may be asked again.
+    isDenied: () => check().then(({ granted, canAskAgain }) => !granted && !canAskAgain),
+    request: () => request().then(({ granted }) => granted),
+  };
+}
+
+export const permissions: Permissions = {
+  camera: permission(getCameraPermissionsAsync, requestCameraPermissionsAsync),
+  microphone: permission(getRecordingPermissionsAsync, requestRecordingPermissionsAsync),
+};

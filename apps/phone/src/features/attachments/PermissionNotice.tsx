@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { Button, Inline, Stack, Text } from '../../ui/index.ts';
+import { useText } from './text.ts';
+import type { PermissionState } from './usePermission.ts';
+
+/** Says why a button is disabled, and leads to Settings. Shows nothing unless the permission is denied. */
+export function PermissionNotice({ permission }: { permission: PermissionState }): ReactElement | null {
+  const t = useText();
+  if (!permission.isDenied) return null;
+
+  return (
+    <Inline>
+      <Stack grow>
+        <Text variant="caption" color="muted">
+          {t(`${permission.name}Denied`)}
+        </Text>
+      </Stack>
+      <Button look="plain" label={t('openSettings')} onPress={() => void Linking.openSettings()} />
+    </Inline>
+  );
+}

@@ -1,0 +1,23 @@
+import { defineText } from '../../language/defineText.ts';
+
+export const useText = defineText({
+  cameraDenied: {
+    en: 'The camera is turned off for this app. Allow it in Settings to take photos.',
+    ar: 'الكاميرا غير مسموحة لهذا التطبيق. اسمح بها من الإعدادات لالتقاط الصور.',
+  },
+  microphoneDenied: {
+    en: 'The microphone is turned off for this app. Allow it in Settings to record.',
+    ar: 'الميكروفون غير مسموح لهذا التطبيق. اسمح به من الإعدادات للتسجيل.',
+  },
+  openSettings: { en: 'Open Settings', ar: 'فتح الإعدادات' },
+  recording: { en: 'Recording', ar: 'جارٍ التسجيل' },
+  cancelRecording: { en: 'Cancel the recording', ar: 'إلغاء التسجيل' },
+  recordingFailed: { en: 'Could not record. Try again.', ar: 'تعذّر التسجيل. حاول مجدداً.' },
+  voiceMessage: { en: 'Voice message', ar: 'رسالة صوتية' },
+  play: { en: 'Play the voice message', ar: 'تشغيل الرسالة الصوتية' },
+  pause: { en: 'Pause', ar: 'إيقاف مؤقت' },
+  playbackFailed: {
+    en: 'Could not play this. Check your connection.',
+    ar: 'تعذّر التشغيل. تحقق من اتصالك.',
+  },
+});

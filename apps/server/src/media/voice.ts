@@ -1,0 +1,52 @@
+import { execFile } from 'node:child_process';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { VOICE_FILE } from '@studio/domain/attachments/voice';
+import { defineRefusals } from '../http/refusals.ts';
+import type { MediaKind } from './purpose.ts';
+import { withScratchFolder } from './scratchFolder.ts';
+
+const MAX_BYTES = 10_000_000;
+const TIME_LIMIT_MS = 60_000;
+
+// Without these, a text playlist sent as a recording would make ffmpeg open other files.
+const READ_ONLY_THIS_FILE = ['-protocol_whitelist', 'file', '-format_whitelist', 'mov,matroska'];
+const SOUND_ALONE = ['-map', '0:a:0', '-map_metadata', '-1'];
+const PLAYS_ON_EVERY_PHONE = [
+  '-c:a',
+  'aac',
+  '-ac',
+  '1',
+  '-ar',
+  '24000',
+  '-b:a',
+  '40k',
+  '-movflags',
+  '+faststart',
+];
+
+const refusal = defineRefusals({
+  not_a_recording: {
+    status: 400,
+    en: 'This recording is damaged or has no sound. Record it again.',
+    ar: 'هذا التسجيل تالف أو بلا صوت. سجّله من جديد.',
+  },
+});
+
+export const voice: MediaKind = {
+  maxBytes: MAX_BYTES,
+
+  keep: (store, mediaId, uploadedFile) =>
+    withScratchFolder(async (folder) => {
+      const encoded = path.join(folder, VOICE_FILE);
+      const input = [...READ_ONLY_THIS_FILE, '-i', uploadedFile];
+      const output = [...SOUND_ALONE, ...PLAYS_ON_EVERY_PHONE, encoded];
+
+      await promisify(execFile)('ffmpeg', ['-nostdin', '-v', 'error', ...input, ...output], {
+        timeout: TIME_LIMIT_MS,
+      }).catch(() => {
+        throw refusal('not_a_recording');
+      });
+      await store.put(`${mediaId}/${VOICE_FILE}`, encoded);
+    }),
+};
