@@ -31,6 +31,8 @@ function project(platform, testFolders) {
 module.exports = {
   maxWorkers: 2,
   workerIdleMemoryLimit: '1500MB',
+  // The query cache is saved up to a second after its last change.
+  workerGracefulExitTimeout: 5000,
   testTimeout: 120_000,
   globalSetup: './test/createDatabases.mjs',
   globalTeardown: './test/dropDatabases.mjs',

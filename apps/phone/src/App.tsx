@@ -30,7 +30,7 @@ export function App({ serverUrl, device }: AppProps): ReactElement | null {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <DeviceContext value={device}>
+          <DeviceContext value={accounts.device}>
             <AccountsContext value={accounts}>
               <StatusBar />
               <ToastProvider>

@@ -26,11 +26,13 @@ export async function startNetwork(serverUrl: string) {
       const onward = httpRequest(
         { host: server.hostname, port: server.port, method, path, headers },
         (reply) => {
-          pipeline(reply, response.writeHead(reply.statusCode, reply.headers), () => response.end());
+          reply
+            .on('error', () => response.destroy())
+            .pipe(response.writeHead(reply.statusCode, reply.headers));
         },
       );
       request.pipe(onward).on('error', () => response.destroy());
-      request.on('error', () => onward.destroy());
+      response.on('close', () => onward.destroy());
     });
   });
 

@@ -28,8 +28,10 @@ create table notifications (
   title_ar text not null,
   body_en text not null,
   body_ar text not null,
+  is_grouped boolean not null default false,
   created_at timestamptz not null,
   read_at timestamptz
 );
 create index on notifications (user_id, feed, created_at, position);
 create index on notifications (user_id, ref_id) where read_at is null;
+create unique index on notifications (user_id, kind, ref_id) where is_grouped and read_at is null;

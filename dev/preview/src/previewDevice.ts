@@ -4,6 +4,7 @@ import { DatePicker } from './DatePicker.tsx';
 import { files, pickFiles } from './files.ts';
 import { watchNetwork } from './network.ts';
 import { locale } from './PhoneFrame.tsx';
+import { push } from './push.ts';
 import { storage } from './storage.ts';
 
 const PHOTO_TYPES = 'image/jpeg,image/png,image/webp';
@@ -19,6 +20,7 @@ export const previewDevice: Device = {
     pick: (limit) => pickFiles(PHOTO_TYPES, limit),
     take: async () => (await pickFiles(PHOTO_TYPES, 1))[0],
   },
+  push,
   secrets: storage,
   storage,
   watchNetwork,

@@ -14,6 +14,7 @@ import { createDatabase, localDatabaseUrl, requireDatabaseServer } from './datab
 import { describeDemoSignIns } from './demo/people.ts';
 import { seedDemoCompany } from './demo/seedDemoCompany.ts';
 import { devServices } from './devServices.ts';
+import { serveLocalPushes } from './localPush.ts';
 
 const DATA_FOLDER = path.join(import.meta.dirname, '../../../.data');
 
@@ -52,6 +53,7 @@ export async function startDevServer(host: string): Promise<number> {
   const app = await createServer(runtime, { databaseUrl });
   // A phone needs no CORS. The preview, which is a page on another port, does.
   await app.register(cors, { origin: true, methods: '*', maxAge: 3600 });
+  serveLocalPushes(app);
   await serve(app, runtime, { host, port });
 
   console.log(`\n${describeDemoSignIns()}\n`);

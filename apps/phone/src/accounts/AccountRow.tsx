@@ -1,14 +1,16 @@
 import { ROLE_NAMES } from '@studio/domain/people/roles';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { Avatar, Badge, Icon, Row } from '../ui/index.ts';
+import { Avatar, Badge, CountBadge, Icon, Row } from '../ui/index.ts';
 import { useSavedAccounts } from './hooks.ts';
 import type { SavedAccount } from './savedAccounts.ts';
 import { useText } from './text.ts';
+import { useUnreadCount } from './useUnreadCount.ts';
 
 export function AccountRow({ account, onPress }: { account: SavedAccount; onPress(): void }): ReactElement {
   const t = useText();
   const { activeId } = useSavedAccounts();
+  const unread = useUnreadCount(account.id);
 
   return (
     <Row
@@ -18,6 +20,7 @@ export function AccountRow({ account, onPress }: { account: SavedAccount; onPres
       trailing={
         <>
           {account.isSignedOut && <Badge tone="warning" label={t('signInAgain')} />}
+          <CountBadge count={unread} />
           {account.id === activeId && <Icon icon={Check} color="accent" />}
         </>
       }

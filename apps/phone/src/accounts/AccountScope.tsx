@@ -4,17 +4,24 @@ import { ApiContext, createApi } from '../api/api.ts';
 import { KeepFresh } from '../api/KeepFresh.ts';
 import { createQueryCache } from '../api/queryCache.ts';
 import { useDevice } from '../device/device.ts';
+import { PushRegistration } from '../features/push/PushRegistration.ts';
+import type { TappedPush } from '../features/push/useTappedPush.ts';
 import { Navigator } from '../navigation/Navigator.tsx';
 import { FirstPasswordScreen } from './FirstPasswordScreen.tsx';
 import { AccountContext, useAccounts } from './hooks.ts';
 import { ProfileWatcher } from './ProfileWatcher.ts';
 import type { SavedAccount } from './savedAccounts.ts';
 
+interface AccountScopeProps {
+  account: SavedAccount;
+  tappedPush: TappedPush | undefined;
+}
+
 /**
  * Owns everything that belongs to one account. Switching accounts unmounts it, so a late reply can only
  * reach the old account's cache.
  */
-export function AccountScope({ account }: { account: SavedAccount }): ReactElement {
+export function AccountScope({ account, tappedPush }: AccountScopeProps): ReactElement {
   const accounts = useAccounts();
   const { storage } = useDevice();
   const [api] = useState(() => createApi(accounts, account.id));
@@ -30,7 +37,8 @@ export function AccountScope({ account }: { account: SavedAccount }): ReactEleme
           ) : (
             <>
               <KeepFresh />
-              <Navigator />
+              <PushRegistration />
+              <Navigator tappedPush={tappedPush} />
             </>
           )}
         </PersistQueryClientProvider>

@@ -13,11 +13,7 @@ export function AccountSwitcher(): ReactElement {
   return (
     <RowGroup>
       {accounts.map((account) => (
-        <AccountRow
-          key={account.id}
-          account={account}
-          onPress={() => void switchTo(account.isSignedOut ? null : account.id)}
-        />
+        <AccountRow key={account.id} account={account} onPress={() => void switchTo(account.id)} />
       ))}
       <Row
         title={t('addAccount')}

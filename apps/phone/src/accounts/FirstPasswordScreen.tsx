@@ -11,7 +11,7 @@ import { useText } from './text.ts';
 /** Saving refreshes the profile, and the app opens once that no longer asks for a password. */
 export function FirstPasswordScreen(): ReactElement {
   const t = useText();
-  const { name } = useAccount();
+  const account = useAccount();
   const form = useWriteForm(choosePassword, { defaults: { newPassword: '' } });
 
   return (
@@ -21,7 +21,7 @@ export function FirstPasswordScreen(): ReactElement {
         <Text variant="title" role="heading">
           {t('choosePassword')}
         </Text>
-        <Text color="muted">{t('choosePasswordWhy', { name })}</Text>
+        <Text color="muted">{t('choosePasswordWhy', { name: account.name })}</Text>
       </Stack>
       <Card>
         <TextField
@@ -34,7 +34,7 @@ export function FirstPasswordScreen(): ReactElement {
         />
         <SubmitButton form={form} />
       </Card>
-      <SignOutButton />
+      <SignOutButton account={account} />
     </OutsidePage>
   );
 }

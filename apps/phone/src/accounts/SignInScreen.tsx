@@ -1,6 +1,6 @@
 import { signIn } from '@studio/domain/auth/endpoints';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { SubmitButton, TextField, useSavingForm } from '../forms/index.ts';
 import { LANGUAGE_CHOICES } from '../language/language.ts';
 import { Button, Card, Inline, RowGroup, Section, Segmented, Stack, Text } from '../ui/index.ts';
@@ -8,6 +8,7 @@ import { AccountRow } from './AccountRow.tsx';
 import { useAccounts, useSavedAccounts } from './hooks.ts';
 import { OutsidePage } from './OutsidePage.tsx';
 import type { SavedAccount } from './savedAccounts.ts';
+import { SignOutButton } from './SignOutButton.tsx';
 import { StudioMark } from './StudioMark.tsx';
 import { useText } from './text.ts';
 
@@ -21,6 +22,8 @@ export function SignInScreen(): ReactElement {
     save: accounts.signIn,
   });
   const { field: accountType } = useController({ control: form.control, name: 'accountType' });
+  const username = useWatch({ control: form.control, name: 'username' });
+  const signedOut = saved.accounts.find((account) => account.isSignedOut && account.username === username);
 
   function open(account: SavedAccount): void {
     if (!account.isSignedOut) return void accounts.switchTo(account.id);
@@ -79,6 +82,7 @@ export function SignInScreen(): ReactElement {
           onSubmit={form.submit}
         />
         <SubmitButton form={form} submitLabel={t('signIn')} />
+        {signedOut && <SignOutButton account={signedOut} />}
       </Card>
       <Text variant="secondary" color="muted" centered>
         {t('noAccount')}

@@ -1,14 +1,15 @@
 import type { RequestOf } from '@studio/domain/api/endpoint';
 import { signIn, type Profile } from '@studio/domain/auth/endpoints';
 import type { Language } from '@studio/domain/language/language';
+import { Image } from 'expo-image';
 import { shallow } from 'zustand/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { callPublic } from '../api/http.ts';
 import type { Device } from '../device/device.ts';
+import { ignoringRemovedAccounts, wipeRemovedAccounts } from './accountStorage.ts';
 import {
   accountFrom,
   readSavedAccounts,
-  wipeAccountStorage,
   writeSavedAccounts,
   type SavedAccount,
   type SavedAccounts,
@@ -20,19 +21,22 @@ export interface Accounts {
   serverUrl: string;
   store: StoreApi<SavedAccounts>;
   tokens: TokenStore;
+  /** The device as the rest of the app gets it, whose storage keeps nothing for a removed account. */
+  device: Device;
   signIn(credentials: RequestOf<typeof signIn>): Promise<void>;
-  /** Null shows the sign-in screen and leaves every account saved. */
+  /** Null, or an account that needs its password again, shows the sign-in screen. */
   switchTo(accountId: string | null): Promise<void>;
   remove(accountId: string): Promise<void>;
   /** For the active account, or for the sign-in screen when there is none. */
   setLanguage(language: Language): Promise<void>;
   noteProfile(profile: Profile): Promise<void>;
+  noteUnread(accountId: string, count: number): Promise<void>;
 }
 
 export async function openAccounts(serverUrl: string, device: Device): Promise<Accounts> {
   const saved = await readSavedAccounts(device);
   const store = createStore(() => saved);
-  const tokens = createTokenStore(serverUrl, device.secrets, markSignedOut);
+  const tokens = createTokenStore(serverUrl, device, markSignedOut);
   await device.locale.setRightToLeft(saved.language === 'ar');
 
   async function change(changes: Partial<SavedAccounts>): Promise<void> {
@@ -43,6 +47,10 @@ export async function openAccounts(serverUrl: string, device: Device): Promise<A
 
   function find(accountId: string | null): SavedAccount | undefined {
     return store.getState().accounts.find((account) => account.id === accountId);
+  }
+
+  function isSaved(accountId: string): boolean {
+    return find(accountId) !== undefined;
   }
 
   function without(accountId: string): SavedAccount[] {
@@ -71,26 +79,36 @@ export async function openAccounts(serverUrl: string, device: Device): Promise<A
     serverUrl,
     store,
     tokens,
+    device: { ...device, storage: ignoringRemovedAccounts(device.storage, isSaved) },
 
     async signIn(credentials) {
       const { language } = store.getState();
       const { user, ...issued } = await callPublic(serverUrl, language, signIn, { ...credentials, language });
 
+      await tokens.discard(user.id);
       await tokens.save(user.id, issued);
       await change({ accounts: [...without(user.id), accountFrom(user, language)], activeId: user.id });
     },
 
-    switchTo: (activeId) =>
-      change({ activeId, language: find(activeId)?.language ?? store.getState().language }),
+    switchTo(accountId) {
+      const account = find(accountId);
+      if (!account || account.isSignedOut) return change({ activeId: null });
+      return change({ activeId: account.id, language: account.language });
+    },
 
     async remove(accountId) {
-      await change({ accounts: without(accountId), activeId: activeIdAfterLosing(accountId) });
-      await wipeAccountStorage(device, accountId);
       await tokens.discard(accountId);
+      await change({ accounts: without(accountId), activeId: activeIdAfterLosing(accountId) });
+      await wipeRemovedAccounts(device.storage, isSaved);
+      // The image cache cannot be emptied for one account alone.
+      await Image.clearDiskCache();
     },
 
     setLanguage: (language) =>
       change({ language, accounts: withChanged(store.getState().activeId, { language }) }),
+
+    noteUnread: (accountId, count) =>
+      change({ unreadCounts: { ...store.getState().unreadCounts, [accountId]: count } }),
 
     async noteProfile(profile) {
       const account = find(profile.id);

@@ -19,6 +19,7 @@ export interface SavedAccount extends Omit<Profile, 'serverTime'> {
 export interface SavedAccounts {
   accounts: SavedAccount[];
   activeId: string | null;
+  unreadCounts: Record<string, number>;
   /** For the sign-in screen: the language that was last in use. */
   language: Language;
 }
@@ -30,7 +31,9 @@ export function accountFrom({ serverTime, ...profile }: Profile, language: Langu
 
 export async function readSavedAccounts({ storage, locale }: Device): Promise<SavedAccounts> {
   const saved = await storage.getItem(STORAGE_KEY);
-  return saved ? JSON.parse(saved) : { accounts: [], activeId: null, language: locale.phoneLanguage() };
+  return saved
+    ? JSON.parse(saved)
+    : { accounts: [], activeId: null, unreadCounts: {}, language: locale.phoneLanguage() };
 }
 
 export function writeSavedAccounts({ storage }: Device, saved: SavedAccounts): Promise<void> {
@@ -42,8 +45,7 @@ export function accountStorageKey(accountId: string, name: string): string {
   return `account.${accountId}.${name}`;
 }
 
-export async function wipeAccountStorage({ storage }: Device, accountId: string): Promise<void> {
-  const keys = await storage.getAllKeys();
-  const owned = keys.filter((key) => key.startsWith(accountStorageKey(accountId, '')));
-  await Promise.all(owned.map((key) => storage.removeItem(key)));
+/** The accounts that the server would answer. */
+export function usableAccounts({ accounts }: SavedAccounts): SavedAccount[] {
+  return accounts.filter((account) => !account.isSignedOut && !account.mustChoosePassword);
 }

@@ -19,6 +19,7 @@ export const useText = defineText({
   addAccount: { en: 'Add an account', ar: 'إضافة حساب' },
   signInAgain: { en: 'Sign in again', ar: 'سجّل الدخول مجدداً' },
   signOut: { en: 'Sign out', ar: 'تسجيل الخروج' },
+  remove: { en: 'Remove from this phone', ar: 'إزالة من هذا الهاتف' },
   signOutTitle: { en: 'Sign {{name}} out?', ar: 'تسجيل خروج {{name}}؟' },
   signOutMessage: {
     en: 'The account, and anything of its that is not sent yet, is removed from this phone.',

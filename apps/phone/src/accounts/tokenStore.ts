@@ -1,12 +1,13 @@
-import { refresh, signOut, type Tokens } from '@studio/domain/auth/endpoints';
+import { refresh, type Tokens } from '@studio/domain/auth/endpoints';
 import { ApiError, callPublic } from '../api/http.ts';
-import type { KeyValueStore } from '../device/storage.ts';
+import type { Device } from '../device/device.ts';
+import { queueFarewell } from './farewells.ts';
 
 export interface TokenStore {
   save(accountId: string, tokens: Tokens): Promise<void>;
   /** Refreshes when there is no access token yet, or when the one in hand is `refused`. */
   accessToken(accountId: string, refused?: string): Promise<string>;
-  /** Forgets the account's tokens and asks the server to end its sign-in. */
+  /** Forgets the account's tokens and queues the end of its sign-in. */
   discard(accountId: string): Promise<void>;
 }
 
@@ -17,9 +18,10 @@ function secretKey(accountId: string): string {
 /** Refresh tokens live in the phone's secure storage, and access tokens only in memory. */
 export function createTokenStore(
   serverUrl: string,
-  secrets: KeyValueStore,
+  device: Device,
   onSignInEnded: (accountId: string) => Promise<void>,
 ): TokenStore {
+  const { secrets } = device;
   const accessTokens = new Map<string, string>();
   const refreshes = new Map<string, Promise<string>>();
 
@@ -29,19 +31,22 @@ export function createTokenStore(
   }
 
   async function exchange(accountId: string): Promise<string> {
+    const refreshToken = await secrets.getItem(secretKey(accountId));
+    // The account may be removed, or signed in afresh, while the request is out.
+    const isStillCurrent = async (): Promise<boolean> =>
+      (await secrets.getItem(secretKey(accountId))) === refreshToken;
+
     try {
-      const refreshToken = await secrets.getItem(secretKey(accountId));
       if (!refreshToken) throw new ApiError(401, { code: 'sign_in_ended', message: '' });
 
       const tokens = await callPublic(serverUrl, 'en', refresh, { refreshToken });
-      await save(accountId, tokens);
+      if (await isStillCurrent()) await save(accountId, tokens);
       return tokens.accessToken;
     } catch (error) {
       // Only this one refusal ends a sign-in. A dead network or a proxy's error page never does.
-      if (error instanceof ApiError && error.code === 'sign_in_ended') await onSignInEnded(accountId);
+      const hasEnded = error instanceof ApiError && error.code === 'sign_in_ended';
+      if (hasEnded && (await isStillCurrent())) await onSignInEnded(accountId);
       throw error;
-    } finally {
-      refreshes.delete(accountId);
     }
   }
 
@@ -52,17 +57,18 @@ export function createTokenStore(
       const current = accessTokens.get(accountId);
       if (current && current !== refused) return current;
 
-      const refreshing = refreshes.get(accountId) ?? exchange(accountId);
+      const refreshing =
+        refreshes.get(accountId) ?? exchange(accountId).finally(() => refreshes.delete(accountId));
       refreshes.set(accountId, refreshing);
       return refreshing;
     },
 
     async discard(accountId) {
       const refreshToken = await secrets.getItem(secretKey(accountId));
-      accessTokens.delete(accountId);
-      await secrets.removeItem(secretKey(accountId));
+      if (refreshToken) await queueFarewell(device, refreshToken);
 
-      if (refreshToken) await Promise.allSettled([callPublic(serverUrl, 'en', signOut, { refreshToken })]);
+      await secrets.removeItem(secretKey(accountId));
+      accessTokens.delete(accountId);
     },
   };
 }

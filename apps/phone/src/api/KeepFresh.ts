@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { useDevice } from '../device/device.ts';
 import { useApi } from './api.ts';
 import { openLiveSocket } from './liveSocket.ts';
-import { refreshAfter } from './queryKeys.ts';
+import { refreshAfter, refreshEverything } from './queryKeys.ts';
 
 /** Holds the live socket while the app is in front and has a network, and refetches each time it connects. */
 export function KeepFresh(): null {
@@ -17,17 +17,20 @@ export function KeepFresh(): null {
   useEffect(() => watchNetwork(setHasNetwork), [watchNetwork]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => setIsInFront(state !== 'background'));
+    const subscription = AppState.addEventListener('change', (state) => {
+      setIsInFront(state !== 'background');
+      if (state === 'active') refreshEverything(client);
+    });
     return () => subscription.remove();
-  }, []);
+  }, [client]);
 
   useEffect(() => {
     if (!hasNetwork) api.connection.setState({ isOnline: false });
     if (!hasNetwork || !isInFront) return undefined;
 
     return openLiveSocket(api, {
-      onConnected: () => void client.cancelQueries().then(() => client.invalidateQueries()),
-      onEvent: (event) => void refreshAfter(client, [event]),
+      onConnected: () => refreshEverything(client),
+      onEvent: (event) => refreshAfter(client, [event]),
     });
   }, [api, client, hasNetwork, isInFront]);
 

@@ -47,7 +47,9 @@ export function openLiveSocket(api: Api, handlers: Handlers): () => void {
     after(SILENCE_LIMIT_MS, () => retry());
 
     if (message.type === 'changed') handlers.onEvent(message);
-    if (message.type === 'ready') {
+
+    // A request can fail while the socket survives. Its next sign of life then shows that the network is back.
+    if (message.type === 'ready' || !api.connection.getState().isOnline) {
       failures = 0;
       handlers.onConnected();
     }

@@ -59,7 +59,7 @@ export function useCall<Declared extends Endpoint>(
   const api = useApi();
   const client = useQueryClient();
   const refresh = (): void =>
-    void refreshAfter(
+    refreshAfter(
       client,
       endpoint.topics.map((topic) => ({ topic })),
     );

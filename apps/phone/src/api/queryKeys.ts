@@ -1,6 +1,6 @@
 import type { Endpoint } from '@studio/domain/api/endpoint';
 import type { LiveEvent } from '@studio/domain/api/topics';
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
 
 const endpointKey = z.tuple(
@@ -23,13 +23,28 @@ function isTouchedBy({ topic, about = {} }: LiveEvent, queryKey: QueryKey): bool
   return topics.includes(topic) && !namesAnotherRecord;
 }
 
-/** Refetches the reads on screen that a change touches, and marks the others to refetch when they next show. */
-export async function refreshAfter(client: QueryClient, events: LiveEvent[]): Promise<void> {
-  const touched = {
-    predicate: ({ queryKey }: { queryKey: QueryKey }) => events.some((event) => isTouchedBy(event, queryKey)),
-  };
+/**
+ * A fetch that is under way may have been answered before the change, so one more follows it. Cancelling it
+ * instead would starve a slow network of answers while changes keep coming.
+ */
+async function refreshQuery(client: QueryClient, query: Query): Promise<void> {
+  await Promise.allSettled([query.promise]);
+  await client.invalidateQueries({ predicate: (candidate) => candidate === query }, { cancelRefetch: false });
+}
 
-  // A first fetch that is under way may have been answered before the change, and invalidating keeps it.
-  await client.cancelQueries(touched);
-  await client.invalidateQueries(touched);
+/** Refetches the reads that are on screen, and marks the others to refetch when they next show. */
+function refresh(client: QueryClient, queries: Query[]): void {
+  for (const query of queries) {
+    if (query.isActive() || query.state.fetchStatus !== 'idle') void refreshQuery(client, query);
+    else query.invalidate();
+  }
+}
+
+export function refreshAfter(client: QueryClient, events: LiveEvent[]): void {
+  const predicate = ({ queryKey }: Query): boolean => events.some((event) => isTouchedBy(event, queryKey));
+  refresh(client, client.getQueryCache().findAll({ predicate }));
+}
+
+export function refreshEverything(client: QueryClient): void {
+  refresh(client, client.getQueryCache().getAll());
 }

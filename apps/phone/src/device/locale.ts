@@ -5,7 +5,7 @@ import { I18nManager } from 'react-native';
 
 export interface Locale {
   phoneLanguage(): Language;
-  /** May restart the app, so save whatever matters first. */
+  /** A change restarts the app and never returns, so save whatever matters first. */
   setRightToLeft(isRightToLeft: boolean): Promise<void>;
 }
 
@@ -18,5 +18,7 @@ export const locale: Locale = {
     I18nManager.allowRTL(isRightToLeft);
     I18nManager.forceRTL(isRightToLeft);
     await reloadAppAsync('The layout direction changed');
+    // The reload has only been asked for. Whatever the caller does next belongs after it.
+    await new Promise(() => undefined);
   },
 };

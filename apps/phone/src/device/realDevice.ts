@@ -7,6 +7,7 @@ import { locale } from './locale.ts';
 import { watchNetwork } from './network.ts';
 import { permissions } from './permissions.ts';
 import { photos } from './photos.ts';
+import { push } from './push.ts';
 import { secrets, storage } from './storage.ts';
 
 export const realDevice: Device = {
@@ -17,6 +18,7 @@ export const realDevice: Device = {
   locale,
   permissions,
   photos,
+  push,
   secrets,
   storage,
   watchNetwork,

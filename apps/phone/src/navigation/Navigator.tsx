@@ -1,8 +1,17 @@
-import { createStaticNavigation, DefaultTheme, type Theme } from '@react-navigation/native';
+import {
+  createStaticNavigation,
+  DefaultTheme,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { markRead } from '@studio/domain/notifications/endpoints';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useWrite } from '../api/queries.ts';
+import type { TappedPush } from '../features/push/useTappedPush.ts';
 import { useDirection } from '../language/language.ts';
 import { fontFamily, typography, useColors, useScheme } from '../ui/theme.ts';
+import { openNotification } from './openNotification.ts';
 import { screens } from './screens.ts';
 
 const rootStack = createNativeStackNavigator({
@@ -37,6 +46,26 @@ function useNavigationTheme(): Theme {
   return { ...DefaultTheme, dark: useScheme() === 'dark', colors };
 }
 
-export function Navigator(): ReactElement {
-  return <Navigation theme={useNavigationTheme()} direction={useDirection()} />;
+export function Navigator({ tappedPush }: { tappedPush: TappedPush | undefined }): ReactElement {
+  const navigation = useNavigationContainerRef();
+  const { mutate: markAsRead } = useWrite(markRead);
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (!isReady || !tappedPush) return;
+    const { kind, refId, finish } = tappedPush;
+
+    openNotification(navigation, { kind, refId });
+    markAsRead({ kind, refId });
+    finish();
+  }, [isReady, tappedPush, navigation, markAsRead]);
+
+  return (
+    <Navigation
+      ref={navigation}
+      onReady={() => setIsReady(true)}
+      theme={useNavigationTheme()}
+      direction={useDirection()}
+    />
+  );
 }

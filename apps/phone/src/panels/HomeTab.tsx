@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useAccount } from '../accounts/hooks.ts';
+import { PushPermissionCard } from '../features/push/PushPermissionCard.tsx';
 import { Screen } from '../ui/index.ts';
 import { PANELS } from './panels.ts';
 import { Shortcuts } from './Shortcuts.tsx';
@@ -11,6 +12,7 @@ export function HomeTab(): ReactElement {
     <Screen>
       {Lead && <Lead />}
       {shortcuts.length > 0 && <Shortcuts links={shortcuts} />}
+      <PushPermissionCard />
       {cards.map((HomeCard, position) => (
         <HomeCard key={position} />
       ))}

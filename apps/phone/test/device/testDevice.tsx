@@ -2,6 +2,7 @@ import { TextInput } from 'react-native';
 import type { DatePickerProps } from '../../src/device/DatePicker.tsx';
 import type { Device } from '../../src/device/device.ts';
 import type { Network } from '../network.ts';
+import { fakePush } from './fakePush.ts';
 import { memoryFiles } from './memoryFiles.ts';
 import { memoryStore } from './memoryStore.ts';
 import { grantedPermission, testAudio } from './testAudio.ts';
@@ -22,6 +23,7 @@ export function testDevice(network: Network) {
     locale: { phoneLanguage: jest.fn(() => 'en'), setRightToLeft: jest.fn() },
     permissions: { camera: grantedPermission(), microphone: grantedPermission() },
     photos: { pick: jest.fn(async () => []), take: jest.fn(async () => undefined) },
+    push: fakePush(),
     secrets: memoryStore(),
     storage: memoryStore(),
     watchNetwork: network.watch,

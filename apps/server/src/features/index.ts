@@ -6,5 +6,6 @@ import { email } from './email/feature.ts';
 import { episodes } from './episodes/feature.ts';
 import { notifications } from './notifications/feature.ts';
 import { people } from './people/feature.ts';
+import { push } from './push/feature.ts';
 
-export const features: Feature[] = [auth, clients, company, email, episodes, notifications, people];
+export const features: Feature[] = [auth, clients, company, email, episodes, notifications, people, push];

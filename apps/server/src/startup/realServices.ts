@@ -1,9 +1,11 @@
 import { openDiskMediaStore } from '../services/diskMediaStore.ts';
+import { createExpoPushSender } from '../services/expoPushSender.ts';
 import type { Services } from '../services/services.ts';
 import type { Settings } from './settings.ts';
 
 export async function realServices(settings: Settings): Promise<Services> {
   return {
     media: await openDiskMediaStore(settings.MEDIA_DIR),
+    push: createExpoPushSender(settings.EXPO_ACCESS_TOKEN),
   };
 }

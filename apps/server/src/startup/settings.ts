@@ -18,6 +18,7 @@ const productionSettings = z.object({
   MEDIA_DIR: z.string({ error: 'the folder that keeps uploaded files' }).min(1),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSetting,
+  EXPO_ACCESS_TOKEN: z.string().optional(),
   TRUSTED_PROXIES: z.string().optional(),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error'], { error: 'debug, info, warn or error' })

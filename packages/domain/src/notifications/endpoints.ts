@@ -40,17 +40,17 @@ export const countUnread = endpoint({
 
 export const markRead = endpoint({
   method: 'POST',
-  path: '/notifications/:notificationId/read',
-  summary: 'Mark one notification as read',
+  path: '/notifications/read',
+  summary: 'Mark the notifications of one kind about one record as read',
   roles: ALL_ROLES,
   topics: ['notifications'],
-  input: z.object({ notificationId: id }),
+  input: z.object({ kind: z.string().max(60), refId: id }),
   output: noOutput,
 });
 
 export const markAllRead = endpoint({
   method: 'POST',
-  path: '/notifications/read',
+  path: '/notifications/read-all',
   summary: 'Mark a whole feed as read',
   roles: ALL_ROLES,
   topics: ['notifications'],

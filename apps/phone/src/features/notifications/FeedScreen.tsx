@@ -22,6 +22,7 @@ import {
   Screen,
   Text,
 } from '../../ui/index.ts';
+import { PushPermissionCard } from '../push/PushPermissionCard.tsx';
 import { FEED_ICONS } from './FeedButtons.tsx';
 import { useText } from './text.ts';
 
@@ -33,7 +34,7 @@ function NotificationRow({ notification, feed }: { notification: Notification; f
   const isUnread = notification.readAt === null;
 
   function open(): void {
-    if (isUnread) read.mutate({ notificationId: notification.id });
+    if (isUnread) read.mutate({ kind: notification.kind, refId: notification.refId });
     openNotification(navigation, notification);
   }
 
@@ -73,7 +74,12 @@ export function FeedScreen({ route }: StaticScreenProps<{ feed: Feed }>): ReactE
     >
       <QueryList
         query={notifications}
-        header={readAll.error && <ErrorText error={readAll.error} />}
+        header={
+          <>
+            <PushPermissionCard evenIfBlocked />
+            <ErrorText error={readAll.error} />
+          </>
+        }
         empty={<EmptyState icon={FEED_ICONS[feed]} hint={t(`${feed}Hint`)} />}
         renderRow={(notification) => <NotificationRow notification={notification} feed={feed} />}
       />

@@ -1,7 +1,7 @@
 import * as endpoints from '@studio/domain/notifications/endpoints';
 import type { Feature } from '../../feature.ts';
 import { route, writeRoute } from '../../http/route.ts';
-import { markAllRead, markRead } from './markRead.ts';
+import { markRead } from './markRead.ts';
 import { countUnread, listNotifications } from './readNotifications.ts';
 
 export const notifications: Feature = {
@@ -9,6 +9,6 @@ export const notifications: Feature = {
     route(endpoints.listNotifications, listNotifications),
     route(endpoints.countUnread, countUnread),
     writeRoute(endpoints.markRead, markRead),
-    writeRoute(endpoints.markAllRead, markAllRead),
+    writeRoute(endpoints.markAllRead, markRead),
   ],
 };

@@ -1,31 +1,23 @@
 import type { Feed } from '@studio/domain/notifications/endpoints';
 import type { WriteContext } from '../../context.ts';
-import { notFound } from '../../http/refusals.ts';
 import { announce } from '../../live/announce.ts';
 
+/** Marks those of the caller's notifications that match every field given. */
 export async function markRead(
   { tx, actor, now }: WriteContext,
-  { notificationId }: { notificationId: string },
+  which: { feed?: Feed; kind?: string; refId?: string },
 ): Promise<void> {
-  await tx
-    .updateTable('notifications')
-    .set(({ fn, val }) => ({ readAt: fn.coalesce('readAt', val(now)) }))
-    .where('id', '=', notificationId)
-    .where('userId', '=', actor.id)
-    .returning('id')
-    .executeTakeFirstOrThrow(notFound);
-
-  await announce(tx, { topic: 'notifications' }, { userIds: [actor.id] });
-}
-
-export async function markAllRead({ tx, actor, now }: WriteContext, { feed }: { feed: Feed }): Promise<void> {
-  await tx
+  const { numUpdatedRows } = await tx
     .updateTable('notifications')
     .set({ readAt: now })
-    .where('userId', '=', actor.id)
-    .where('feed', '=', feed)
+    .where((where) => where.and({ ...which, userId: actor.id }))
     .where('readAt', 'is', null)
-    .execute();
+    .executeTakeFirst();
 
-  await announce(tx, { topic: 'notifications' }, { userIds: [actor.id] });
+  if (numUpdatedRows > 0) await announce(tx, { topic: 'notifications' }, { userIds: [actor.id] });
+}
+
+/** For when the caller has looked at the record itself. */
+export function markReadAbout(context: WriteContext, refId: string): Promise<void> {
+  return markRead(context, { refId });
 }
