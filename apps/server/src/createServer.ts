@@ -2,6 +2,7 @@ import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Runtime } from './context.ts';
 import { features } from './features/index.ts';
+import { trashRoutes } from './features/trash/routes.ts';
 import { answerErrors } from './http/errors.ts';
 import { serveHealth } from './http/health.ts';
 import { serveOpenApi } from './http/openApi.ts';
@@ -20,6 +21,7 @@ const mediaPurposes = features.flatMap((feature) => feature.mediaPurposes ?? [])
 export const allRoutes: Route[] = [
   ...features.flatMap((feature) => feature.routes),
   finishUploadRoute(mediaPurposes),
+  ...trashRoutes(features.flatMap((feature) => feature.trashKinds ?? [])),
 ];
 
 export interface ServerOptions {

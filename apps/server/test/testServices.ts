@@ -1,4 +1,5 @@
 import { fakeMessageChannel } from '@studio/dev-server/fakeMessageChannel';
+import { fakePaymentGateway } from '@studio/dev-server/fakePaymentGateway';
 import { openDiskMediaStore } from '../src/services/diskMediaStore.ts';
 import { fakePushSender } from './fakePushSender.ts';
 
@@ -7,5 +8,6 @@ export async function testServices(mediaFolder: string) {
     media: await openDiskMediaStore(mediaFolder),
     push: fakePushSender(),
     messageChannel: fakeMessageChannel(),
+    paymentGateway: fakePaymentGateway('https://cards.example'),
   };
 }

@@ -6,6 +6,7 @@ import { watchNetwork } from './network.ts';
 import { locale } from './PhoneFrame.tsx';
 import { push } from './push.ts';
 import { storage } from './storage.ts';
+import { openCardPage, printer } from './windows.ts';
 
 const PHOTO_TYPES = 'image/jpeg,image/png,image/webp';
 
@@ -15,11 +16,13 @@ export const previewDevice: Device = {
   DatePicker,
   files,
   locale,
+  openCardPage,
   permissions,
   photos: {
     pick: (limit) => pickFiles(PHOTO_TYPES, limit),
     take: async () => (await pickFiles(PHOTO_TYPES, 1))[0],
   },
+  printer,
   push,
   secrets: storage,
   storage,

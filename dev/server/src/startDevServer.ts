@@ -10,10 +10,12 @@ import { requireFfmpeg } from '@studio/server/startup/requireFfmpeg';
 import { serve } from '@studio/server/startup/serve';
 import { parseSettings, portSetting } from '@studio/server/startup/settings';
 import { z } from 'zod';
+import { cardPagesUrl, serveCardPages } from './cardPages.ts';
 import { createDatabase, localDatabaseUrl, requireDatabaseServer } from './databases.ts';
 import { describeDemoSignIns } from './demo/people.ts';
 import { seedDemoCompany } from './demo/seedDemoCompany.ts';
 import { devServices } from './devServices.ts';
+import { fakePaymentGateway } from './fakePaymentGateway.ts';
 import { serveLocalPushes } from './localPush.ts';
 
 const DATA_FOLDER = path.join(import.meta.dirname, '../../../.data');
@@ -42,9 +44,10 @@ export async function startDevServer(host: string): Promise<number> {
   await createDatabase(databaseUrl);
 
   const services = await devServices(mediaFolder);
+  const paymentGateway = fakePaymentGateway(cardPagesUrl(host, port));
   const runtime = await openRuntime({
     databaseUrl,
-    services,
+    services: { ...services, paymentGateway },
     secretKey: await devSecretKey(),
     log: createLog('warn'),
   });
@@ -54,6 +57,7 @@ export async function startDevServer(host: string): Promise<number> {
   // A phone needs no CORS. The preview, which is a page on another port, does.
   await app.register(cors, { origin: true, methods: '*', maxAge: 3600 });
   serveLocalPushes(app);
+  serveCardPages(app, paymentGateway);
   await serve(app, runtime, { host, port });
 
   console.log(`\n${describeDemoSignIns()}\n`);

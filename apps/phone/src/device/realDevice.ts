@@ -1,4 +1,5 @@
 import { audio } from './audio.ts';
+import { openCardPage } from './cardPage.ts';
 import { confirm } from './confirm.ts';
 import { DatePicker } from './DatePicker.tsx';
 import type { Device } from './device.ts';
@@ -7,6 +8,7 @@ import { locale } from './locale.ts';
 import { watchNetwork } from './network.ts';
 import { permissions } from './permissions.ts';
 import { photos } from './photos.ts';
+import { printer } from './printer.ts';
 import { push } from './push.ts';
 import { secrets, storage } from './storage.ts';
 
@@ -17,7 +19,9 @@ export const realDevice: Device = {
   files,
   locale,
   permissions,
+  openCardPage,
   photos,
+  printer,
   push,
   secrets,
   storage,

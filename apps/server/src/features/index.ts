@@ -2,10 +2,33 @@ import type { Feature } from '../feature.ts';
 import { auth } from './auth/feature.ts';
 import { clients } from './clients/feature.ts';
 import { company } from './company/feature.ts';
+import { contracts } from './contracts/feature.ts';
+import { dollarRates } from './dollarRates/feature.ts';
 import { email } from './email/feature.ts';
 import { episodes } from './episodes/feature.ts';
+import { notes } from './notes/feature.ts';
 import { notifications } from './notifications/feature.ts';
+import { payments } from './payments/feature.ts';
 import { people } from './people/feature.ts';
+import { platformAccounts } from './platformAccounts/feature.ts';
 import { push } from './push/feature.ts';
+import { receipts } from './receipts/feature.ts';
+import { subscribers } from './subscribers/feature.ts';
 
-export const features: Feature[] = [auth, clients, company, email, episodes, notifications, people, push];
+export const features: Feature[] = [
+  auth,
+  clients,
+  company,
+  contracts,
+  dollarRates,
+  email,
+  episodes,
+  notes,
+  notifications,
+  payments,
+  people,
+  platformAccounts,
+  push,
+  receipts,
+  subscribers,
+];

@@ -1,5 +1,6 @@
 import type { MediaStore } from './MediaStore.ts';
 import type { MessageChannel } from './MessageChannel.ts';
+import type { PaymentGateway } from './PaymentGateway.ts';
 import type { PushSender } from './PushSender.ts';
 
 /** Everything outside the process and its database. Each entry point hands its own in. */
@@ -8,4 +9,6 @@ export interface Services {
   push: PushSender;
   /** Absent on a server without mail settings. */
   messageChannel?: MessageChannel;
+  /** Absent on a server without gateway settings. */
+  paymentGateway?: PaymentGateway;
 }

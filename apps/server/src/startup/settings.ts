@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { gatewaySettings } from './gatewaySettings.ts';
 import { StartupProblem } from './StartupProblem.ts';
 
 const MIN_SECRET_LENGTH = 32;
@@ -23,6 +24,7 @@ const productionSettings = z.object({
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error'], { error: 'debug, info, warn or error' })
     .default('info'),
+  ...gatewaySettings.shape,
 });
 export type Settings = z.infer<typeof productionSettings>;
 

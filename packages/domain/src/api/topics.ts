@@ -1,5 +1,15 @@
 /** The kinds of data that can change. A change to one makes phones refetch the reads that list it. */
-export type Topic = 'clients' | 'company' | 'episodes' | 'notifications' | 'people';
+export type Topic =
+  | 'clientMoney'
+  | 'clients'
+  | 'company'
+  | 'dollarRates'
+  | 'episodes'
+  | 'notes'
+  | 'notifications'
+  | 'people'
+  | 'platformAccounts'
+  | 'trash';
 
 export interface LiveEvent {
   topic: Topic;

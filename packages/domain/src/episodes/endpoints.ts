@@ -73,6 +73,8 @@ export const createEpisodes = endpoint({
   input: z.object({
     id,
     clientId: id,
+    /** The client's current contract when it is left out, and none when it is null. */
+    contractId: id.nullish(),
     titles: z.array(shortText).min(1).max(MAX_EPISODES_AT_ONCE),
     team: seating.default({}),
   }),
@@ -82,12 +84,13 @@ export const createEpisodes = endpoint({
 export const updateEpisode = endpoint({
   method: 'PUT',
   path: '/episodes/:episodeId',
-  summary: "Change an episode's title, deadline or team. What is left out stays as it is",
+  summary: "Change an episode's title, deadline, contract or team. What is left out stays as it is",
   roles: PLANNERS,
   topics: ['episodes'],
   input: oneEpisode.extend({
     title: shortText.optional(),
     dueAt: instant.optional(),
+    contractId: id.nullish(),
     team: seating.default({}),
   }),
   output: noOutput,

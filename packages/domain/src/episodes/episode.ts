@@ -64,6 +64,7 @@ export const team = z.record(z.enum(SEATS), named.nullable());
 export type Team = z.infer<typeof team>;
 
 export const episode = episodeSummary.extend({
+  contractId: id.nullable(),
   team,
   filmingStartedAt: instant.nullable(),
   postUrl: z.string().nullable(),

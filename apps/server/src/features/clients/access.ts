@@ -7,6 +7,8 @@ import type { DB } from '../../database/tables.ts';
 import { notFound } from '../../http/refusals.ts';
 import type { Audience } from '../../live/announce.ts';
 
+export type ClientRow = Selectable<DB['clients']>;
+
 const SEE_EVERY_CLIENT: Role[] = ['operations', 'sales', 'accounts', 'management'];
 
 export function visibleClients(db: Database, actor: Actor): SelectQueryBuilder<DB, 'clients', object> {
@@ -17,11 +19,7 @@ export function visibleClients(db: Database, actor: Actor): SelectQueryBuilder<D
   return clients.where(NO_ROW);
 }
 
-export function lockVisibleClient(
-  tx: Tx,
-  actor: Actor,
-  clientId: string,
-): Promise<Selectable<DB['clients']>> {
+export function lockVisibleClient(tx: Tx, actor: Actor, clientId: string): Promise<ClientRow> {
   return visibleClients(tx, actor)
     .selectAll()
     .where('clients.id', '=', clientId)

@@ -8,6 +8,7 @@ import { isRetry } from '../../database/isRetry.ts';
 import { lockVisibleClient } from '../clients/access.ts';
 import { notify } from '../notifications/notify.ts';
 import { announceEpisode } from './access.ts';
+import { contractForEpisodes } from './contract.ts';
 import { episodeNotice } from './notices.ts';
 import { lastTeamOf, seatColumns } from './team.ts';
 import { deadlineOnEntering, recordStageEvent } from './timeline.ts';
@@ -16,11 +17,12 @@ type NewEpisodes = InputOf<typeof endpoints.createEpisodes>;
 
 async function insertEpisodes(
   context: WriteContext,
-  { id: batchId, clientId, titles, team }: NewEpisodes,
+  { id: batchId, clientId, contractId: chosenContractId, titles, team }: NewEpisodes,
 ): Promise<void> {
   const { tx, actor, now } = context;
   await lockVisibleClient(tx, actor, clientId);
 
+  const contractId = await contractForEpisodes(context, clientId, chosenContractId);
   const lastTeam = await lastTeamOf(tx, clientId);
   const lastSeating = Object.fromEntries(SEATS.map((seat) => [seat, lastTeam[seat]?.id]));
   const seats = await seatColumns(tx, { ...lastSeating, ...team });
@@ -33,6 +35,7 @@ async function insertEpisodes(
       titles.map((title) => ({
         batchId,
         clientId,
+        contractId,
         title,
         searchText: foldForSearch(title),
         dueAt,

@@ -1,0 +1,38 @@
+import type { ContractSummary } from '@studio/domain/contracts/contract';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Actor } from '../../context.ts';
+import type { Database, Tx } from '../../database/connect.ts';
+import type { DB } from '../../database/tables.ts';
+import { announce } from '../../live/announce.ts';
+import { audienceOfClient, visibleClients, type ClientRow } from '../clients/access.ts';
+import { staffAssignedTo } from '../clients/assigned.ts';
+import { contractSummaries } from './figures.ts';
+
+export function visibleContracts(
+  db: Database,
+  actor: Actor,
+): SelectQueryBuilder<DB, 'contracts', ContractSummary> {
+  return contractSummaries(db).where(
+    'contracts.clientId',
+    'in',
+    visibleClients(db, actor).select('clients.id'),
+  );
+}
+
+/**
+ * Every change to a client's money holds the client's row, so that changes take turns and each is checked
+ * against the true balance. `lockVisibleClient` takes the same lock.
+ */
+export function lockMoneyOf(tx: Tx, clientId: string): Promise<ClientRow> {
+  return tx
+    .selectFrom('clients')
+    .selectAll()
+    .where('id', '=', clientId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+}
+
+export async function announceMoney(db: Database, clientId: string): Promise<void> {
+  const audience = { ...audienceOfClient(clientId), userIds: await staffAssignedTo(db, clientId) };
+  await announce(db, { topic: 'clientMoney', about: { clientId } }, audience);
+}

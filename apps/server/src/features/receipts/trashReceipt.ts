@@ -1,0 +1,45 @@
+import type { Deletion } from '@studio/domain/trash/endpoints';
+import type { WriteContext } from '../../context.ts';
+import type { Tx } from '../../database/connect.ts';
+import { notFound } from '../../http/refusals.ts';
+import { announceMoney } from '../contracts/access.ts';
+import { changeCredit, lockCredit } from '../contracts/credits.ts';
+import { lineOf, moneyText } from '../contracts/notices.ts';
+import { moveToTrash, type TrashKind } from '../trash/moveToTrash.ts';
+import { placeTakings, requireNoneStanding } from './checks.ts';
+
+function paperOf(tx: Tx, id: string): Promise<{ number: string; originalId: string }> {
+  return tx
+    .selectFrom('receipts')
+    .select(['number', 'originalId'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+}
+
+export const trashedReceipt: TrashKind = {
+  name: 'receipt',
+  label: { en: 'Receipt', ar: 'وصل قبض' },
+  bin: 'accounts',
+
+  async restore({ tx }, id) {
+    const credit = await lockCredit(tx, 'receipt', id);
+
+    await requireNoneStanding(tx, (await paperOf(tx, id)).originalId);
+    const { credited } = await placeTakings(tx, { ...credit, paid: credit });
+
+    await changeCredit(tx, credit, { deletedAt: null, credited });
+    await announceMoney(tx, credit.clientId);
+  },
+};
+
+export async function trashReceipt(context: WriteContext, deletion: Deletion): Promise<void> {
+  const { tx, now } = context;
+  const credit = await lockCredit(tx, 'receipt', deletion.id);
+  if (credit.deletedAt) throw notFound();
+
+  await changeCredit(tx, credit, { deletedAt: now });
+
+  const { number } = await paperOf(tx, credit.id);
+  await moveToTrash(context, trashedReceipt, deletion, lineOf(number, credit.clientName, moneyText(credit)));
+  await announceMoney(tx, credit.clientId);
+}
