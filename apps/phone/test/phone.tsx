@@ -16,6 +16,14 @@ export async function newPhone(company: Company) {
   const device = testDevice(network);
   let app: RenderResult | undefined;
 
+  /** Testing Library would print the whole tree, which buries what a person would see. */
+  function missing(name: Name) {
+    return () => {
+      const texts = phone.screen.queryAllByText(/./).map((text) => text.children.join(''));
+      throw new Error(`"${name}" did not appear. The screen shows: ${texts.join(' | ')}`);
+    };
+  }
+
   const phone = {
     device,
     network,
@@ -36,20 +44,23 @@ export async function newPhone(company: Company) {
     },
 
     /** Fails unless the text comes into view. */
-    see: async (text: Name) => (await phone.screen.findAllByText(text))[0],
+    see: async (text: Name) => (await phone.screen.findAllByText(text).catch(missing(text)))[0],
 
     /** Of several with that name it takes the last, which is the one on a sheet that is open. */
     async tap(name: Name) {
-      await fireEvent.press((await phone.screen.findAllByRole(TAPPABLE, { name, disabled: false })).at(-1));
+      const matches = await phone.screen
+        .findAllByRole(TAPPABLE, { name, disabled: false })
+        .catch(missing(name));
+      await fireEvent.press(matches.at(-1));
     },
 
     async type(label: Name, text: string) {
-      await fireEvent.changeText(await phone.screen.findByLabelText(label), text);
+      await fireEvent.changeText(await phone.screen.findByLabelText(label).catch(missing(label)), text);
     },
 
     async choose(field: Name, option: Name) {
       await phone.tap(field);
-      await phone.tap(option);
+      await phone.tap(new RegExp(option));
     },
 
     async pickDate(field: Name, time: string) {

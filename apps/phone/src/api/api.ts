@@ -49,30 +49,30 @@ export function createApi({ serverUrl, tokens, store }: Accounts, accountId: str
     }
   }
 
-  async function sendNotingConnection<Body>(
-    request: HttpRequest,
-    options?: SendOptions,
-  ): Promise<Reply<Body>> {
+  async function notingConnection<Result>(attempt: Promise<Result>, signal?: AbortSignal): Promise<Result> {
     try {
-      const reply = await sendRefreshingOnce<Body>(request, options);
-      connection.setState({ isOnline: true });
-      return reply;
+      return await attempt;
     } catch (error) {
-      if (!options?.signal?.aborted) connection.setState({ isOnline: !(error instanceof Unreachable) });
+      if (!signal?.aborted) connection.setState({ isOnline: !(error instanceof Unreachable) });
       throw error;
     }
+  }
+
+  async function sendAsAccount<Body>(request: HttpRequest, options?: SendOptions): Promise<Reply<Body>> {
+    const reply = await notingConnection(sendRefreshingOnce<Body>(request, options), options?.signal);
+    connection.setState({ isOnline: true });
+    return reply;
   }
 
   return {
     serverUrl,
     connection,
-    send: sendNotingConnection,
-    accessToken: (refused) => tokens.accessToken(accountId, refused),
+    send: sendAsAccount,
+    accessToken: (refused) => notingConnection(tokens.accessToken(accountId, refused)),
     mediaUrl: (link, fileName) => `${serverUrl}${link.path}/${fileName}`,
 
     async call(endpoint, input, options) {
-      return (await sendNotingConnection<OutputOf<typeof endpoint>>(requestFor(endpoint, input), options))
-        .body;
+      return (await sendAsAccount<OutputOf<typeof endpoint>>(requestFor(endpoint, input), options)).body;
     },
   };
 }
