@@ -49,7 +49,7 @@ export async function createServer(runtime: Runtime, options: ServerOptions): Pr
   serveMedia(app, runtime, mediaPurposes);
 
   // Each of these gets a scope of its own, in which it may change how bodies are parsed.
-  await app.register(async (scope) => receiveUploads(scope, runtime, mediaPurposes));
+  await app.register(async (scope) => receiveUploads(scope, runtime, mediaPurposes, options.databaseUrl));
   for (const { rawRoutes } of features) {
     if (rawRoutes) await app.register(async (scope) => rawRoutes(scope, runtime));
   }

@@ -14,6 +14,9 @@ import { platformAccounts } from './platformAccounts/feature.ts';
 import { push } from './push/feature.ts';
 import { receipts } from './receipts/feature.ts';
 import { subscribers } from './subscribers/feature.ts';
+import { uploads } from './uploads/feature.ts';
+import { videos } from './videos/feature.ts';
+import { workload } from './workload/feature.ts';
 
 export const features: Feature[] = [
   auth,
@@ -31,4 +34,7 @@ export const features: Feature[] = [
   push,
   receipts,
   subscribers,
+  uploads,
+  videos,
+  workload,
 ];

@@ -24,6 +24,7 @@ export async function beginUpload(
     throw refusal('file_too_large', { megabytes: formatNumber(Math.floor(maxBytes / BYTES_PER_MEGABYTE)) });
 
   const hasBegun = (await bytesReceived(services.media, target.id)) !== undefined;
+  const hasRoom = await services.media.hasRoomFor(size);
 
   await inTransaction(context, async (writing) => {
     const { tx } = writing;
@@ -32,7 +33,7 @@ export async function beginUpload(
     await tx
       .insertInto('media')
       .values({ id: target.id, ownerId: actor.id, purpose: purpose.name, refId, size, createdAt: now })
-      .onConflict((conflict) => conflict.doNothing())
+      .onConflict((conflict) => conflict.column('id').doUpdateSet({ lastChunkAt: now }))
       .execute();
 
     const media = await findOwnMedia(tx, actor, target.id);
@@ -40,5 +41,6 @@ export async function beginUpload(
     if (media.storedAt) throw refusal('already_uploaded');
     // Creating it again would empty the file.
     if (hasBegun) throw refusal('upload_in_progress');
+    if (!hasRoom) throw refusal('storage_full');
   });
 }

@@ -1,16 +1,22 @@
 import { finishUpload } from '@studio/domain/media/endpoints';
 import { UPLOADS_PATH, uploadTarget } from '@studio/domain/media/tus';
 import { ALL_ROLES } from '@studio/domain/people/roles';
-import { Metadata, Server } from '@tus/server';
+import { addTime } from '@studio/domain/time/calendar';
+import { ERRORS, Metadata, Server } from '@tus/server';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import type { Runtime } from '../context.ts';
+import type { RequestContext, Runtime } from '../context.ts';
 import { authorize } from '../http/authorize.ts';
 import { validate } from '../http/input.ts';
-import { notFound, refusal } from '../http/refusals.ts';
+import { notFound, refusal, type Refusal } from '../http/refusals.ts';
 import { beginUpload } from './beginUpload.ts';
 import { findOwnMedia } from './ownMedia.ts';
-import { purposeNamed, type MediaPurpose } from './purpose.ts';
+import { purposeNamed, type Media, type MediaPurpose } from './purpose.ts';
+import { refusal as mediaRefusal } from './refusals.ts';
+import { openUploadLocker } from './uploadLocker.ts';
+
+/** A chunk that has gone silent is cut off, so that it lets go of the upload's lock. */
+const SILENCE_LIMIT_MS = 60_000;
 
 const creationHeaders = z.object({
   'upload-length': z.string().regex(/^\d+$/).transform(Number),
@@ -25,18 +31,50 @@ function readMetadata(header: string): unknown {
   }
 }
 
+/** Tus words its errors as plain text, which the phone could not tell from a proxy's. */
+function refusalFor(error: Error | { status_code: number }): Refusal {
+  if (error === ERRORS.FILE_WRITE_ERROR) return mediaRefusal('storage_full');
+  if (error === ERRORS.INVALID_OFFSET) return mediaRefusal('upload_out_of_step');
+  if (!('status_code' in error) || error.status_code >= 500) return refusal('server_error');
+  if (error.status_code === 413) return refusal('too_large');
+  return [404, 410].includes(error.status_code) ? notFound() : refusal('bad_request');
+}
+
+async function noteActivity({ db, now }: RequestContext, media: Media): Promise<void> {
+  const isNoted = (media.lastChunkAt ?? media.createdAt) > addTime(now, { hours: -1 });
+  if (!isNoted) await db.updateTable('media').set({ lastChunkAt: now }).where('id', '=', media.id).execute();
+}
+
 /** The tus protocol, behind our own checks. GET is not routed, because tus would answer it with the file. */
-export function receiveUploads(app: FastifyInstance, runtime: Runtime, purposes: MediaPurpose[]): void {
+export function receiveUploads(
+  app: FastifyInstance,
+  runtime: Runtime,
+  purposes: MediaPurpose[],
+  databaseUrl: string,
+): void {
+  const locker = openUploadLocker(databaseUrl, runtime.log);
+  app.addHook('onClose', locker.close);
+
   const tus = new Server({
     path: UPLOADS_PATH,
     datastore: runtime.services.media.uploads,
+    locker,
     relativeLocation: true,
     namingFunction: (_request, metadata) => uploadTarget.parse(metadata).id,
+
+    onResponseError(request, error) {
+      const answer = refusalFor(error);
+      if (answer.status >= 500) runtime.log.warn({ err: error }, 'upload chunk failed');
+
+      const language = request.headers.get('accept-language')?.startsWith('ar') ? 'ar' : 'en';
+      return { status_code: answer.status, body: JSON.stringify(answer.bodyIn(language)) };
+    },
   });
 
   // Tus takes the upload's id from the end of the whole address, so it is given only the path that was checked.
   function handOver(request: FastifyRequest, reply: FastifyReply, checkedPath: string): Promise<void> {
     request.raw.url = checkedPath;
+    request.raw.setTimeout(SILENCE_LIMIT_MS);
     reply.hijack();
     return tus.handle(request.raw, reply.raw);
   }
@@ -57,11 +95,13 @@ export function receiveUploads(app: FastifyInstance, runtime: Runtime, purposes:
     method: ['HEAD', 'PATCH', 'DELETE'],
     url: `${UPLOADS_PATH}/:mediaId`,
     async handler(request, reply) {
-      const { db, actor, language } = await authorize(runtime, request, ALL_ROLES);
-      const { mediaId } = validate(finishUpload.input, request.params, language);
+      const context = await authorize(runtime, request, ALL_ROLES);
+      const { mediaId } = validate(finishUpload.input, request.params, context.language);
 
-      const media = await findOwnMedia(db, actor, mediaId);
+      const media = await findOwnMedia(context.db, context.actor, mediaId);
       if (!media || media.storedAt) throw notFound();
+
+      await noteActivity(context, media);
       await handOver(request, reply, `${UPLOADS_PATH}/${media.id}`);
     },
   });

@@ -17,6 +17,15 @@ export const refusal = defineRefusals({
     en: 'This upload has already begun. Resume it.',
     ar: 'بدأ رفع هذا الملف من قبل. تابع رفعه.',
   },
+  upload_out_of_step: {
+    en: 'The server holds a different part of this file. Resume the upload.',
+    ar: 'لدى الخادم جزء مختلف من هذا الملف. تابع الرفع.',
+  },
+  storage_full: {
+    status: 507,
+    en: "The server's disk is full or cannot be written to. Tell management, then try again.",
+    ar: 'قرص الخادم ممتلئ أو تتعذّر الكتابة عليه. أبلغ الإدارة ثم حاول مجدداً.',
+  },
   upload_incomplete: { en: 'The file has not arrived whole yet.', ar: 'لم يصل الملف كاملاً بعد.' },
   upload_missing: { en: 'The file was not uploaded. Add it again.', ar: 'لم يُرفع الملف. أضفه من جديد.' },
   not_an_image: {

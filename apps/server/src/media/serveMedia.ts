@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { id } from '@studio/domain/api/fields';
+import { MASTER_PLAYLIST } from '@studio/domain/videos/video';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { parse as parseRange } from 'range-parser';
 import { z } from 'zod';
@@ -37,8 +38,11 @@ async function sendFile(
   const [range] = rangeHeader ? parseRange(size, rangeHeader).ranges : [];
   if (rangeHeader && !range) return reply.status(416).header('content-range', `bytes */${size}`).send();
 
+  // The master playlist is the one stored file that changes: it grows as renditions are made.
+  const caching = path.basename(key) === MASTER_PLAYLIST ? 'no-store' : 'private, max-age=86400';
+
   const body = await store.read(key, range);
-  reply.type(contentType).headers({ 'accept-ranges': 'bytes', 'cache-control': 'private, max-age=86400' });
+  reply.type(contentType).headers({ 'accept-ranges': 'bytes', 'cache-control': caching });
   if (!range) return reply.header('content-length', size).send(body);
 
   return reply

@@ -5,12 +5,11 @@ import { VOICE_FILE } from '@studio/domain/attachments/voice';
 import { defineRefusals } from '../http/refusals.ts';
 import type { MediaKind } from './purpose.ts';
 import { withScratchFolder } from './scratchFolder.ts';
+import { inputFrom } from './video/ffmpeg.ts';
 
 const MAX_BYTES = 10_000_000;
 const TIME_LIMIT_MS = 60_000;
 
-// Without these, a text playlist sent as a recording would make ffmpeg open other files.
-const READ_ONLY_THIS_FILE = ['-protocol_whitelist', 'file', '-format_whitelist', 'mov,matroska'];
 const SOUND_ALONE = ['-map', '0:a:0', '-map_metadata', '-1'];
 const PLAYS_ON_EVERY_PHONE = [
   '-c:a',
@@ -39,7 +38,7 @@ export const voice: MediaKind = {
   keep: (store, mediaId, uploadedFile) =>
     withScratchFolder(async (folder) => {
       const encoded = path.join(folder, VOICE_FILE);
-      const input = [...READ_ONLY_THIS_FILE, '-i', uploadedFile];
+      const input = inputFrom(uploadedFile);
       const output = [...SOUND_ALONE, ...PLAYS_ON_EVERY_PHONE, encoded];
 
       await promisify(execFile)('ffmpeg', ['-nostdin', '-v', 'error', ...input, ...output], {

@@ -34,6 +34,8 @@ export const episodeSummary = z.object({
   completedAt: instant.nullable(),
   promoState,
   promoBudget: money.nullable(),
+  /** That of the newest version that the caller may play. */
+  poster: mediaLink.nullable(),
 });
 export type EpisodeSummary = z.infer<typeof episodeSummary>;
 

@@ -34,3 +34,7 @@ export function uploadChunkRequest(
   };
   return { method: 'PATCH', path: `${UPLOADS_PATH}/${mediaId}`, headers, body };
 }
+
+export function cancelUploadRequest(mediaId: string): HttpRequest {
+  return { method: 'DELETE', path: `${UPLOADS_PATH}/${mediaId}`, headers: TUS_VERSION };
+}

@@ -1,0 +1,6 @@
+import * as endpoints from '@studio/domain/workload/endpoints';
+import type { Feature } from '../../feature.ts';
+import { route } from '../../http/route.ts';
+import { getWorkload } from './getWorkload.ts';
+
+export const workload: Feature = { routes: [route(endpoints.getWorkload, getWorkload)] };
