@@ -45,6 +45,8 @@ export interface Format {
   day(day: Day): string;
   month(month: Month): string;
   money(money: Money): string;
+  /** One total for each currency, side by side: "250,000 IQD + $40.00". */
+  totals(totals: Money[]): string;
   /** In its largest whole unit: "40 min", "3 hours", "2 days". */
   roughDuration(minutes: number): string;
   /** Joins the parts that are there with a dot, and keeps each in its own direction. */
@@ -66,6 +68,7 @@ export function useFormat(): Format {
       day: (day) => formatDay(day, language, currentYear),
       month: (month) => formatMonth(month, language),
       money: (money) => formatMoney(money, language),
+      totals: (totals) => totals.map((total) => formatMoney(total, language)).join(' + ') || '0',
       line: (...parts) => parts.flatMap((part) => (part ? isolateIn(language, part) : [])).join(' · '),
 
       roughDuration(minutes) {

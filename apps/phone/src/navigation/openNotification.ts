@@ -1,8 +1,10 @@
+import { moneyNoticeTargets } from '../features/contracts/links.ts';
 import { episodeNoticeTargets } from '../features/episodes/links.ts';
 import type { Navigation, OpenRecord } from './links.ts';
 
 const TARGETS: Record<string, OpenRecord> = {
   ...episodeNoticeTargets,
+  ...moneyNoticeTargets,
 };
 
 export function openNotification(

@@ -1,9 +1,17 @@
 import { ChangePasswordScreen } from '../accounts/ChangePasswordScreen.tsx';
 import { clientScreens } from '../features/clients/screens.ts';
 import { companyScreens } from '../features/company/screens.ts';
+import { contractScreens } from '../features/contracts/screens.ts';
+import { dollarRateScreens } from '../features/dollarRates/screens.ts';
 import { episodeScreens } from '../features/episodes/screens.ts';
+import { noteScreens } from '../features/notes/screens.ts';
 import { notificationScreens } from '../features/notifications/screens.ts';
+import { paymentScreens } from '../features/payments/screens.ts';
 import { peopleScreens } from '../features/people/screens.ts';
+import { platformAccountScreens } from '../features/platformAccounts/screens.ts';
+import { receiptScreens } from '../features/receipts/screens.ts';
+import { subscriberScreens } from '../features/subscribers/screens.ts';
+import { trashScreens } from '../features/trash/screens.ts';
 import { Shell } from '../panels/Shell.tsx';
 
 /** A screen's name and its `StaticScreenProps` type every `navigate` call. The app opens on the first. */
@@ -12,7 +20,15 @@ export const screens = {
   ChangePassword: ChangePasswordScreen,
   ...clientScreens,
   ...companyScreens,
+  ...contractScreens,
+  ...dollarRateScreens,
   ...episodeScreens,
+  ...noteScreens,
   ...notificationScreens,
+  ...paymentScreens,
   ...peopleScreens,
+  ...platformAccountScreens,
+  ...receiptScreens,
+  ...subscriberScreens,
+  ...trashScreens,
 };

@@ -1,4 +1,7 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
+import { platformAccountsLink } from '../features/platformAccounts/links.ts';
+import { myReceiptsLink } from '../features/receipts/links.ts';
+import { myContractLink } from '../features/subscribers/links.ts';
 import type { Link } from '../navigation/links.ts';
 
 const passwordLink: Link = {
@@ -7,6 +10,11 @@ const passwordLink: Link = {
   open: (navigation) => navigation.navigate('ChangePassword'),
 };
 
-export const CLIENT_PROFILE_LINKS: Link[] = [passwordLink];
+export const CLIENT_PROFILE_LINKS: Link[] = [
+  myContractLink,
+  myReceiptsLink,
+  platformAccountsLink(),
+  passwordLink,
+];
 
 export const STAFF_PROFILE_LINKS: Link[] = [passwordLink];

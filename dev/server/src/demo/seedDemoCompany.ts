@@ -1,11 +1,18 @@
 import { inZone, toInstant } from '@studio/domain/time/calendar';
 import { inTransaction, systemContext, type ChangeContext, type Runtime } from '@studio/server/context';
+import { seedClientDetails } from './clientDetails.ts';
+import { seedClientMoney } from './clientMoney.ts';
 import { seedCompany } from './company.ts';
 import type { Demo } from './demo.ts';
 import { seedEpisodes } from './episodes.ts';
 import { seedPeople } from './people.ts';
 
-const PARTS: ((demo: Demo) => Promise<void>)[] = [seedCompany, seedEpisodes];
+const PARTS: ((demo: Demo) => Promise<void>)[] = [
+  seedCompany,
+  seedClientMoney,
+  seedEpisodes,
+  seedClientDetails,
+];
 
 async function seed(context: ChangeContext): Promise<void> {
   const { now, timeZone } = context;

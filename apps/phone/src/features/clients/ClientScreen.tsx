@@ -2,14 +2,20 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { getClient, updateClient, type Client } from '@studio/domain/clients/endpoints';
 import { formatPhoneNumber } from '@studio/domain/clients/phoneNumber';
 import { createEpisodes } from '@studio/domain/episodes/endpoints';
+import { listPlatformAccounts } from '@studio/domain/platformAccounts/endpoints';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { useMayCall } from '../../accounts/hooks.ts';
 import { useRead } from '../../api/queries.ts';
+import { LinkMenu } from '../../navigation/LinkMenu.tsx';
 import { Button, Card, Fact, IconButton, QueryView, Screen } from '../../ui/index.ts';
 import { ClientEpisodes } from '../episodes/ClientEpisodes.tsx';
+import { NotesSection } from '../notes/NotesSection.tsx';
+import { platformAccountsLink } from '../platformAccounts/links.ts';
+import { receiptsOfClientLink } from '../receipts/links.ts';
+import { SubscriptionDetails } from '../subscribers/SubscriptionDetails.tsx';
 import { useText } from './text.ts';
 
 function ContactCard({ client: { phone, email, salesperson } }: { client: Client }): ReactElement {
@@ -35,7 +41,11 @@ export function ClientScreen({ route }: StaticScreenProps<{ clientId: string }>)
   const navigation = useNavigation();
   const mayEdit = useMayCall(updateClient);
   const mayPlanEpisodes = useMayCall(createEpisodes);
+  const maySeeAccounts = useMayCall(listPlatformAccounts);
   const query = useRead(getClient, route.params);
+
+  const { clientId } = route.params;
+  const links = [receiptsOfClientLink(clientId), ...(maySeeAccounts ? [platformAccountsLink(clientId)] : [])];
 
   return (
     <Screen
@@ -54,7 +64,10 @@ export function ClientScreen({ route }: StaticScreenProps<{ clientId: string }>)
       <QueryView query={query}>
         {(client) => (
           <>
+            <SubscriptionDetails clientId={clientId} />
+            <LinkMenu links={links} />
             <ContactCard client={client} />
+            <NotesSection clientId={clientId} />
             {mayPlanEpisodes && <ClientEpisodes client={client} />}
           </>
         )}

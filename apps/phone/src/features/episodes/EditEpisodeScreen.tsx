@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useCall } from '../../api/queries.ts';
 import { DateTimeField, FormScreen, TextField, useSavingForm } from '../../forms/index.ts';
 import { Section } from '../../ui/index.ts';
+import { ContractField } from '../contracts/ContractField.tsx';
 import { StaffField } from '../people/StaffField.tsx';
 import { useText } from './text.ts';
 
@@ -14,7 +15,7 @@ export function EditEpisodeScreen({ route }: StaticScreenProps<{ episode: Episod
   const t = useText();
   const navigation = useNavigation();
   const update = useCall(updateEpisode);
-  const { id, title, dueAt, stage, team, completedAt } = route.params.episode;
+  const { id, clientId, contractId, title, dueAt, stage, team, completedAt } = route.params.episode;
 
   const form = useSavingForm({
     schema: updateEpisode.input,
@@ -22,6 +23,7 @@ export function EditEpisodeScreen({ route }: StaticScreenProps<{ episode: Episod
       episodeId: id,
       title,
       dueAt,
+      contractId,
       team: Object.fromEntries(SEATS.map((seat) => [seat, team[seat]?.id])),
     },
     // An untouched deadline is left out, since the episode may have entered another stage meanwhile.
@@ -40,6 +42,7 @@ export function EditEpisodeScreen({ route }: StaticScreenProps<{ episode: Episod
           label={t('deadline', { stage: t(STAGE_NAMES[stage]) })}
         />
       )}
+      <ContractField control={control} name="contractId" clientId={clientId} />
       <Section title={t('team')}>
         {SEATS.map((seat) => (
           <StaffField

@@ -6,6 +6,8 @@ import type { ReactElement } from 'react';
 import { useMayCall } from '../../accounts/hooks.ts';
 import { useRead } from '../../api/queries.ts';
 import { Badge, IconButton, Inline, QueryView, Screen, Stack, Text } from '../../ui/index.ts';
+import { NotesSection } from '../notes/NotesSection.tsx';
+import { SocialLinks } from '../platformAccounts/SocialLinks.tsx';
 import { useText } from './text.ts';
 import { Timeline } from './timeline/Timeline.tsx';
 
@@ -49,7 +51,9 @@ export function EpisodeScreen({ route }: StaticScreenProps<{ episodeId: string }
         {(episode) => (
           <>
             <Heading episode={episode} />
+            <SocialLinks clientId={episode.clientId} />
             <Timeline episode={episode} />
+            <NotesSection clientId={episode.clientId} episodeId={episode.id} />
           </>
         )}
       </QueryView>

@@ -12,6 +12,7 @@ import { useRead } from '../../api/queries.ts';
 import { FormScreen, PickerField, TextField, useNewId, useWriteForm } from '../../forms/index.ts';
 import { useStack } from '../../navigation/useStack.ts';
 import { Chip, Inline, Section } from '../../ui/index.ts';
+import { ContractField } from '../contracts/ContractField.tsx';
 import { StaffField } from '../people/StaffField.tsx';
 import { newEpisodeLink } from './links.ts';
 import { useText } from './text.ts';
@@ -31,6 +32,9 @@ export function NewEpisodesScreen({ route }: StaticScreenProps<{ client?: Named 
   const { control, setValue, getFieldState } = form;
   const [clientId, titles] = useWatch({ control, name: ['clientId', 'titles'] });
   const lastTeam = useRead(getLastTeam, clientId ? { clientId } : null).data;
+
+  // A contract that was chosen belongs to the client it was chosen for.
+  useEffect(() => setValue('contractId', undefined), [clientId, setValue]);
 
   // The client's last team fills each seat that has not been chosen by hand.
   useEffect(() => {
@@ -75,6 +79,8 @@ export function NewEpisodesScreen({ route }: StaticScreenProps<{ client?: Named 
           />
         )}
       </Inline>
+
+      {clientId ? <ContractField control={control} name="contractId" clientId={clientId} /> : null}
 
       <Section title={t('team')}>
         {SEATS.map((seat) => (

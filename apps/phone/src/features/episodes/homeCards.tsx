@@ -7,6 +7,7 @@ import { useAccount } from '../../accounts/hooks.ts';
 import { useRead } from '../../api/queries.ts';
 import { useFormat } from '../../language/useFormat.ts';
 import { Button, Card, EmptyState, Inline, QueryView, RowGroup, Stack, Text } from '../../ui/index.ts';
+import { SocialLinks } from '../platformAccounts/SocialLinks.tsx';
 import { Deadline } from './Deadline.tsx';
 import { EpisodeSection } from './EpisodeSection.tsx';
 import { firstStageOf } from './filters.ts';
@@ -33,6 +34,7 @@ function UpNext({ episode }: { episode: EpisodeSummary }): ReactElement {
       <Inline wrap>
         <Deadline work={episode} />
       </Inline>
+      {episode.stage === 'filming' && <SocialLinks clientId={episode.clientId} />}
       <Button label={t('openEpisode')} onPress={() => openEpisode(navigation, episode.id)} />
     </Card>
   );

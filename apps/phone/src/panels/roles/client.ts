@@ -1,9 +1,15 @@
 import { EpisodeList } from '../../features/episodes/EpisodeList.tsx';
 import { EpisodesInProgress } from '../../features/episodes/homeCards.tsx';
+import { payLink } from '../../features/payments/links.ts';
+import { PendingPayments } from '../../features/payments/PendingPayments.tsx';
+import { myReceiptsLink } from '../../features/receipts/links.ts';
+import { MySubscriptionCard } from '../../features/subscribers/homeCards.tsx';
+import { myContractLink } from '../../features/subscribers/links.ts';
 import type { Panel } from '../panel.ts';
 
 export const clientPanel: Panel = {
-  shortcuts: [],
-  cards: [EpisodesInProgress],
-  tasks: { list: EpisodeList, links: [] },
+  lead: MySubscriptionCard,
+  shortcuts: [payLink, myContractLink, myReceiptsLink],
+  cards: [PendingPayments, EpisodesInProgress],
+  tasks: { list: EpisodeList, links: [payLink] },
 };

@@ -1,19 +1,32 @@
 import { clientsLink } from '../../features/clients/links.ts';
 import { departmentsLink, settingsLink } from '../../features/company/links.ts';
+import { dollarRatesLink } from '../../features/dollarRates/links.ts';
 import { OverdueEpisodes } from '../../features/episodes/homeCards.tsx';
 import { episodesLink } from '../../features/episodes/links.ts';
 import { ProductionCard } from '../../features/episodes/ProductionCard.tsx';
+import { paymentsLink } from '../../features/payments/links.ts';
 import { peopleLink } from '../../features/people/links.ts';
+import { receiptsLink } from '../../features/receipts/links.ts';
+import { debtsLink, subscribersLink } from '../../features/subscribers/links.ts';
+import { IncomeCard } from '../../features/subscribers/moneyCards.tsx';
+import { trashLink } from '../../features/trash/links.ts';
 import type { Panel } from '../panel.ts';
 
 export const managementPanel: Panel = {
   lead: ProductionCard,
   shortcuts: [peopleLink, episodesLink, clientsLink, settingsLink],
-  cards: [OverdueEpisodes],
+  cards: [IncomeCard, OverdueEpisodes],
   tasks: {
     menu: [
-      { title: { en: 'The company', ar: 'الشركة' }, links: [peopleLink, departmentsLink, settingsLink] },
+      {
+        title: { en: 'The company', ar: 'الشركة' },
+        links: [peopleLink, departmentsLink, settingsLink, trashLink],
+      },
       { title: { en: 'Production', ar: 'الإنتاج' }, links: [episodesLink, clientsLink] },
+      {
+        title: { en: 'Client money', ar: 'حسابات العملاء' },
+        links: [subscribersLink, debtsLink, receiptsLink, paymentsLink, dollarRatesLink],
+      },
     ],
   },
 };

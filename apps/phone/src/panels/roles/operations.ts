@@ -1,14 +1,21 @@
-import { clientsLink, newClientLink } from '../../features/clients/links.ts';
+import { clientsLink } from '../../features/clients/links.ts';
+import { newContractLink } from '../../features/contracts/links.ts';
 import { OverdueEpisodes } from '../../features/episodes/homeCards.tsx';
 import { episodesLink, newEpisodeLink } from '../../features/episodes/links.ts';
 import { ProductionCard } from '../../features/episodes/ProductionCard.tsx';
+import { receiptsLink } from '../../features/receipts/links.ts';
+import { ExpiringSubscribers } from '../../features/subscribers/homeCards.tsx';
+import { subscribersLink } from '../../features/subscribers/links.ts';
 import type { Panel } from '../panel.ts';
 
 export const operationsPanel: Panel = {
   lead: ProductionCard,
-  shortcuts: [newEpisodeLink, episodesLink, newClientLink, clientsLink],
-  cards: [OverdueEpisodes],
+  shortcuts: [newEpisodeLink, episodesLink, newContractLink, clientsLink],
+  cards: [OverdueEpisodes, ExpiringSubscribers],
   tasks: {
-    menu: [{ title: { en: 'Production', ar: 'الإنتاج' }, links: [episodesLink, clientsLink] }],
+    menu: [
+      { title: { en: 'Production', ar: 'الإنتاج' }, links: [episodesLink] },
+      { title: { en: 'Clients', ar: 'العملاء' }, links: [clientsLink, subscribersLink, receiptsLink] },
+    ],
   },
 };

@@ -45,7 +45,7 @@ async function tellOf(
   if (change === 'payment_paid') await tellStaff(context, await salespersonOrOperations(tx, client), notice);
 }
 
-async function applyReport(context: ChangeContext, report: GatewayReport): Promise<void> {
+export async function applyReport(context: ChangeContext, report: GatewayReport): Promise<void> {
   const { tx, now, timeZone } = context;
   const thePayment = tx.selectFrom('payments').selectAll().where('id', '=', report.paymentId);
 

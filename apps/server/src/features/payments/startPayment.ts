@@ -37,7 +37,7 @@ const refusal = defineRefusals({
   },
 });
 
-async function quoteFor(
+export async function quoteFor(
   { tx, actor: { clientId }, now, timeZone }: WriteContext,
   request: Request,
 ): Promise<Quote> {
@@ -78,7 +78,7 @@ async function earlierPageOrQuote(context: WriteContext, request: Request): Prom
   return (await openPageFor(context, quote)) ?? quote;
 }
 
-async function keepPayment(
+export async function keepPayment(
   context: WriteContext,
   request: Request,
   quote: Quote,

@@ -10,6 +10,7 @@ import { useMayCall } from '../../../accounts/hooks.ts';
 import { FormSheet, MoneyField, useWriteForm } from '../../../forms/index.ts';
 import { useFormat } from '../../../language/useFormat.ts';
 import { Fact, SheetButton, WriteButton } from '../../../ui/index.ts';
+import { PromotionMoneyCard } from '../../subscribers/moneyCards.tsx';
 import { FinishStageButton } from './FinishStageButton.tsx';
 import type { StageProps } from './StageFrame.tsx';
 import { useText } from './text.ts';
@@ -29,6 +30,7 @@ function BudgetSheet({ episode, onClose }: { episode: Episode; onClose(): void }
 
   return (
     <FormSheet title={t('setBudget')} form={form} onClose={onClose}>
+      <PromotionMoneyCard clientId={episode.clientId} />
       <MoneyField control={form.control} name="budget" label={t('budget')} />
     </FormSheet>
   );

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { listNotes, type NoteSubject } from '@studio/domain/notes/endpoints';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useMayCall } from '../../accounts/hooks.ts';
+import { useRead } from '../../api/queries.ts';
+import { QueryView, Section, SheetButton, useCommonText } from '../../ui/index.ts';
+import { NoteCard } from './NoteCard.tsx';
+import { NoteSheet } from './NoteSheet.tsx';
+import { useText } from './text.ts';
+
+const NOTES_SHOWN = 3;
+
+export function AddNoteButton(subject: NoteSubject): ReactElement {
+  const t = useText();
+
+  return (
+    <SheetButton
+      look="secondary"
+      icon={Plus}
+      label={t('addNote')}
+      renderSheet={(close) => <NoteSheet subject={subject} onClose={close} />}
+    />
+  );
+}
+
+/** The newest notes, with a way to the rest. Shows nothing to a role that may not read them. */
+export function NotesSection(subject: NoteSubject): ReactElement | null {
+  const t = useText();
+  const common = useCommonText();
+  const navigation = useNavigation();
+  const mayRead = useMayCall(listNotes);
+  const query = useRead(listNotes, mayRead ? { ...subject, limit: NOTES_SHOWN } : null);
+  if (!mayRead) return null;
+
+  const seeAll = { label: common('seeAll'), onPress: () => navigation.navigate('Notes', subject) };
+  return (
+    <Section title={t('notes')} action={query.data?.nextCursor ? seeAll : undefined}>
+      <QueryView query={query} skeletonRows={1}>
+        {({ items }) => items.map((note) => <NoteCard key={note.id} note={note} subject={subject} />)}
+      </QueryView>
+      <AddNoteButton {...subject} />
+    </Section>
+  );
+}

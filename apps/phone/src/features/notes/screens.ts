@@ -1,0 +1,3 @@
+import { NotesScreen } from './NotesScreen.tsx';
+
+export const noteScreens = { Notes: NotesScreen };

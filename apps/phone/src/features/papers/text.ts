@@ -1,0 +1,8 @@
+import { defineText } from '../../language/defineText.ts';
+
+export const useText = defineText({
+  print: { en: 'Print', ar: 'طباعة' },
+  share: { en: 'Share', ar: 'مشاركة' },
+  signHere: { en: 'Sign here with a finger', ar: 'وقّع هنا بإصبعك' },
+  clearSignature: { en: 'Clear the signature', ar: 'مسح التوقيع' },
+});

@@ -1,0 +1,39 @@
+import { listPayments, PAYMENT_STATUSES, type PaymentStatus } from '@studio/domain/payments/endpoints';
+import { useState, type ReactElement } from 'react';
+import { useList } from '../../api/queries.ts';
+import { Chip, ChipStrip, EmptyState, QueryList, Screen, SearchBar, useCommonText } from '../../ui/index.ts';
+import { paymentsLink } from './links.ts';
+import { PaymentRow } from './PaymentRow.tsx';
+import { useText } from './text.ts';
+
+export function PaymentsScreen(): ReactElement {
+  const t = useText();
+  const common = useCommonText();
+  const [search, setSearch] = useState<string>();
+  const [status, setStatus] = useState<PaymentStatus>();
+
+  return (
+    <Screen holdsList title={t(paymentsLink.label)}>
+      <QueryList
+        query={useList(listPayments, { search, status })}
+        header={
+          <>
+            <SearchBar placeholder={t('client')} onSearch={setSearch} />
+            <ChipStrip>
+              {[undefined, ...PAYMENT_STATUSES].map((choice) => (
+                <Chip
+                  key={choice ?? 'all'}
+                  label={t(choice ?? 'all')}
+                  isSelected={choice === status}
+                  onPress={() => setStatus(choice)}
+                />
+              ))}
+            </ChipStrip>
+          </>
+        }
+        empty={<EmptyState icon={paymentsLink.icon} title={(search ?? status) && common('nothingFound')} />}
+        renderRow={(payment) => <PaymentRow payment={payment} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+import { PlatformAccountsScreen } from './PlatformAccountsScreen.tsx';
+
+export const platformAccountScreens = { PlatformAccounts: PlatformAccountsScreen };

@@ -1,0 +1,48 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import {
+  listSubscribers,
+  SUBSCRIBER_FILTERS,
+  type SubscriberFilter,
+} from '@studio/domain/subscribers/endpoints';
+import { useState, type ReactElement } from 'react';
+import { useList } from '../../api/queries.ts';
+import { Chip, ChipStrip, EmptyState, QueryList, Screen, SearchBar, useCommonText } from '../../ui/index.ts';
+import { subscribersLink } from './links.ts';
+import { SubscriberRow } from './SubscriberRow.tsx';
+import { useText } from './text.ts';
+
+export function SubscribersScreen({ route }: StaticScreenProps<{ filter?: SubscriberFilter }>): ReactElement {
+  const t = useText();
+  const common = useCommonText();
+  const [filter, setFilter] = useState(route.params.filter);
+  const [search, setSearch] = useState<string>();
+
+  const header = (
+    <>
+      <SearchBar onSearch={setSearch} />
+      <ChipStrip>
+        {[undefined, ...SUBSCRIBER_FILTERS].map((choice) => (
+          <Chip
+            key={choice ?? 'all'}
+            label={t(choice ?? 'all')}
+            isSelected={choice === filter}
+            onPress={() => setFilter(choice)}
+          />
+        ))}
+      </ChipStrip>
+    </>
+  );
+
+  return (
+    <Screen holdsList title={t(subscribersLink.label)}>
+      <QueryList
+        query={useList(listSubscribers, { filter, search })}
+        header={header}
+        empty={
+          <EmptyState icon={subscribersLink.icon} title={(search ?? filter) && common('nothingFound')} />
+        }
+        renderRow={(subscriber) => <SubscriberRow subscriber={subscriber} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { currentContract } from '@studio/domain/contracts/term';
+import { getSubscription, listSubscribers } from '@studio/domain/subscribers/endpoints';
+import type { ReactElement } from 'react';
+import { useToday } from '../../accounts/clock.ts';
+import { useRead } from '../../api/queries.ts';
+import { EmptyState, QueryView, RowGroup, Section, useCommonText } from '../../ui/index.ts';
+import { useClientId } from '../clients/useClientId.ts';
+import { PostsProgress } from '../contracts/ContractsSection.tsx';
+import { renewalsLink } from './links.ts';
+import { SubscriberRow } from './SubscriberRow.tsx';
+import { SubscriptionCard } from './SubscriptionCard.tsx';
+import { useText } from './text.ts';
+
+const ROWS_SHOWN = 4;
+
+export function MySubscriptionCard(): ReactElement {
+  const query = useRead(getSubscription, { clientId: useClientId() });
+  const standing = query.data?.contracts.filter((contract) => !contract.voidedAt) ?? [];
+  const current = currentContract(standing, useToday());
+
+  return (
+    <QueryView query={query} skeletonRows={2}>
+      {(subscription) => (
+        <SubscriptionCard subscription={subscription}>
+          {current && <PostsProgress contract={current} />}
+        </SubscriptionCard>
+      )}
+    </QueryView>
+  );
+}
+
+export function ExpiringSubscribers(): ReactElement {
+  const t = useText();
+  const common = useCommonText();
+  const navigation = useNavigation();
+
+  return (
+    <Section
+      title={t('expiringSoon')}
+      action={{ label: common('seeAll'), onPress: () => renewalsLink.open(navigation) }}
+    >
+      <QueryView query={useRead(listSubscribers, { filter: 'expiring', limit: ROWS_SHOWN })} skeletonRows={2}>
+        {({ items }) => (
+          <RowGroup>
+            {items.map((subscriber) => (
+              <SubscriberRow key={subscriber.id} subscriber={subscriber} />
+            ))}
+            {items.length === 0 && <EmptyState icon={renewalsLink.icon} title={t('noneExpiring')} />}
+          </RowGroup>
+        )}
+      </QueryView>
+    </Section>
+  );
+}

@@ -1,0 +1,3 @@
+import { TrashScreen } from './TrashScreen.tsx';
+
+export const trashScreens = { Trash: TrashScreen };
