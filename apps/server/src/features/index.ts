@@ -1,5 +1,7 @@
 import type { Feature } from '../feature.ts';
+import { afterMessage } from './afterMessage.ts';
 import { auth } from './auth/feature.ts';
+import { chat } from './chat/feature.ts';
 import { clients } from './clients/feature.ts';
 import { company } from './company/feature.ts';
 import { contracts } from './contracts/feature.ts';
@@ -12,7 +14,9 @@ import { payments } from './payments/feature.ts';
 import { people } from './people/feature.ts';
 import { platformAccounts } from './platformAccounts/feature.ts';
 import { push } from './push/feature.ts';
+import { quickQuestions } from './quickQuestions/feature.ts';
 import { receipts } from './receipts/feature.ts';
+import { salesInbox } from './salesInbox/feature.ts';
 import { subscribers } from './subscribers/feature.ts';
 import { uploads } from './uploads/feature.ts';
 import { videos } from './videos/feature.ts';
@@ -20,6 +24,7 @@ import { workload } from './workload/feature.ts';
 
 export const features: Feature[] = [
   auth,
+  chat(afterMessage),
   clients,
   company,
   contracts,
@@ -32,7 +37,9 @@ export const features: Feature[] = [
   people,
   platformAccounts,
   push,
+  quickQuestions,
   receipts,
+  salesInbox,
   subscribers,
   uploads,
   videos,

@@ -6,6 +6,7 @@ import type { Actor, Runtime } from '../context.ts';
 import { callerWithToken } from '../features/auth/callers.ts';
 import type { Audience, Broadcast } from './announce.ts';
 import { listenForBroadcasts } from './listen.ts';
+import { trackPresence } from './trackPresence.ts';
 
 const GREETING_TIMEOUT_MS = 10_000;
 const MAX_GREETING_BYTES = 1024;
@@ -41,9 +42,10 @@ function keepAlive(socket: WebSocket): void {
 
 export async function serveLiveSockets(
   app: FastifyInstance,
-  { db, clock, log }: Runtime,
+  runtime: Runtime,
   databaseUrl: string,
 ): Promise<void> {
+  const { db, clock, log } = runtime;
   const phones = new Map<WebSocket, Actor>();
 
   function deliver(message: Broadcast): void {
@@ -64,6 +66,9 @@ export async function serveLiveSockets(
   const listener = await listenForBroadcasts(databaseUrl, log, { onBroadcast: deliver, onLost: closeAll });
   app.addHook('onClose', () => listener.stop());
 
+  const presence = trackPresence(runtime);
+  app.addHook('onClose', () => presence.stop());
+
   async function admit(socket: WebSocket, firstMessage: string): Promise<void> {
     const { accessToken } = greeting.parse(JSON.parse(firstMessage));
     const caller = await callerWithToken(db, accessToken, clock.now());
@@ -72,6 +77,7 @@ export async function serveLiveSockets(
     if (!listener.isListening() || socket.readyState !== socket.OPEN) return socket.close(CLOSE_TRY_AGAIN);
 
     phones.set(socket, caller);
+    socket.on('close', presence.arrive(caller.id));
     keepAlive(socket);
     send(socket, { type: 'ready' });
   }

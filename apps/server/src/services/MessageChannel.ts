@@ -1,3 +1,5 @@
+import type { Instant } from '@studio/domain/time/calendar';
+
 export interface Attachment {
   fileName: string;
   content: Buffer;
@@ -28,7 +30,7 @@ export interface IncomingMessage {
   isAutomatic: boolean;
 }
 
-export interface Delivery {
+interface Delivery {
   message: IncomingMessage;
   /** Hand this to `receive` to go on after this message. */
   cursor: string;
@@ -42,6 +44,6 @@ export interface MessageChannel {
   /** The id by which one of our records is known outside. */
   messageIdFor(recordId: string): string;
   send(message: OutgoingMessage): Promise<void>;
-  /** What has arrived after the cursor, oldest first. A message may come more than once. */
-  receive(cursor: string | null): AsyncIterable<Delivery>;
+  /** What has arrived after the cursor and since that day, oldest first. A message may come twice. */
+  receive(cursor: string | null, since: Instant): AsyncIterable<Delivery>;
 }

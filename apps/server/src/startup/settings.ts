@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { gatewaySettings } from './gatewaySettings.ts';
+import { mailSettings } from './mailSettings.ts';
 import { StartupProblem } from './StartupProblem.ts';
 
 const MIN_SECRET_LENGTH = 32;
@@ -21,6 +22,7 @@ const productionSettings = z.object({
   PORT: portSetting,
   EXPO_ACCESS_TOKEN: z.string().optional(),
   TRUSTED_PROXIES: z.string().optional(),
+  ...mailSettings.shape,
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error'], { error: 'debug, info, warn or error' })
     .default('info'),

@@ -3,12 +3,19 @@ export type Topic =
   | 'clientMoney'
   | 'clients'
   | 'company'
+  | 'conversations'
   | 'dollarRates'
   | 'episodes'
+  | 'inbox'
+  | 'leads'
+  | 'messages'
   | 'notes'
   | 'notifications'
   | 'people'
   | 'platformAccounts'
+  | 'presence'
+  | 'questionTemplates'
+  | 'seenMarks'
   | 'trash';
 
 export interface LiveEvent {

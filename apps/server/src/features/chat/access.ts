@@ -1,0 +1,116 @@
+import type { Role } from '@studio/domain/people/roles';
+import { sql, type Nullable, type Selectable, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Actor } from '../../context.ts';
+import type { Database, Tx } from '../../database/connect.ts';
+import type { DB } from '../../database/tables.ts';
+import { notFound } from '../../http/refusals.ts';
+
+type LeftJoined = 'clients' | 'episodes' | 'participants';
+
+/** One row for each conversation and each person, the `reader`, who may read it. */
+export type Readings = SelectQueryBuilder<
+  Omit<DB, LeftJoined> & { [Table in LeftJoined]: Nullable<DB[Table]> } & { reader: DB['users'] },
+  'conversations' | 'reader' | LeftJoined,
+  object
+>;
+
+export interface Reader {
+  id: string;
+  role: Role;
+  isMember: boolean | null;
+}
+
+export interface LockedConversation extends Selectable<DB['conversations']> {
+  readers: Reader[];
+}
+
+const IS_STAFF_OR_ITS_CLIENT = sql<SqlBool>`(
+  reader.client_id is null or reader.client_id = conversations.client_id
+)`;
+
+/** Whoever may read a conversation may write in it too. */
+const MAY_READ = sql<SqlBool>`case conversations.kind
+  when 'client' then reader.role in ('client', 'operations', 'management')
+  when 'sales' then reader.role in ('client', 'sales', 'management')
+  when 'publisher' then reader.role in ('client', 'operations', 'management') or (
+    reader.role = 'publisher' and exists (
+      select from episodes as assigned
+      where assigned.client_id = conversations.client_id
+        and assigned.publisher_id = reader.id and assigned.deleted_at is null
+    )
+  )
+  when 'preparation' then reader.role in ('client', 'operations', 'management') or reader.id = (
+    case reader.role
+      when 'preparer' then episodes.preparer_id
+      when 'photographer' then episodes.photographer_id
+      when 'editor' then episodes.editor_id
+      when 'publisher' then episodes.publisher_id
+    end
+  )
+  when 'question' then reader.role in ('operations', 'management') or participants.is_member
+  else participants.is_member
+end`;
+
+function readings(db: Database): Readings {
+  return db
+    .selectFrom('conversations')
+    .leftJoin('clients', 'clients.id', 'conversations.clientId')
+    .leftJoin('episodes', 'episodes.id', 'conversations.episodeId')
+    .innerJoin('users as reader', (join) => join.on('reader.active', 'is', true).on(IS_STAFF_OR_ITS_CLIENT))
+    .leftJoin('participants', (join) =>
+      join
+        .onRef('participants.conversationId', '=', 'conversations.id')
+        .onRef('participants.userId', '=', 'reader.id'),
+    )
+    .where('clients.deletedAt', 'is', null)
+    .where('episodes.deletedAt', 'is', null)
+    .where(MAY_READ);
+}
+
+export function visibleConversations(db: Database, actor: Pick<Actor, 'id'>): Readings {
+  return readings(db).where('reader.id', '=', actor.id);
+}
+
+export function visibleConversation(db: Database, actor: Actor, conversationId: string | null): Readings {
+  return visibleConversations(db, actor).where('conversations.id', '=', conversationId);
+}
+
+export async function requireVisibleConversation(
+  db: Database,
+  actor: Actor,
+  conversationId: string | null,
+): Promise<void> {
+  await visibleConversation(db, actor, conversationId)
+    .select('conversations.id')
+    .executeTakeFirstOrThrow(notFound);
+}
+
+/** The lock puts a conversation's messages in one order, which is also the order of their commits. */
+export function lockConversation(tx: Tx, conversationId: string): Promise<LockedConversation> {
+  const readers = readings(tx)
+    .select(['reader.id', 'reader.role', 'participants.isMember'])
+    .where('conversations.id', '=', conversationId);
+
+  return tx
+    .selectFrom('conversations')
+    .selectAll()
+    .select(jsonArrayFrom(readers).as('readers'))
+    .where('id', '=', conversationId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(notFound);
+}
+
+export async function lockVisibleConversation(
+  tx: Tx,
+  actor: Actor,
+  conversationId: string,
+): Promise<LockedConversation> {
+  const conversation = await lockConversation(tx, conversationId);
+  if (!conversation.readers.some((reader) => reader.id === actor.id)) throw notFound();
+  return conversation;
+}
+
+export function idsOf(people: { id: string }[]): string[] {
+  return people.map((person) => person.id);
+}

@@ -1,0 +1,64 @@
+import type { ConversationKind } from '@studio/domain/chat/conversation';
+import { previewOf } from '@studio/domain/chat/message';
+import { inBothLanguages, isolateIn } from '@studio/domain/language/language';
+import type { Role } from '@studio/domain/people/roles';
+import type { ChangeContext, WriteContext } from '../../context.ts';
+import { notify } from '../notifications/notify.ts';
+import { idsOf, type LockedConversation } from './access.ts';
+import { addMembers } from './members.ts';
+import type { MessageRow } from './writeMessage.ts';
+
+/** Who answers the client in each kind of conversation. Other staff are told only once they have written. */
+const ANSWERED_BY: Partial<Record<ConversationKind, Role>> = {
+  client: 'operations',
+  publisher: 'publisher',
+  preparation: 'preparer',
+};
+
+export function notifyOfMessage(
+  context: ChangeContext,
+  people: string[],
+  conversation: LockedConversation,
+  message: MessageRow,
+): Promise<void> {
+  const names = [message.outsideSender ?? context.actor?.name, conversation.title];
+  const title = inBothLanguages((language) =>
+    names.flatMap((name) => (name ? isolateIn(language, name) : [])).join(' · '),
+  );
+
+  return notify(context, people, {
+    kind: 'message',
+    refId: conversation.id,
+    title,
+    body: previewOf(message),
+    isGrouped: true,
+  });
+}
+
+export function readersWithRole({ readers }: LockedConversation, role: Role): string[] {
+  return idsOf(readers.filter((reader) => reader.role === role));
+}
+
+/** An empty seat falls to operations, who then have the conversation in their inbox. */
+async function whoAnswers({ tx }: ChangeContext, conversation: LockedConversation): Promise<string[]> {
+  const role = ANSWERED_BY[conversation.kind];
+  if (!role) return [];
+
+  const holders = readersWithRole(conversation, role);
+  if (holders.length > 0) return holders;
+
+  const operations = readersWithRole(conversation, 'operations');
+  await addMembers(tx, conversation.id, operations);
+  return operations;
+}
+
+export async function tellRecipients(
+  context: WriteContext,
+  conversation: LockedConversation,
+  message: MessageRow,
+): Promise<void> {
+  const involved = conversation.readers.filter((reader) => reader.isMember || reader.role === 'client');
+  const recipients = [...idsOf(involved), ...(await whoAnswers(context, conversation))];
+
+  await notifyOfMessage(context, recipients, conversation, message);
+}

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import type { InputOf } from '@studio/domain/api/endpoint';
+import { previewOf } from '@studio/domain/chat/message';
+import { SEATS } from '@studio/domain/episodes/stages';
+import type * as endpoints from '@studio/domain/quickQuestions/endpoints';
+import type { WriteContext } from '../../context.ts';
+import type { Tx } from '../../database/connect.ts';
+import { onViolation } from '../../database/constraints.ts';
+import { isRetry } from '../../database/isRetry.ts';
+import { lockConversation } from '../chat/access.ts';
+import { addMembers } from '../chat/members.ts';
+import { conversationOfClient, startConversation } from '../chat/openConversation.ts';
+import { addMessage } from '../chat/writeMessage.ts';
+import { lockVisibleEpisode, type EpisodeRow } from '../episodes/access.ts';
+import { notify } from '../notifications/notify.ts';
+import { staffWithRole } from '../people/directory.ts';
+import { refusal } from './refusals.ts';
+
+type Department = endpoints.QuestionDepartment;
+
+async function assigneeIn(tx: Tx, department: Department, episode: EpisodeRow): Promise<string | null> {
+  const seat = SEATS.find((candidate) => candidate === department);
+  if (seat) return episode[`${seat}Id`];
+  if (department !== 'sales') return null;
+
+  const { salespersonId } = await tx
+    .selectFrom('clients')
+    .select('salespersonId')
+    .where('id', '=', episode.clientId)
+    .executeTakeFirstOrThrow();
+  return salespersonId;
+}
+
+async function whoToAsk(tx: Tx, department: Department, episode: EpisodeRow): Promise<string[]> {
+  const staff = await staffWithRole(tx, department);
+  const assignee = await assigneeIn(tx, department, episode);
+
+  if (assignee && staff.includes(assignee)) return [assignee];
+  return staff.length > 0 ? staff : staffWithRole(tx, 'operations');
+}
+
+export async function askQuestion(
+  context: WriteContext,
+  input: InputOf<typeof endpoints.askQuestion>,
+): Promise<{ clientChatId: string }> {
+  const { tx, actor, now, language } = context;
+  const { id, episodeId, templateId, details } = input;
+
+  const episode = await lockVisibleEpisode(tx, actor, episodeId);
+  const { clientId, stage } = episode;
+  const clientChatId = await conversationOfClient(tx, 'client', clientId);
+  if (await isRetry(context, input)) return { clientChatId };
+
+  const { department, ...wording } = await tx
+    .selectFrom('questionTemplates')
+    .select(['department', 'textEn as en', 'textAr as ar'])
+    .where('id', '=', templateId)
+    .where('stage', '=', stage)
+    .where('removedAt', 'is', null)
+    .executeTakeFirstOrThrow(() => refusal('question_not_offered'));
+  const text = wording[language];
+  const asked = await whoToAsk(tx, department, episode);
+
+  await startConversation(tx, { id, kind: 'question', clientId, episodeId });
+  await addMembers(tx, id, asked);
+  await tx
+    .insertInto('quickQuestions')
+    .values({ id, episodeId, templateId, stage, department, text, askedAt: now })
+    .execute()
+    .catch(onViolation('question_already_asked', refusal('already_asked')));
+
+  const body = `${text}\n${details}`.trim();
+  const question = { senderId: actor.id, type: 'text', body, quote: episode.title, deletedAt: null } as const;
+  await addMessage(context, await lockConversation(tx, id), { ...question, id });
+  await addMessage(context, await lockConversation(tx, clientChatId), {
+    ...question,
+    id: randomUUID(),
+    originalId: id,
+  });
+
+  await notify(context, asked, {
+    kind: 'quick_question',
+    refId: id,
+    title: { en: 'A client asked a quick question', ar: 'سؤال سريع من عميل' },
+    body: previewOf(question),
+  });
+  return { clientChatId };
+}
