@@ -1,4 +1,5 @@
 import type { Device } from '@studio/phone/src/device/device.ts';
+import { VideoPlayer } from '@studio/phone/src/device/VideoPlayer.tsx';
 import { audio, permissions } from './audio.ts';
 import { DatePicker } from './DatePicker.tsx';
 import { files, pickFiles } from './files.ts';
@@ -6,6 +7,7 @@ import { watchNetwork } from './network.ts';
 import { locale } from './PhoneFrame.tsx';
 import { push } from './push.ts';
 import { storage } from './storage.ts';
+import { videos } from './videos.ts';
 import { openCardPage, printer } from './windows.ts';
 
 const PHOTO_TYPES = 'image/jpeg,image/png,image/webp';
@@ -26,5 +28,7 @@ export const previewDevice: Device = {
   push,
   secrets: storage,
   storage,
+  VideoPlayer,
+  videos,
   watchNetwork,
 };

@@ -6,6 +6,7 @@ import { createQueryCache } from '../api/queryCache.ts';
 import { useDevice } from '../device/device.ts';
 import { PushRegistration } from '../features/push/PushRegistration.ts';
 import type { TappedPush } from '../features/push/useTappedPush.ts';
+import { UploadsProvider } from '../features/uploads/UploadsProvider.tsx';
 import { Navigator } from '../navigation/Navigator.tsx';
 import { FirstPasswordScreen } from './FirstPasswordScreen.tsx';
 import { AccountContext, useAccounts } from './hooks.ts';
@@ -38,7 +39,9 @@ export function AccountScope({ account, tappedPush }: AccountScopeProps): ReactE
             <>
               <KeepFresh />
               <PushRegistration />
-              <Navigator tappedPush={tappedPush} />
+              <UploadsProvider>
+                <Navigator tappedPush={tappedPush} />
+              </UploadsProvider>
             </>
           )}
         </PersistQueryClientProvider>

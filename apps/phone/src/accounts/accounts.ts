@@ -100,6 +100,7 @@ export async function openAccounts(serverUrl: string, device: Device): Promise<A
       await tokens.discard(accountId);
       await change({ accounts: without(accountId), activeId: activeIdAfterLosing(accountId) });
       await wipeRemovedAccounts(device.storage, isSaved);
+      await device.videos.discard(accountId);
       // The image cache cannot be emptied for one account alone.
       await Image.clearDiskCache();
     },

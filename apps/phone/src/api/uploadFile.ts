@@ -5,17 +5,18 @@ import {
   uploadOffsetRequest,
   type UploadTarget,
 } from '@studio/domain/media/tus';
+import { chunkBytesFor } from '@studio/domain/uploads/sending';
 import { randomUUID } from 'expo-crypto';
 import { useDevice } from '../device/device.ts';
 import type { Files, LocalFile } from '../device/files.ts';
 import { useApi, type Api } from './api.ts';
 import { ApiError } from './http.ts';
 
-const CHUNK_BYTES = 1024 * 1024;
 const SLOW_STEP_TIMEOUT_MS = 3 * 60_000;
 
 interface UploadOptions {
-  onProgress?(bytesSent: number): void;
+  /** The speed is 0 until this attempt's first chunk has arrived. */
+  onProgress?(bytesSent: number, bytesPerSecond: number): void;
   signal?: AbortSignal;
 }
 
@@ -43,15 +44,20 @@ export async function uploadFile(
 ): Promise<void> {
   const patiently = { timeoutMs: SLOW_STEP_TIMEOUT_MS, signal };
   let offset = await resumeOrBegin(api, target, file.size);
-  onProgress?.(offset);
+  let bytesPerSecond = 0;
+  onProgress?.(offset, bytesPerSecond);
 
   while (offset < file.size) {
-    const chunk = await files.readChunk(file.uri, offset, Math.min(CHUNK_BYTES, file.size - offset));
+    const startedAt = performance.now();
+    const length = Math.min(chunkBytesFor(file.size, bytesPerSecond), file.size - offset);
+
+    const chunk = await files.readChunk(file.uri, offset, length);
     if (chunk.length === 0) throw new Error('The file is shorter than it was when the upload began.');
 
     const { headers } = await api.send(uploadChunkRequest(target.id, offset, chunk), patiently);
     offset = Number(headers.get('upload-offset'));
-    onProgress?.(offset);
+    bytesPerSecond = (chunk.length * 1000) / Math.max(1, performance.now() - startedAt);
+    onProgress?.(offset, bytesPerSecond);
   }
 
   await api.call(finishUpload, { mediaId: target.id }, patiently);

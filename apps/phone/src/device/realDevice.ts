@@ -11,6 +11,8 @@ import { photos } from './photos.ts';
 import { printer } from './printer.ts';
 import { push } from './push.ts';
 import { secrets, storage } from './storage.ts';
+import { VideoPlayer } from './VideoPlayer.tsx';
+import { videos } from './videos.ts';
 
 export const realDevice: Device = {
   audio,
@@ -25,5 +27,7 @@ export const realDevice: Device = {
   push,
   secrets,
   storage,
+  VideoPlayer,
+  videos,
   watchNetwork,
 };

@@ -1,10 +1,12 @@
 import { moneyNoticeTargets } from '../features/contracts/links.ts';
 import { episodeNoticeTargets } from '../features/episodes/links.ts';
+import { videoNoticeTargets } from '../features/videos/links.ts';
 import type { Navigation, OpenRecord } from './links.ts';
 
 const TARGETS: Record<string, OpenRecord> = {
   ...episodeNoticeTargets,
   ...moneyNoticeTargets,
+  ...videoNoticeTargets,
 };
 
 export function openNotification(

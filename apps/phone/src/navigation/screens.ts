@@ -12,6 +12,8 @@ import { platformAccountScreens } from '../features/platformAccounts/screens.ts'
 import { receiptScreens } from '../features/receipts/screens.ts';
 import { subscriberScreens } from '../features/subscribers/screens.ts';
 import { trashScreens } from '../features/trash/screens.ts';
+import { videoScreens } from '../features/videos/screens.ts';
+import { workloadScreens } from '../features/workload/screens.ts';
 import { Shell } from '../panels/Shell.tsx';
 
 /** A screen's name and its `StaticScreenProps` type every `navigate` call. The app opens on the first. */
@@ -31,4 +33,6 @@ export const screens = {
   ...receiptScreens,
   ...subscriberScreens,
   ...trashScreens,
+  ...videoScreens,
+  ...workloadScreens,
 };

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { use, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { OfflineStrip } from './OfflineStrip.tsx';
 import { Page, type PageProps } from './Page.tsx';
+import { ScreenBanner } from './ScreenBanner.ts';
 import { usePullToRefresh } from './usePullToRefresh.tsx';
 
 interface ScreenProps extends Omit<PageProps, 'refreshControl'> {
@@ -16,6 +17,7 @@ interface ScreenProps extends Omit<PageProps, 'refreshControl'> {
 
 export function Screen({ title, headerAction, canRefresh = true, ...page }: ScreenProps): ReactElement {
   const navigation = useNavigation();
+  const banner = use(ScreenBanner);
   const client = useQueryClient();
   const refreshControl = usePullToRefresh(() => client.invalidateQueries());
 
@@ -27,6 +29,7 @@ export function Screen({ title, headerAction, canRefresh = true, ...page }: Scre
   return (
     <>
       <OfflineStrip />
+      {banner}
       <Page {...page} refreshControl={canRefresh ? refreshControl : undefined} />
     </>
   );

@@ -6,6 +6,7 @@ import { fakePush } from './fakePush.ts';
 import { memoryFiles } from './memoryFiles.ts';
 import { memoryStore } from './memoryStore.ts';
 import { grantedPermission, testAudio } from './testAudio.ts';
+import { testVideos, TypedVideoPlayer } from './testVideos.tsx';
 
 function TypedDatePicker({ onPick }: DatePickerProps) {
   return <TextInput aria-label="Date picker" onChangeText={(time) => onPick(new Date(time).toISOString())} />;
@@ -28,6 +29,8 @@ export function testDevice(network: Network) {
     push: fakePush(),
     secrets: memoryStore(),
     storage: memoryStore(),
+    VideoPlayer: TypedVideoPlayer,
+    videos: testVideos(),
     watchNetwork: network.watch,
   } satisfies Device;
 }

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { STAGES, type Stage } from '@studio/domain/episodes/stages';
 import type { Actor, WriteContext } from '@studio/server/context';
-import { lockEpisodeInStage } from '@studio/server/features/episodes/access';
 import { createEpisodes } from '@studio/server/features/episodes/createEpisodes';
 import { endFilming, startFilming } from '@studio/server/features/episodes/filming';
 import { finishPreparation } from '@studio/server/features/episodes/preparation';
@@ -12,9 +11,11 @@ import {
 } from '@studio/server/features/episodes/promotion';
 import { publish } from '@studio/server/features/episodes/publishing';
 import { deliverResults, resultsPurpose } from '@studio/server/features/episodes/results';
-import { advanceStage } from '@studio/server/features/episodes/timeline';
+import type { CoverName } from './covers.ts';
 import type { Demo } from './demo.ts';
+import { withFootage, type UploadCut } from './footage.ts';
 import { storeDrawing } from './media.ts';
+import { beginReview, editAndDeliver, type Desk, type ReviewProgress } from './videos.ts';
 
 interface Story {
   client: keyof Demo['clientIds'];
@@ -22,20 +23,50 @@ interface Story {
   reaches: Stage | 'the end';
   /** The episode then moves one stage a day. */
   daysAgo: number;
+  cover?: CoverName;
+  /** For an episode that stops in editing. */
+  review?: ReviewProgress;
 }
 
 const STORIES: Story[] = [
-  { client: 'cafe', title: 'Our story, since 1968', reaches: 'the end', daysAgo: 24 },
-  { client: 'motors', title: 'Showroom tour', reaches: 'the end', daysAgo: 16 },
-  { client: 'cafe', title: 'Cardamom tea, step by step', reaches: 'the end', daysAgo: 7 },
-  { client: 'clinic', title: 'خمس عادات تحمي أسنانك', reaches: 'results', daysAgo: 6 },
-  { client: 'cafe', title: 'Friday breakfast by the river', reaches: 'promotion', daysAgo: 7 },
-  { client: 'academy', title: 'English in sixty seconds', reaches: 'promotion', daysAgo: 5 },
-  { client: 'motors', title: 'Winter service offer', reaches: 'publishing', daysAgo: 7 },
-  { client: 'cafe', title: 'Meet the baker', reaches: 'publishing', daysAgo: 4 },
-  { client: 'realty', title: 'جولة في شقق الجادرية', reaches: 'editing', daysAgo: 9 },
-  { client: 'cafe', title: 'The winter menu', reaches: 'editing', daysAgo: 3 },
-  { client: 'clinic', title: 'تبييض الأسنان: أسئلة وأجوبة', reaches: 'editing', daysAgo: 4 },
+  { client: 'cafe', title: 'Our story, since 1968', reaches: 'the end', daysAgo: 24, cover: 'arch' },
+  { client: 'motors', title: 'Showroom tour', reaches: 'the end', daysAgo: 16, cover: 'car' },
+  { client: 'cafe', title: 'Cardamom tea, step by step', reaches: 'the end', daysAgo: 7, cover: 'tea' },
+  { client: 'clinic', title: 'خمس عادات تحمي أسنانك', reaches: 'results', daysAgo: 6, cover: 'tooth' },
+  {
+    client: 'cafe',
+    title: 'Friday breakfast by the river',
+    reaches: 'promotion',
+    daysAgo: 7,
+    cover: 'river',
+  },
+  { client: 'academy', title: 'English in sixty seconds', reaches: 'promotion', daysAgo: 5, cover: 'speech' },
+  { client: 'motors', title: 'Winter service offer', reaches: 'publishing', daysAgo: 7, cover: 'car' },
+  { client: 'cafe', title: 'Meet the baker', reaches: 'publishing', daysAgo: 4, cover: 'bread' },
+  {
+    client: 'realty',
+    title: 'جولة في شقق الجادرية',
+    reaches: 'editing',
+    daysAgo: 9,
+    cover: 'towers',
+    review: 'edits requested',
+  },
+  {
+    client: 'cafe',
+    title: 'The winter menu',
+    reaches: 'editing',
+    daysAgo: 3,
+    cover: 'dish',
+    review: 'second cut sent',
+  },
+  {
+    client: 'clinic',
+    title: 'تبييض الأسنان: أسئلة وأجوبة',
+    reaches: 'editing',
+    daysAgo: 4,
+    cover: 'tooth',
+    review: 'draft',
+  },
   { client: 'cafe', title: 'Oud night', reaches: 'filming', daysAgo: 2 },
   { client: 'sweets', title: 'How kleicha is made', reaches: 'filming', daysAgo: 6 },
   { client: 'cafe', title: 'Ramadan evenings teaser', reaches: 'prep', daysAgo: 1 },
@@ -53,10 +84,9 @@ const RESULTS_CHART = `
     ${DAILY_REACH.map((height, day) => `<rect x="${80 + day * 152}" y="${820 - height}" width="120" height="${height}" rx="16" fill="#2f7de1"/>`).join('')}
   </svg>`;
 
-interface Cast {
+interface Cast extends Desk {
   preparer: Actor;
   photographer: Actor;
-  editor: Actor;
   publisher: Actor;
 }
 
@@ -79,12 +109,7 @@ const FINISH_STAGE: Record<Stage, Step> = {
     await endFilming(as(photographer, 13), { episodeId, note: '' });
   },
 
-  async editing(as, { editor }, episodeId) {
-    const context = as(editor, 16);
-    await advanceStage(context, await lockEpisodeInStage(context.tx, editor, episodeId, 'editing'), {
-      kind: 'finished_unapproved',
-    });
-  },
+  editing: editAndDeliver,
 
   async publishing(as, { publisher }, episodeId) {
     await publish(as(publisher, 15), {
@@ -105,8 +130,14 @@ const FINISH_STAGE: Record<Stage, Step> = {
   },
 };
 
-async function tell(demo: Demo, { client, title, reaches, daysAgo }: Story): Promise<void> {
-  const cast = SECOND_TEAM_CLIENTS.includes(client) ? { ...demo.people, ...demo.colleagues } : demo.people;
+async function tell(demo: Demo, story: Story, uploadCut: UploadCut): Promise<void> {
+  const { client, title, reaches, daysAgo, cover = 'arch', review } = story;
+  const staff = SECOND_TEAM_CLIENTS.includes(client) ? { ...demo.people, ...demo.colleagues } : demo.people;
+  const cast: Cast = {
+    ...staff,
+    reviewer: client === 'cafe' ? demo.people.client : demo.people.operations,
+    uploadCut: (context, episodeId) => uploadCut(context, episodeId, cover),
+  };
   const team = {
     preparer: cast.preparer.id,
     photographer: cast.photographer.id,
@@ -131,9 +162,12 @@ async function tell(demo: Demo, { client, title, reaches, daysAgo }: Story): Pro
         episodeId,
       );
     }
+    if (review) await beginReview(demo, cast, episodeId, review);
   }
 }
 
 export async function seedEpisodes(demo: Demo): Promise<void> {
-  for (const story of STORIES) await tell(demo, story);
+  await withFootage(async (uploadCut) => {
+    for (const story of STORIES) await tell(demo, story, uploadCut);
+  });
 }

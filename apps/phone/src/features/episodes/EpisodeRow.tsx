@@ -4,7 +4,8 @@ import { STAGE_NAMES } from '@studio/domain/episodes/stages';
 import type { ReactElement } from 'react';
 import { useAccount } from '../../accounts/hooks.ts';
 import { useFormat } from '../../language/useFormat.ts';
-import { Badge, IconTile, Inline, Row } from '../../ui/index.ts';
+import { Badge, Inline, Row } from '../../ui/index.ts';
+import { Thumbnail } from '../videos/posters.tsx';
 import { Deadline } from './Deadline.tsx';
 import { openEpisode } from './links.ts';
 import { STAGE_ICONS } from './stageIcons.ts';
@@ -21,7 +22,7 @@ export function EpisodeRow({ episode }: { episode: EpisodeSummary }): ReactEleme
     <Row
       title={episode.title}
       subtitle={format.line(t(STAGE_NAMES[episode.stage]), !isOwnClient && episode.clientName)}
-      leading={<IconTile icon={STAGE_ICONS[episode.stage]} tone="muted" size={56} />}
+      leading={<Thumbnail link={episode.poster} icon={STAGE_ICONS[episode.stage]} />}
       trailing={null}
       onPress={() => openEpisode(navigation, episode.id)}
     >

@@ -5,11 +5,12 @@ import { PendingPayments } from '../../features/payments/PendingPayments.tsx';
 import { myReceiptsLink } from '../../features/receipts/links.ts';
 import { MySubscriptionCard } from '../../features/subscribers/homeCards.tsx';
 import { myContractLink } from '../../features/subscribers/links.ts';
+import { AwaitingReviewCards } from '../../features/videos/AwaitingReviewCards.tsx';
 import type { Panel } from '../panel.ts';
 
 export const clientPanel: Panel = {
   lead: MySubscriptionCard,
   shortcuts: [payLink, myContractLink, myReceiptsLink],
-  cards: [PendingPayments, EpisodesInProgress],
+  cards: [AwaitingReviewCards, PendingPayments, EpisodesInProgress],
   tasks: { list: EpisodeList, links: [payLink] },
 };

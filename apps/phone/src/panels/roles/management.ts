@@ -10,6 +10,7 @@ import { receiptsLink } from '../../features/receipts/links.ts';
 import { debtsLink, subscribersLink } from '../../features/subscribers/links.ts';
 import { IncomeCard } from '../../features/subscribers/moneyCards.tsx';
 import { trashLink } from '../../features/trash/links.ts';
+import { workloadLink } from '../../features/workload/links.ts';
 import type { Panel } from '../panel.ts';
 
 export const managementPanel: Panel = {
@@ -22,7 +23,7 @@ export const managementPanel: Panel = {
         title: { en: 'The company', ar: 'الشركة' },
         links: [peopleLink, departmentsLink, settingsLink, trashLink],
       },
-      { title: { en: 'Production', ar: 'الإنتاج' }, links: [episodesLink, clientsLink] },
+      { title: { en: 'Production', ar: 'الإنتاج' }, links: [episodesLink, clientsLink, workloadLink] },
       {
         title: { en: 'Client money', ar: 'حسابات العملاء' },
         links: [subscribersLink, debtsLink, receiptsLink, paymentsLink, dollarRatesLink],

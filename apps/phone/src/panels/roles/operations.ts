@@ -6,6 +6,7 @@ import { ProductionCard } from '../../features/episodes/ProductionCard.tsx';
 import { receiptsLink } from '../../features/receipts/links.ts';
 import { ExpiringSubscribers } from '../../features/subscribers/homeCards.tsx';
 import { subscribersLink } from '../../features/subscribers/links.ts';
+import { workloadLink } from '../../features/workload/links.ts';
 import type { Panel } from '../panel.ts';
 
 export const operationsPanel: Panel = {
@@ -14,7 +15,7 @@ export const operationsPanel: Panel = {
   cards: [OverdueEpisodes, ExpiringSubscribers],
   tasks: {
     menu: [
-      { title: { en: 'Production', ar: 'الإنتاج' }, links: [episodesLink] },
+      { title: { en: 'Production', ar: 'الإنتاج' }, links: [episodesLink, workloadLink] },
       { title: { en: 'Clients', ar: 'العملاء' }, links: [clientsLink, subscribersLink, receiptsLink] },
     ],
   },

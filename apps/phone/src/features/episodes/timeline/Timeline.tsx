@@ -2,6 +2,7 @@ import type { Episode } from '@studio/domain/episodes/episode';
 import { STAGES, statusOfStage, type Stage } from '@studio/domain/episodes/stages';
 import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
+import { EditingStage } from './EditingStage.tsx';
 import { FilmingStage } from './FilmingStage.tsx';
 import { PreparationStage } from './PreparationStage.tsx';
 import { PromotionStage } from './PromotionStage.tsx';
@@ -9,9 +10,10 @@ import { PublishingStage } from './PublishingStage.tsx';
 import { ResultsStage } from './ResultsStage.tsx';
 import { StageFrame, type StageProps } from './StageFrame.tsx';
 
-const CONTENTS: Partial<Record<Stage, ComponentType<StageProps>>> = {
+const CONTENTS: Record<Stage, ComponentType<StageProps>> = {
   prep: PreparationStage,
   filming: FilmingStage,
+  editing: EditingStage,
   publishing: PublishingStage,
   promotion: PromotionStage,
   results: ResultsStage,
@@ -26,7 +28,7 @@ export function Timeline({ episode }: { episode: Episode }): ReactElement {
 
         return (
           <StageFrame key={stage} episode={episode} stage={stage} status={status}>
-            {Content && <Content episode={episode} status={status} />}
+            <Content episode={episode} status={status} />
           </StageFrame>
         );
       })}

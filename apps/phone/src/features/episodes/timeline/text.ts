@@ -15,6 +15,7 @@ export const useText = defineText({
   finishPreparation: { en: 'Preparation done', ar: 'انتهى الإعداد' },
   startFilming: { en: 'Start filming', ar: 'ابدأ التصوير' },
   endFilming: { en: 'End filming', ar: 'أنهِ التصوير' },
+  finishEditing: { en: 'Finish without approval', ar: 'إنهاء دون اعتماد العميل' },
 
   publish: { en: 'Mark as published', ar: 'تم النشر' },
   postLink: { en: 'Link to the post', ar: 'رابط المنشور' },

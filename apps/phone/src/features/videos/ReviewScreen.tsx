@@ -1,0 +1,119 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { listEditRequests } from '@studio/domain/videos/editRequests';
+import { approveVideo, getReview, sendReadyMessage } from '@studio/domain/videos/endpoints';
+import { isOpenToEdits, leadVersion } from '@studio/domain/videos/video';
+import Film from 'lucide-react-native/icons/film';
+import { useRef, type ReactElement } from 'react';
+import { useMayCall } from '../../accounts/hooks.ts';
+import { isRefusal } from '../../api/http.ts';
+import { useList, useRead } from '../../api/queries.ts';
+import type { PlayerControls } from '../../device/VideoPlayer.tsx';
+import {
+  Chip,
+  ChipStrip,
+  EmptyState,
+  Inline,
+  QueryList,
+  QueryView,
+  Screen,
+  Stack,
+  WriteButton,
+} from '../../ui/index.ts';
+import { EditRequestCard } from './editRequests/EditRequestCard.tsx';
+import { NoRequests, RequestsHeading } from './editRequests/listParts.tsx';
+import { RequestEditButton } from './editRequests/RequestEditButton.tsx';
+import type { ReviewPlace } from './place.ts';
+import { PlayerPane } from './PlayerPane.tsx';
+import { ReadyMessageButton, type VersionProps } from './ReadyMessageButton.tsx';
+import { useText } from './text.ts';
+import { VersionCard } from './VersionCard.tsx';
+
+function VersionPicker({ review: { episodeId, versions }, video }: VersionProps): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+
+  return (
+    <ChipStrip>
+      {versions.map(({ id, version }) => (
+        <Chip
+          key={id}
+          label={t('version', { number: version })}
+          isSelected={id === video.id}
+          onPress={() => navigation.navigate('Review', { episodeId, videoId: id })}
+        />
+      ))}
+    </ChipStrip>
+  );
+}
+
+function Verdicts({ review, video, pause }: VersionProps & { pause(): number }): ReactElement {
+  const t = useText();
+
+  return (
+    <Inline align="flex-start">
+      <Stack grow>
+        <RequestEditButton videoId={video.id} pause={pause} />
+      </Stack>
+      {review.stage === 'editing' && (
+        <Stack grow>
+          <WriteButton
+            endpoint={approveVideo}
+            input={{ videoId: video.id }}
+            label={t('approve')}
+            question={{ title: t('approveTitle', { number: video.version }), message: t('approveMessage') }}
+          />
+        </Stack>
+      )}
+    </Inline>
+  );
+}
+
+function VersionReview({ review, video, cue }: VersionProps & Pick<ReviewPlace, 'cue'>): ReactElement {
+  const player = useRef<PlayerControls>(null);
+  const requests = useList(listEditRequests, { episodeId: review.episodeId });
+  const isOpen = isOpenToEdits(review.stage);
+  const mayRelease = useMayCall(sendReadyMessage) && isOpen && video.state === 'draft';
+  const mayJudge = useMayCall(approveVideo) && isOpen && video.releasedAt !== null;
+
+  const footer = mayRelease ? (
+    <ReadyMessageButton review={review} video={video} />
+  ) : (
+    mayJudge && <Verdicts review={review} video={video} pause={() => player.current?.pause() ?? 0} />
+  );
+
+  return (
+    <Screen holdsList title={review.title} footer={footer}>
+      <PlayerPane key={video.id} ref={player} video={video} cue={cue} />
+      <QueryList
+        asCards
+        query={requests}
+        header={
+          <>
+            {review.versions.length > 1 && <VersionPicker review={review} video={video} />}
+            <VersionCard review={review} video={video} />
+            <RequestsHeading openCount={review.openRequestCount} />
+          </>
+        }
+        empty={<NoRequests mayAsk={mayJudge} />}
+        renderRow={(request) => <EditRequestCard key={request.id} request={request} />}
+      />
+    </Screen>
+  );
+}
+
+/** Navigating to this screen while it is open moves its player to that version and moment. */
+export function ReviewScreen({ route }: StaticScreenProps<ReviewPlace>): ReactElement {
+  const t = useText();
+  const { episodeId, videoId, cue } = route.params;
+  const query = useRead(getReview, { episodeId });
+
+  const review = isRefusal(query.error) ? undefined : query.data;
+  const video = review && (review.versions.find(({ id }) => id === videoId) ?? leadVersion(review.versions));
+  if (video) return <VersionReview review={review} video={video} cue={cue} />;
+
+  return (
+    <Screen title={review?.title ?? ''}>
+      <QueryView query={query}>{() => <EmptyState icon={Film} title={t('noVersion')} />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import { id, longText } from '@studio/domain/api/fields';
+import { SAYS_NOTHING, saysSomething } from '@studio/domain/videos/editRequests';
+import { z } from 'zod';
+
+/** Its id is made when it is attached, so that a second try resumes its upload. */
+const attachment = z.object({ id, file: z.object({ uri: z.string(), size: z.number() }) });
+
+/** An edit request whose files are still on the phone. */
+export const draft = z
+  .object({
+    text: longText,
+    atSeconds: z.number().nullable(),
+    images: z.array(attachment),
+    voice: attachment.extend({ seconds: z.number() }).nullable(),
+  })
+  .refine(saysSomething, SAYS_NOTHING);
+export type Draft = z.infer<typeof draft>;

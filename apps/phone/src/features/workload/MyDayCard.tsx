@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { getWorkload } from '@studio/domain/workload/endpoints';
+import type { ReactElement } from 'react';
+import { useToday } from '../../accounts/clock.ts';
+import { useRead } from '../../api/queries.ts';
+import { Card, Inline, QueryView, Stack, Text } from '../../ui/index.ts';
+import { workloadLink } from './links.ts';
+import { useText } from './text.ts';
+
+function Count({
+  label,
+  count,
+  isAlarming,
+}: {
+  label: string;
+  count: number;
+  isAlarming?: boolean;
+}): ReactElement {
+  return (
+    <Stack gap="none" align="center" grow>
+      <Text variant="title" color={isAlarming ? 'danger' : 'text'}>
+        {count}
+      </Text>
+      <Text variant="caption" color="muted" centered>
+        {label}
+      </Text>
+    </Stack>
+  );
+}
+
+/** For an editor, whose workload holds only themselves. */
+export function MyDayCard(): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const query = useRead(getWorkload, { day: useToday(), order: 'desc' });
+
+  return (
+    <QueryView query={query} skeletonRows={1}>
+      {({ editors: [mine] }) =>
+        mine && (
+          <Card onPress={() => workloadLink.open(navigation)}>
+            <Inline align="flex-start">
+              <Count label={t('uploadedToday')} count={mine.videos.length} />
+              <Count label={t('dueToday')} count={mine.due} />
+              <Count label={t('overdue')} count={mine.overdue} isAlarming={mine.overdue > 0} />
+            </Inline>
+          </Card>
+        )
+      }
+    </QueryView>
+  );
+}

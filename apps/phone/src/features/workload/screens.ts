@@ -1,0 +1,3 @@
+import { WorkloadScreen } from './WorkloadScreen.tsx';
+
+export const workloadScreens = { Workload: WorkloadScreen };
