@@ -34,6 +34,7 @@ async function readStatement(
     .selectAll('credits')
     .select('receipts.number')
     .where('credits.contractId', '=', contractId)
+    .where('purpose', '<>', 'promotion')
     .orderBy('paidOn')
     .orderBy('position')
     .execute();
