@@ -14,9 +14,16 @@ export function pickFiles(accept: string, limit: number): Promise<LocalFile[]> {
   });
 }
 
+// A reload of the page forgets these, where a phone keeps them.
+const keptUris = new Map<string, string>();
+
 export const files: Files = {
   async readChunk(uri, offset, length) {
     const part = await fetch(uri, { headers: { range: `bytes=${offset}-${offset + length - 1}` } });
     return part.bytes();
   },
+
+  keep: async ({ uri }, name) => void keptUris.set(name, uri),
+  keptUri: (name) => keptUris.get(name) ?? 'data:,',
+  discard: (name) => void keptUris.delete(name),
 };

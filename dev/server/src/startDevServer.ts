@@ -15,8 +15,10 @@ import { createDatabase, localDatabaseUrl, requireDatabaseServer } from './datab
 import { describeDemoSignIns } from './demo/people.ts';
 import { seedDemoCompany } from './demo/seedDemoCompany.ts';
 import { devServices } from './devServices.ts';
+import { fakeMessageChannel } from './fakeMessageChannel.ts';
 import { fakePaymentGateway } from './fakePaymentGateway.ts';
 import { serveLocalPushes } from './localPush.ts';
+import { simulateInboundMail } from './simulateInboundMail.ts';
 
 const DATA_FOLDER = path.join(import.meta.dirname, '../../../.data');
 
@@ -45,9 +47,10 @@ export async function startDevServer(host: string): Promise<number> {
 
   const services = await devServices(mediaFolder);
   const paymentGateway = fakePaymentGateway(cardPagesUrl(host, port));
+  const messageChannel = fakeMessageChannel(({ to, subject }) => console.log(`Email to ${to}: ${subject}`));
   const runtime = await openRuntime({
     databaseUrl,
-    services: { ...services, paymentGateway },
+    services: { ...services, messageChannel, paymentGateway },
     secretKey: await devSecretKey(),
     log: createLog('warn'),
   });
@@ -58,6 +61,7 @@ export async function startDevServer(host: string): Promise<number> {
   await app.register(cors, { origin: true, methods: '*', maxAge: 3600 });
   serveLocalPushes(app);
   serveCardPages(app, paymentGateway);
+  simulateInboundMail(app, runtime, messageChannel);
   await serve(app, runtime, { host, port });
 
   console.log(`\n${describeDemoSignIns()}\n`);

@@ -4,6 +4,7 @@ import { ApiContext, createApi } from '../api/api.ts';
 import { KeepFresh } from '../api/KeepFresh.ts';
 import { createQueryCache } from '../api/queryCache.ts';
 import { useDevice } from '../device/device.ts';
+import { UnsentProvider } from '../features/chat/unsent/UnsentProvider.tsx';
 import { PushRegistration } from '../features/push/PushRegistration.ts';
 import type { TappedPush } from '../features/push/useTappedPush.ts';
 import { UploadsProvider } from '../features/uploads/UploadsProvider.tsx';
@@ -40,7 +41,9 @@ export function AccountScope({ account, tappedPush }: AccountScopeProps): ReactE
               <KeepFresh />
               <PushRegistration />
               <UploadsProvider>
-                <Navigator tappedPush={tappedPush} />
+                <UnsentProvider>
+                  <Navigator tappedPush={tappedPush} />
+                </UnsentProvider>
               </UploadsProvider>
             </>
           )}

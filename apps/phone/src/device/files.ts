@@ -1,4 +1,4 @@
-import { File, FileMode } from 'expo-file-system';
+import { File, FileMode, Paths } from 'expo-file-system';
 
 export interface LocalFile {
   uri: string;
@@ -8,6 +8,11 @@ export interface LocalFile {
 export interface Files {
   /** Reads only the part that is asked for, so that a large file never has to fit in memory. */
   readChunk(uri: string, offset: number, length: number): Promise<Uint8Array<ArrayBuffer>>;
+  /** Moves one of the app's own files out of the cache, which the system may clear at any time. */
+  keep(file: LocalFile, name: string): Promise<void>;
+  /** Store the name and not this, since the app's own path changes with each update. */
+  keptUri(name: string): string;
+  discard(name: string): void;
 }
 
 export function localFileAt(uri: string): LocalFile {
@@ -23,5 +28,14 @@ export const files: Files = {
     } finally {
       handle.close();
     }
+  },
+
+  keep: ({ uri }, name) => new File(uri).move(new File(Paths.document, name)),
+
+  keptUri: (name) => new File(Paths.document, name).uri,
+
+  discard(name) {
+    const file = new File(Paths.document, name);
+    if (file.exists) file.delete();
   },
 };

@@ -15,7 +15,7 @@ interface FormProps extends SubmitProps {
   children: ReactNode;
 }
 
-function useMayDiscard(): () => Promise<boolean> {
+export function useMayDiscard(): () => Promise<boolean> {
   const t = useCommonText();
   const confirm = useConfirm();
 

@@ -1,9 +1,11 @@
+import { chatNoticeTargets } from '../features/chat/links.ts';
 import { moneyNoticeTargets } from '../features/contracts/links.ts';
 import { episodeNoticeTargets } from '../features/episodes/links.ts';
 import { videoNoticeTargets } from '../features/videos/links.ts';
 import type { Navigation, OpenRecord } from './links.ts';
 
 const TARGETS: Record<string, OpenRecord> = {
+  ...chatNoticeTargets,
   ...episodeNoticeTargets,
   ...moneyNoticeTargets,
   ...videoNoticeTargets,

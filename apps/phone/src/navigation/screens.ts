@@ -1,4 +1,5 @@
 import { ChangePasswordScreen } from '../accounts/ChangePasswordScreen.tsx';
+import { chatScreens } from '../features/chat/screens.ts';
 import { clientScreens } from '../features/clients/screens.ts';
 import { companyScreens } from '../features/company/screens.ts';
 import { contractScreens } from '../features/contracts/screens.ts';
@@ -9,7 +10,9 @@ import { notificationScreens } from '../features/notifications/screens.ts';
 import { paymentScreens } from '../features/payments/screens.ts';
 import { peopleScreens } from '../features/people/screens.ts';
 import { platformAccountScreens } from '../features/platformAccounts/screens.ts';
+import { quickQuestionScreens } from '../features/quickQuestions/screens.ts';
 import { receiptScreens } from '../features/receipts/screens.ts';
+import { salesInboxScreens } from '../features/salesInbox/screens.ts';
 import { subscriberScreens } from '../features/subscribers/screens.ts';
 import { trashScreens } from '../features/trash/screens.ts';
 import { videoScreens } from '../features/videos/screens.ts';
@@ -20,6 +23,7 @@ import { Shell } from '../panels/Shell.tsx';
 export const screens = {
   Shell,
   ChangePassword: ChangePasswordScreen,
+  ...chatScreens,
   ...clientScreens,
   ...companyScreens,
   ...contractScreens,
@@ -30,7 +34,9 @@ export const screens = {
   ...paymentScreens,
   ...peopleScreens,
   ...platformAccountScreens,
+  ...quickQuestionScreens,
   ...receiptScreens,
+  ...salesInboxScreens,
   ...subscriberScreens,
   ...trashScreens,
   ...videoScreens,

@@ -1,11 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { countUnreadConversations } from '@studio/domain/chat/endpoints';
 import House from 'lucide-react-native/icons/house';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, radius, space, Text, Touchable, useColors } from '../ui/index.ts';
+import { useRead } from '../api/queries.ts';
+import { CountBadge, Icon, radius, space, Text, Touchable, useColors } from '../ui/index.ts';
 import { FLOATING_SHADOW } from '../ui/theme.ts';
 import { useText } from './text.ts';
 
@@ -22,6 +24,7 @@ const TABS = [
 export function FloatingBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const t = useText();
   const colors = useColors();
+  const unreadChats = useRead(countUnreadConversations, {}).data?.count ?? 0;
 
   return (
     <View
@@ -34,16 +37,23 @@ export function FloatingBar({ state, navigation, insets }: BottomTabBarProps): R
       {TABS.map(({ name, icon }) => {
         const isOpen = state.routes[state.index]?.name === name;
         const color = isOpen ? 'accent' : 'muted';
+        const count = name === 'inbox' ? unreadChats : 0;
 
         return (
           <Touchable
             key={name}
             role="tab"
+            aria-label={count > 0 ? `${t(name)}, ${count}` : t(name)}
             aria-selected={isOpen}
             onPress={() => navigation.navigate(name)}
             style={[styles.tab, isOpen && { backgroundColor: colors.accentTint }]}
           >
-            <Icon icon={icon} color={color} />
+            <View>
+              <Icon icon={icon} color={color} />
+              <View style={styles.count}>
+                <CountBadge count={count} />
+              </View>
+            </View>
             <Text variant="caption" weight="medium" color={color} lines={1} maxScale={1.2}>
               {t(name)}
             </Text>
@@ -65,6 +75,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
     borderWidth: StyleSheet.hairlineWidth,
     boxShadow: FLOATING_SHADOW,
+  },
+  count: {
+    position: 'absolute',
+    top: -space.xs,
+    start: space.lg,
+    width: space.xxl,
+    alignItems: 'flex-start',
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.sheet - space.xs },
 });

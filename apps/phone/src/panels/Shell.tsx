@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { InboxTab } from '../features/chat/InboxTab.tsx';
 import { FloatingBarClearance } from '../ui/Page.tsx';
 import { FLOATING_BAR_CLEARANCE, FloatingBar } from './FloatingBar.tsx';
 import { HomeTab } from './HomeTab.tsx';
-import { InboxTab } from './InboxTab.tsx';
 import { ProfileTab } from './ProfileTab.tsx';
 import { ShellHeader } from './ShellHeader.tsx';
 import { TasksTab } from './TasksTab.tsx';

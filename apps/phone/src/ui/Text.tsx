@@ -17,6 +17,8 @@ interface TextProps {
   role?: 'heading' | 'alert';
   /** Limits the system's text size where the room is fixed, as in the floating bar. */
   maxScale?: number;
+  /** That of the app's language unless it is given. */
+  direction?: 'ltr' | 'rtl';
 }
 
 export function Text({
@@ -29,9 +31,10 @@ export function Text({
   selectable,
   role,
   maxScale = MAX_TEXT_SCALE,
+  direction,
 }: TextProps): ReactElement {
   const colors = useColors();
-  const writingDirection = useDirection();
+  const appDirection = useDirection();
 
   return (
     <NativeText
@@ -41,7 +44,7 @@ export function Text({
       maxFontSizeMultiplier={maxScale}
       style={[
         typography[variant],
-        { color: colors[color], writingDirection, flexShrink: 1 },
+        { color: colors[color], writingDirection: direction ?? appDirection, flexShrink: 1 },
         weight && { fontFamily: fontFamily[weight] },
         centered && { textAlign: 'center' },
       ]}

@@ -13,5 +13,9 @@ export function memoryFiles() {
 
     readChunk: async (uri: string, offset: number, length: number) =>
       contents.get(uri).subarray(offset, offset + length),
+
+    keep: async ({ uri }: { uri: string }, name: string) => void contents.set(name, contents.get(uri)),
+    keptUri: (name: string) => name,
+    discard: (name: string) => void contents.delete(name),
   };
 }

@@ -5,6 +5,8 @@ import { seedClientMoney } from './clientMoney.ts';
 import { seedCompany } from './company.ts';
 import type { Demo } from './demo.ts';
 import { seedEpisodes } from './episodes.ts';
+import { seedLeads } from './leads.ts';
+import { seedMessages } from './messages.ts';
 import { seedPeople } from './people.ts';
 
 const PARTS: ((demo: Demo) => Promise<void>)[] = [
@@ -12,6 +14,8 @@ const PARTS: ((demo: Demo) => Promise<void>)[] = [
   seedClientMoney,
   seedEpisodes,
   seedClientDetails,
+  seedMessages,
+  seedLeads,
 ];
 
 async function seed(context: ChangeContext): Promise<void> {

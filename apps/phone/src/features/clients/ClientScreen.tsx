@@ -11,6 +11,7 @@ import { useMayCall } from '../../accounts/hooks.ts';
 import { useRead } from '../../api/queries.ts';
 import { LinkMenu } from '../../navigation/LinkMenu.tsx';
 import { Button, Card, Fact, IconButton, QueryView, Screen } from '../../ui/index.ts';
+import { ClientChats } from '../chat/ClientChats.tsx';
 import { ClientEpisodes } from '../episodes/ClientEpisodes.tsx';
 import { NotesSection } from '../notes/NotesSection.tsx';
 import { platformAccountsLink } from '../platformAccounts/links.ts';
@@ -67,6 +68,7 @@ export function ClientScreen({ route }: StaticScreenProps<{ clientId: string }>)
             <SubscriptionDetails clientId={clientId} />
             <LinkMenu links={links} />
             <ContactCard client={client} />
+            <ClientChats clientId={clientId} />
             <NotesSection clientId={clientId} />
             {mayPlanEpisodes && <ClientEpisodes client={client} />}
           </>

@@ -6,8 +6,10 @@ import type { ReactElement } from 'react';
 import { useMayCall } from '../../accounts/hooks.ts';
 import { useRead } from '../../api/queries.ts';
 import { Badge, IconButton, Inline, QueryView, Screen, Stack, Text } from '../../ui/index.ts';
+import { ClientChats } from '../chat/ClientChats.tsx';
 import { NotesSection } from '../notes/NotesSection.tsx';
 import { SocialLinks } from '../platformAccounts/SocialLinks.tsx';
+import { AskQuestionChip } from '../quickQuestions/AskQuestionChip.tsx';
 import { useText } from './text.ts';
 import { Timeline } from './timeline/Timeline.tsx';
 
@@ -51,6 +53,9 @@ export function EpisodeScreen({ route }: StaticScreenProps<{ episodeId: string }
         {(episode) => (
           <>
             <Heading episode={episode} />
+            <ClientChats clientId={episode.clientId}>
+              <AskQuestionChip episode={episode} />
+            </ClientChats>
             <SocialLinks clientId={episode.clientId} />
             <Timeline episode={episode} />
             <NotesSection clientId={episode.clientId} episodeId={episode.id} />

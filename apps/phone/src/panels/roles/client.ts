@@ -1,3 +1,4 @@
+import { contactPublisherLink } from '../../features/chat/links.ts';
 import { EpisodeList } from '../../features/episodes/EpisodeList.tsx';
 import { EpisodesInProgress } from '../../features/episodes/homeCards.tsx';
 import { payLink } from '../../features/payments/links.ts';
@@ -10,7 +11,7 @@ import type { Panel } from '../panel.ts';
 
 export const clientPanel: Panel = {
   lead: MySubscriptionCard,
-  shortcuts: [payLink, myContractLink, myReceiptsLink],
+  shortcuts: [payLink, myContractLink, myReceiptsLink, contactPublisherLink],
   cards: [AwaitingReviewCards, PendingPayments, EpisodesInProgress],
   tasks: { list: EpisodeList, links: [payLink] },
 };

@@ -6,7 +6,10 @@ import { episodesLink } from '../../features/episodes/links.ts';
 import { ProductionCard } from '../../features/episodes/ProductionCard.tsx';
 import { paymentsLink } from '../../features/payments/links.ts';
 import { peopleLink } from '../../features/people/links.ts';
+import { openQuestionsLink, questionTemplatesLink } from '../../features/quickQuestions/links.ts';
 import { receiptsLink } from '../../features/receipts/links.ts';
+import { ResponseTimesCard } from '../../features/salesInbox/homeCards.tsx';
+import { monitoringLink, salesInboxLink, salesReminderLink } from '../../features/salesInbox/links.ts';
 import { debtsLink, subscribersLink } from '../../features/subscribers/links.ts';
 import { IncomeCard } from '../../features/subscribers/moneyCards.tsx';
 import { trashLink } from '../../features/trash/links.ts';
@@ -16,7 +19,7 @@ import type { Panel } from '../panel.ts';
 export const managementPanel: Panel = {
   lead: ProductionCard,
   shortcuts: [peopleLink, episodesLink, clientsLink, settingsLink],
-  cards: [IncomeCard, OverdueEpisodes],
+  cards: [IncomeCard, OverdueEpisodes, ResponseTimesCard],
   tasks: {
     menu: [
       {
@@ -27,6 +30,10 @@ export const managementPanel: Panel = {
       {
         title: { en: 'Client money', ar: 'حسابات العملاء' },
         links: [subscribersLink, debtsLink, receiptsLink, paymentsLink, dollarRatesLink],
+      },
+      {
+        title: { en: 'Messages', ar: 'الرسائل' },
+        links: [monitoringLink, salesInboxLink, salesReminderLink, openQuestionsLink, questionTemplatesLink],
       },
     ],
   },

@@ -1,3 +1,4 @@
+import { UnreadPreparationChats } from '../../features/chat/UnreadPreparationChats.tsx';
 import { MyEpisodeQueue } from '../../features/episodes/EpisodeList.tsx';
 import { EpisodesInProgress, NextEpisodeCard } from '../../features/episodes/homeCards.tsx';
 import type { Panel } from '../panel.ts';
@@ -5,6 +6,6 @@ import type { Panel } from '../panel.ts';
 export const preparerPanel: Panel = {
   lead: NextEpisodeCard,
   shortcuts: [],
-  cards: [EpisodesInProgress],
+  cards: [UnreadPreparationChats, EpisodesInProgress],
   tasks: { list: MyEpisodeQueue, links: [] },
 };

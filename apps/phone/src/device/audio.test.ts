@@ -1,0 +1,49 @@
+import { setAudioModeAsync } from 'expo-audio';
+import { audio } from './audio.ts';
+
+const mockRecorder = {
+  uri: 'file:///cache/recording.m4a',
+  prepareToRecordAsync: jest.fn(),
+  record: jest.fn(),
+  getStatus: () => ({ durationMillis: 4200 }),
+  stop: jest.fn(),
+  release: jest.fn(),
+};
+const mockPlayer = { addListener: jest.fn(), play: jest.fn() };
+
+jest.mock('expo-audio', () => ({
+  AudioModule: { AudioRecorder: jest.fn(() => mockRecorder) },
+  RecordingPresets: {},
+  createAudioPlayer: () => mockPlayer,
+  setAudioModeAsync: jest.fn(async () => undefined),
+}));
+jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ size: 900 })) }));
+
+test('a recording gives its file and its length', async () => {
+  const recording = await audio.record();
+
+  expect(await recording.stop()).toEqual({ file: { uri: mockRecorder.uri, size: 900 }, seconds: 4 });
+});
+
+test('the microphone is freed even when stopping fails', async () => {
+  const recording = await audio.record();
+  mockRecorder.stop.mockRejectedValueOnce(new Error('Too short'));
+
+  await expect(recording.stop()).rejects.toThrow('Too short');
+
+  expect(mockRecorder.release).toHaveBeenCalled();
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith({ allowsRecording: false, playsInSilentMode: true });
+});
+
+test.each([
+  { status: { error: 'No network' }, told: 'onFailed' },
+  { status: { didJustFinish: true }, told: 'onFinished' },
+  { status: { currentTime: 1, duration: 4, playing: true }, told: 'onProgress' },
+])("the player's status $status calls $told", ({ status, told }) => {
+  const listener = { onProgress: jest.fn(), onFinished: jest.fn(), onFailed: jest.fn() };
+  audio.play(mockRecorder.uri, listener);
+
+  mockPlayer.addListener.mock.lastCall[1](status);
+
+  expect(listener[told]).toHaveBeenCalledTimes(1);
+});

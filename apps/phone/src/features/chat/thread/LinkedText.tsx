@@ -1,0 +1,35 @@
+import { tokenize } from 'linkifyjs';
+import type { ReactElement } from 'react';
+import { Linking, Text as NativeText } from 'react-native';
+import { Text, useColors, useCommonText, useToast } from '../../../ui/index.ts';
+
+const WEB_OR_MAIL = /^(https?|mailto):/i;
+
+export function LinkedText({ text }: { text: string }): ReactElement {
+  const t = useCommonText();
+  const toast = useToast();
+  const colors = useColors();
+
+  const parts = tokenize(text).map((token, index) => {
+    const address = token.toHref('https');
+    if (!token.isLink || !WEB_OR_MAIL.test(address)) return token.toString();
+
+    return (
+      <NativeText
+        key={index}
+        role="link"
+        onPress={() => void Linking.openURL(address).catch(() => toast(t('unexpected')))}
+        style={{ color: colors.accent, textDecorationLine: 'underline' }}
+      >
+        {token.toString()}
+      </NativeText>
+    );
+  });
+
+  return <Text direction={directionOf(text)}>{parts}</Text>;
+}
+
+/** A message reads in the direction of its own first letter, whatever the app's language. */
+function directionOf(text: string): 'ltr' | 'rtl' {
+  return /^[^a-z]*[\u0621-\u064a]/i.test(text) ? 'rtl' : 'ltr';
+}

@@ -1,0 +1,15 @@
+import { LeadFormScreen } from './LeadFormScreen.tsx';
+import { LeadScreen } from './LeadScreen.tsx';
+import { MakeClientScreen } from './MakeClientScreen.tsx';
+import { MonitoringScreen } from './MonitoringScreen.tsx';
+import { ReminderSettingScreen } from './ReminderSettingScreen.tsx';
+import { SalesInboxScreen } from './SalesInboxScreen.tsx';
+
+export const salesInboxScreens = {
+  SalesInbox: SalesInboxScreen,
+  Lead: LeadScreen,
+  LeadForm: LeadFormScreen,
+  MakeClient: MakeClientScreen,
+  Monitoring: MonitoringScreen,
+  SalesReminderSetting: ReminderSettingScreen,
+};
