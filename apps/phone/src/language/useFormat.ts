@@ -10,6 +10,7 @@ import { useLanguage } from './language.ts';
 
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+const NO_MONEY: Money = { amount: 0, currency: 'IQD' };
 
 const useText = defineText({
   minutes: {
@@ -68,7 +69,8 @@ export function useFormat(): Format {
       day: (day) => formatDay(day, language, currentYear),
       month: (month) => formatMonth(month, language),
       money: (money) => formatMoney(money, language),
-      totals: (totals) => totals.map((total) => formatMoney(total, language)).join(' + ') || '0',
+      totals: (totals) =>
+        (totals.length > 0 ? totals : [NO_MONEY]).map((total) => formatMoney(total, language)).join(' + '),
       line: (...parts) => parts.flatMap((part) => (part ? isolateIn(language, part) : [])).join(' · '),
 
       roughDuration(minutes) {

@@ -115,8 +115,8 @@ export async function seedClientMoney(demo: Demo): Promise<void> {
   await take(26, 'cafe', 'remaining', dinars(1_500_000));
   await sign(25, 'clinic', { price: dinars(1_250_000), months: 1, posts: 6, postsBefore: 4 });
   await take(25, 'clinic', 'remaining', dinars(1_250_000));
-  await payByCard(22, dollars(200), 'failed');
-  await payByCard(21, dollars(200), 'paid');
+  await payByCard(22, dollars(300), 'failed');
+  await payByCard(21, dollars(300), 'paid');
   await sign(12, 'academy', { price: dollars(2400), months: 3, posts: 12 });
 
   const mistakenId = await take(12, 'academy', 'remaining', dollars(100));

@@ -28,7 +28,7 @@ function Line({ line, currency }: { line: StatementLine; currency: Currency }): 
   return (
     <Row
       title={t(kind)}
-      subtitle={format.line(format.day(day), number)}
+      subtitle={number}
       trailing={
         <Text weight="semibold" color={amount < 0 ? 'success' : 'text'}>
           {format.money({ amount, currency })}
@@ -41,6 +41,9 @@ function Line({ line, currency }: { line: StatementLine; currency: Currency }): 
           {t('exchange', { paid: format.money(exchange.paid), rate: formatRate(exchange.rate) })}
         </Text>
       )}
+      <Text variant="caption" color="muted">
+        {format.day(day)}
+      </Text>
     </Row>
   );
 }

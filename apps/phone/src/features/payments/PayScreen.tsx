@@ -60,11 +60,13 @@ function Offers({ subscription }: { subscription: Subscription }): ReactElement 
       <RowGroup key={key}>
         <Row
           title={t(PURPOSE_NAMES[purpose])}
-          subtitle={format.line(price && format.money(price), detail)}
+          subtitle={detail}
           leading={<IconTile icon={ICONS[purpose]} />}
           trailing={key === chosen ? null : undefined}
           onPress={() => setChosen(key)}
-        />
+        >
+          {price && key !== chosen && <Text weight="semibold">{format.money(price)}</Text>}
+        </Row>
         {key === chosen && (
           <Card>
             {price ? (

@@ -31,12 +31,12 @@ function CreditRow({ credit, namesClient }: { credit: Credit; namesClient: boole
   return (
     <Row
       title={namesClient ? credit.clientName : purpose}
-      subtitle={namesClient ? purpose : null}
+      subtitle={credit.number ?? t('cardPayment')}
       trailing={<Text weight="semibold">{format.money(credit.paid)}</Text>}
       onPress={() => OPENERS[credit.source](navigation, credit.id)}
     >
       <Text variant="caption" color="muted">
-        {format.line(format.day(credit.paidOn), credit.number ?? t('cardPayment'))}
+        {format.line(namesClient && purpose, format.day(credit.paidOn))}
       </Text>
     </Row>
   );
