@@ -24,7 +24,7 @@ create table quick_questions (
   asked_at timestamptz not null,
   answered_at timestamptz
 );
-create unique index question_already_asked on quick_questions (episode_id, template_id) where answered_at is null;
+create index on quick_questions (episode_id);
 create index on quick_questions (asked_at, id) where answered_at is null;
 
 insert into question_templates (stage, department, text_en, text_ar) values

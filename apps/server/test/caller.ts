@@ -25,7 +25,9 @@ export function callerAt(serverUrl: string, accessToken?: string, headers: Recor
     input?: RequestOf<Declared>,
   ): Promise<OutputOf<Declared>> {
     const response = await accepted(await send(requestFor(endpoint, input ?? {})));
-    return response.status === 204 ? undefined : response.json();
+    const text = await response.text();
+    const output = text ? JSON.parse(text) : undefined;
+    return output;
   }
 
   /** Sends a whole file with tus, and gives its media id. */

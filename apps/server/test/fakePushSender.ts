@@ -6,7 +6,7 @@ export function fakePushSender() {
   const sent: PushMessage[] = [];
   const failures = new Map<string, PushFailure['status']>();
   const outcomeFor = (token: string) => ({
-    status: failures.get(token) ?? 'ok',
+    status: failures.get(token) ?? ('ok' as const),
     reason: 'Test',
     ticketId: token,
   });

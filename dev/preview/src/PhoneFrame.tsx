@@ -5,6 +5,9 @@ import { create } from 'zustand';
 
 const WIDEST_PHONE = 440;
 
+// On a phone a multiline input starts at one line and grows with its text.
+const GROWING_INPUTS = 'textarea { field-sizing: content }';
+
 const useDirection = create(() => ({ dir: 'ltr' }));
 
 export const locale: Locale = {
@@ -23,6 +26,7 @@ export function PhoneFrame({ children }: { children: ReactNode }): ReactElement 
       {...useDirection()}
       style={{ flex: 1, width: '100%', maxWidth: WIDEST_PHONE, marginHorizontal: 'auto' }}
     >
+      <style>{GROWING_INPUTS}</style>
       {children}
     </View>
   );

@@ -109,9 +109,9 @@ test('a draft survives a restart', async () => {
 
   await phone.kill();
   await phone.launch();
-  await phone.tap(/^Inbox/);
+  await openFromInbox(phone, /Draft/);
 
-  await phone.see('Draft: Half a thought');
+  await phone.screen.findByDisplayValue('Half a thought');
 });
 
 test('a voice message that was recorded and sent plays with its progress', async () => {
@@ -125,7 +125,7 @@ test('a voice message that was recorded and sent plays with its progress', async
   const [, listener] = phone.device.audio.play.mock.lastCall;
   await act(() => listener.onProgress({ position: 0.5, duration: 1, isPlaying: true }));
 
-  expect(phone.screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 50 });
+  await phone.screen.findByRole('progressbar', { value: { now: 50 } });
 });
 
 test('a denied microphone disables its button until it is allowed in Settings', async () => {
@@ -134,8 +134,8 @@ test('a denied microphone disables its button until it is allowed in Settings', 
 
   await phone.tap('Record a voice message');
   await phone.see(/The microphone is turned off/);
-  expect(phone.screen.getByLabelText('Record a voice message')).toBeDisabled();
+  await phone.screen.findByRole('button', { name: 'Record a voice message', disabled: true });
 
   for (const [, onChange] of jest.mocked(AppState.addEventListener).mock.calls) onChange('active');
-  await waitFor(() => expect(phone.screen.getByLabelText('Record a voice message')).toBeEnabled());
+  await phone.screen.findByRole('button', { name: 'Record a voice message', disabled: false });
 });

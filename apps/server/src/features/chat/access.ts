@@ -48,7 +48,9 @@ const MAY_READ = sql<SqlBool>`case conversations.kind
       when 'publisher' then episodes.publisher_id
     end
   )
-  when 'question' then reader.role in ('operations', 'management') or participants.is_member
+  when 'question' then reader.role in ('operations', 'management') or (
+    participants.is_member and reader.role <> 'client'
+  )
   else participants.is_member
 end`;
 

@@ -33,14 +33,15 @@ const OWN_BY_ROLE: Partial<Record<Role, (actor: Actor) => RawBuilder<unknown>>> 
     where leads.dismissed_at is null and (owner.id is null or owner.id = ${id})`,
 };
 
-const fromColleague = sql`
+const colleagueName = sql`
+  select colleague.name
   from participants as theirs join users as colleague on colleague.id = theirs.user_id
   where conversations.kind = 'direct' and theirs.conversation_id = conversations.id
     and colleague.id <> reader.id`;
 
 const name = sql<string>`coalesce(
   conversations.title, clients.name,
-  (select colleague.name ${fromColleague}), (select name from leads where leads.id = conversations.id)
+  (${colleagueName}), (select name from leads where leads.id = conversations.id)
 )`;
 
 const HEADING = [
@@ -67,15 +68,22 @@ end`;
 
 const isUnanswered = sql<boolean>`reader.role <> 'client' and (
   exists (select from lead_waits where lead_id = conversations.id and answered_at is null)
-  or exists (select from quick_questions where id = conversations.id and answered_at is null)
+  or exists (
+    select from quick_questions join messages using (id)
+    where id = conversations.id and answered_at is null and deleted_at is null
+  )
 )`;
 
-function isNamedLike(search: string): RawBuilder<SqlBool> {
+function isNamedLike(search: string, actor: Actor): RawBuilder<SqlBool> {
+  const withSuchAColleague = sql`
+    select conversation_id from participants join users on users.id = participants.user_id
+    where users.id <> ${actor.id} and users.client_id is null and ${matchesSearch('users.searchText', search)}`;
+
   return sql`(
     ${matchesSearch('conversations.searchText', search)}
     or ${matchesSearch('clients.searchText', search)}
     or ${matchesSearch('episodes.searchText', search)}
-    or exists (select ${fromColleague} and ${matchesSearch('colleague.searchText', search)})
+    or (conversations.kind = 'direct' and conversations.id in (${withSuchAColleague}))
     or conversations.id in (select id from leads where ${matchesSearch('leads.searchText', search)})
   )`;
 }
@@ -95,7 +103,7 @@ export function listConversations(
   let conversations = filter === 'readable' ? visibleConversations(db, actor) : inboxOf(db, actor);
 
   if (filter === 'unread') conversations = conversations.where(unreadCount, '>', 0);
-  if (search) conversations = conversations.where(isNamedLike(search));
+  if (search) conversations = conversations.where(isNamedLike(search, actor));
   if (kind) conversations = conversations.where('conversations.kind', '=', kind);
   if (episodeId) conversations = conversations.where('conversations.episodeId', '=', episodeId);
 

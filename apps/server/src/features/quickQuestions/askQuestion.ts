@@ -5,7 +5,6 @@ import { SEATS } from '@studio/domain/episodes/stages';
 import type * as endpoints from '@studio/domain/quickQuestions/endpoints';
 import type { WriteContext } from '../../context.ts';
 import type { Tx } from '../../database/connect.ts';
-import { onViolation } from '../../database/constraints.ts';
 import { isRetry } from '../../database/isRetry.ts';
 import { lockConversation } from '../chat/access.ts';
 import { addMembers } from '../chat/members.ts';
@@ -14,6 +13,7 @@ import { addMessage } from '../chat/writeMessage.ts';
 import { lockVisibleEpisode, type EpisodeRow } from '../episodes/access.ts';
 import { notify } from '../notifications/notify.ts';
 import { staffWithRole } from '../people/directory.ts';
+import { IS_OPEN } from './listOpenQuestions.ts';
 import { refusal } from './refusals.ts';
 
 type Department = endpoints.QuestionDepartment;
@@ -39,6 +39,17 @@ async function whoToAsk(tx: Tx, department: Department, episode: EpisodeRow): Pr
   return staff.length > 0 ? staff : staffWithRole(tx, 'operations');
 }
 
+async function refuseIfStillOpen(tx: Tx, episodeId: string, templateId: string): Promise<void> {
+  const earlier = await tx
+    .selectFrom('quickQuestions')
+    .select('id')
+    .where('episodeId', '=', episodeId)
+    .where('templateId', '=', templateId)
+    .where(IS_OPEN)
+    .executeTakeFirst();
+  if (earlier) throw refusal('already_asked');
+}
+
 export async function askQuestion(
   context: WriteContext,
   input: InputOf<typeof endpoints.askQuestion>,
@@ -58,6 +69,8 @@ export async function askQuestion(
     .where('stage', '=', stage)
     .where('removedAt', 'is', null)
     .executeTakeFirstOrThrow(() => refusal('question_not_offered'));
+  await refuseIfStillOpen(tx, episodeId, templateId);
+
   const text = wording[language];
   const asked = await whoToAsk(tx, department, episode);
 
@@ -66,8 +79,7 @@ export async function askQuestion(
   await tx
     .insertInto('quickQuestions')
     .values({ id, episodeId, templateId, stage, department, text, askedAt: now })
-    .execute()
-    .catch(onViolation('question_already_asked', refusal('already_asked')));
+    .execute();
 
   const body = `${text}\n${details}`.trim();
   const question = { senderId: actor.id, type: 'text', body, quote: episode.title, deletedAt: null } as const;

@@ -1,8 +1,14 @@
 import type { Page, PageRequest } from '@studio/domain/api/paging';
 import type { OpenQuestion } from '@studio/domain/quickQuestions/endpoints';
+import { sql, type SqlBool } from 'kysely';
 import type { RequestContext } from '../../context.ts';
 import { fetchPage } from '../../database/paging.ts';
 import { visibleEpisodes } from '../episodes/access.ts';
+
+/** A client withdraws a question by deleting its message, which has the question's own id. */
+export const IS_OPEN = sql<SqlBool>`quick_questions.answered_at is null and exists (
+  select from messages where messages.id = quick_questions.id and messages.deleted_at is null
+)`;
 
 export function listOpenQuestions(
   { db, actor }: RequestContext,
@@ -18,7 +24,7 @@ export function listOpenQuestions(
       'quickQuestions.askedAt',
     ])
     .select(['clients.name as clientName', 'episodes.title as episodeTitle'])
-    .where('quickQuestions.answeredAt', 'is', null)
+    .where(IS_OPEN)
     .where('clients.deletedAt', 'is', null);
 
   return fetchPage(questions, page, ['quickQuestions.askedAt', 'quickQuestions.id']);

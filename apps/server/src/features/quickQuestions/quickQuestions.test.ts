@@ -117,13 +117,21 @@ test('an edited reply changes in the client chat too', async ({ company }) => {
   expect(await textsIn(client.login, clientChatId)).toEqual(['When?', 'Today']);
 });
 
-test('a question deleted in the client chat is gone for staff too', async ({ company }) => {
-  const { ask, question, editor, client } = await prepare(company);
+test('the client finds a question in the client chat alone', async ({ company }) => {
+  const { ask, client } = await prepare(company);
+
+  await ask();
+
+  expect(await inboxOf(client.login)).toMatchObject([{ kind: 'client' }]);
+});
+
+test('a question deleted in the client chat is withdrawn', async ({ company }) => {
+  const { ask, editor, client } = await prepare(company);
   const { items } = await client.login.call(listMessages, { conversationId: (await ask()).clientChatId });
 
   await client.login.call(deleteMessage, { messageId: `${items[0]?.id}` });
 
-  expect(await textsIn(editor, question.id)).toEqual(['']);
+  expect(await inboxOf(editor)).toMatchObject([{ isUnanswered: false, lastMessage: { body: '' } }]);
 });
 
 test('a retry asks once', async ({ company }) => {

@@ -1,6 +1,7 @@
 import { tokenize } from 'linkifyjs';
 import type { ReactElement } from 'react';
 import { Linking, Text as NativeText } from 'react-native';
+import { directionOf } from '../../../language/directionOf.ts';
 import { Text, useColors, useCommonText, useToast } from '../../../ui/index.ts';
 
 const WEB_OR_MAIL = /^(https?|mailto):/i;
@@ -27,9 +28,4 @@ export function LinkedText({ text }: { text: string }): ReactElement {
   });
 
   return <Text direction={directionOf(text)}>{parts}</Text>;
-}
-
-/** A message reads in the direction of its own first letter, whatever the app's language. */
-function directionOf(text: string): 'ltr' | 'rtl' {
-  return /^[^a-z]*[\u0621-\u064a]/i.test(text) ? 'rtl' : 'ltr';
 }
