@@ -40,6 +40,17 @@ export function paddedTo(bytes: number, clip: Buffer) {
   return Buffer.concat([clip, box]);
 }
 
+/** Sets a 90° flag in the header of the first track. ffmpeg's option for this differs between its versions. */
+export function flaggedAsTurned(clip: Buffer) {
+  const ONE = 0x10000;
+  const flagged = Buffer.from(clip);
+  const matrixAt = flagged.indexOf('tkhd', flagged.lastIndexOf('moov')) + 44;
+
+  for (const [index, value] of [0, ONE, 0, -ONE, 0].entries())
+    flagged.writeInt32BE(value, matrixAt + 4 * index);
+  return flagged;
+}
+
 /** ffprobe's report on each stream of a video. */
 export function streamsOf(video: Uint8Array) {
   return withScratchFolder(async (folder) => {

@@ -50,7 +50,8 @@ export function VideoPlayer({ url, cue, onFailed, ref }: VideoPlayerProps): Reac
     <VideoView
       player={player}
       nativeControls
-      playsInline
+      // A phone ignores this. A browser needs it to read byte ranges from another origin.
+      crossOrigin="anonymous"
       contentFit="contain"
       fullscreenOptions={{ enable: true }}
       style={{ width: '100%', height: '100%', direction: 'ltr' }}

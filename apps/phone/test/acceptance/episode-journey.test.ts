@@ -19,9 +19,9 @@ function seeStage(phone: Phone, stage: string) {
 
 async function createEpisode(phone: Phone, clientName: string, team: { role: Role; name: string }[]) {
   await phone.tap('New episode');
-  await phone.choose('Client', new RegExp(clientName));
+  await phone.choose('Client', clientName);
   await phone.type('Title', 'Oud night');
-  for (const { role, name } of team) await phone.choose(ROLE_NAMES[role].en, new RegExp(name));
+  for (const { role, name } of team) await phone.choose(ROLE_NAMES[role].en, name);
   await phone.tap('Create the episode');
   await seeStage(phone, 'Preparation');
 }
@@ -29,6 +29,7 @@ async function createEpisode(phone: Phone, clientName: string, team: { role: Rol
 async function openEpisode(phone: Phone) {
   await phone.tap('Tasks');
   await phone.tap(/Oud night/);
+  await phone.see(/^Created by/);
 }
 
 async function prepare(phone: Phone) {
@@ -58,7 +59,10 @@ async function edit(phone: Phone, company: Company) {
 }
 
 async function watchAndApprove(phone: Phone) {
-  await phone.see('The first cut is here');
+  // Testing Library delivers taps only to the app that was launched last.
+  await phone.kill();
+  await phone.launch();
+  await openEpisode(phone);
   await phone.tap('Watch and review');
 
   const player = await phone.screen.findByLabelText('Video player');
@@ -93,9 +97,9 @@ test("a real video goes through all six stages while the client's timeline follo
   const roles = ['operations', 'preparer', 'photographer', 'editor', 'publisher'] as const;
   const [operations, ...team] = await Promise.all(roles.map((role) => company.hire(role)));
   const [preparer, photographer, editor, publisher] = team;
-  const clientsPhone = await phoneOf(company, client.login);
 
   await turnOf(company, operations, (phone) => createEpisode(phone, client.name, team));
+  const clientsPhone = await phoneOf(company, client.login);
   await openEpisode(clientsPhone);
   await seeStage(clientsPhone, 'Preparation');
 
@@ -106,6 +110,7 @@ test("a real video goes through all six stages while the client's timeline follo
   await seeStage(clientsPhone, 'Editing');
 
   await turnOf(company, editor, (phone) => edit(phone, company));
+  await clientsPhone.see('The first cut is here');
   await watchAndApprove(clientsPhone);
   await seeStage(clientsPhone, 'Publishing');
 

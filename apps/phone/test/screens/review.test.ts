@@ -54,6 +54,18 @@ test('the client asks for an edit at the paused moment, with an image and a voic
   ]);
 });
 
+test('a request is not sent without the voice note that is still being recorded', async () => {
+  const { phone } = await clientWatching();
+  await phone.tap('Request an edit');
+  await phone.type('What should change?', 'Listen to this');
+  await phone.tap('Record a voice note');
+  await phone.see('Recording');
+
+  await phone.tap('Send the request');
+
+  await phone.see('Finish the recording first.');
+});
+
 test('a denied microphone disables its button and says why', async () => {
   const { phone } = await clientWatching();
   phone.device.permissions.microphone.isDenied.mockResolvedValue(true);

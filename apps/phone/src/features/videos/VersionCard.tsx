@@ -1,9 +1,10 @@
 import { withdrawVideo } from '@studio/domain/videos/endpoints';
 import { endedEditing } from '@studio/domain/videos/video';
-import type { ReactElement } from 'react';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState, type ReactElement } from 'react';
 import { useMayCall } from '../../accounts/hooks.ts';
 import { useApi } from '../../api/api.ts';
-import { Card, Inline, Text, WriteButton } from '../../ui/index.ts';
+import { Card, IconButton, Inline, Stack, Text, WriteButton } from '../../ui/index.ts';
 import { DownloadButton } from './DownloadButton.tsx';
 import { ReadyMessageButton, type VersionProps } from './ReadyMessageButton.tsx';
 import { useText } from './text.ts';
@@ -21,11 +22,24 @@ export function VersionCard({ review, video }: VersionProps): ReactElement {
   const t = useText();
   const api = useApi();
   const mayEdit = useMayCall(withdrawVideo);
+  const [isCorrecting, setIsCorrecting] = useState(false);
   const { link, downloadFile } = video;
 
   return (
     <Card>
-      <VersionSummary video={video} />
+      <Inline align="flex-start">
+        <Stack grow>
+          <VersionSummary video={video} />
+        </Stack>
+        {mayEdit && (
+          <IconButton
+            icon={Ellipsis}
+            color="muted"
+            label={t('more')}
+            onPress={() => setIsCorrecting(!isCorrecting)}
+          />
+        )}
+      </Inline>
       {link && !video.hasEveryRendition && (
         <Text variant="caption" color="muted">
           {t('moreQualities')}
@@ -38,7 +52,7 @@ export function VersionCard({ review, video }: VersionProps): ReactElement {
           fileName={fileNameOf({ review, video })}
         />
       ) : null}
-      {mayEdit && (
+      {isCorrecting && (
         <Inline wrap spread>
           {video.releasedAt ? <ReadyMessageButton review={review} video={video} /> : null}
           {!endedEditing(video) && (

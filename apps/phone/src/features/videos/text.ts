@@ -28,6 +28,7 @@ export const useText = defineText({
     en: 'Sending it ticks off the open edit requests.',
     ar: 'بإرسالها تُعدّ طلبات التعديل المفتوحة منجزة.',
   },
+  more: { en: 'More options', ar: 'خيارات أخرى' },
   correctMessage: { en: 'Edit the message', ar: 'تعديل الرسالة' },
   withdraw: { en: 'Withdraw', ar: 'سحب النسخة' },
   withdrawTitle: { en: 'Withdraw version {{number}}?', ar: 'هل تسحب النسخة {{number}}؟' },

@@ -3,7 +3,7 @@ import { VIDEO_UPLOAD } from '@studio/domain/videos/video';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 import { addEpisode } from '../../../test/builders/episodes.ts';
-import { makeClip, streamsOf } from '../../../test/clips.ts';
+import { flaggedAsTurned, makeClip, streamsOf } from '../../../test/clips.ts';
 import { test } from '../../../test/companyTest.ts';
 import { noticeKindsOf } from '../../../test/notifications.ts';
 import type { Company } from '../../../test/startCompany.ts';
@@ -42,8 +42,9 @@ async function transcode(company: Company, clip: Parameters<typeof makeClip>[0])
 }
 
 test('1920×1080 with a 90° flag comes out upright at 1080×1920', async ({ company }) => {
-  const remux = '-i clip.mp4 -metadata:s:v rotate=90';
-  const video = await transcode(company, { size: '1920x1080', seconds: 0.2, remux });
+  const video = await upload(company, flaggedAsTurned(await makeClip({ size: '1920x1080', seconds: 0.2 })));
+
+  await company.runQueuedJobs();
 
   expect(await video.sizes()).toEqual(['480x852', '240x426', '1080x1920', '720x1280']);
   expect((await streamsOf(await video.file('1080p.m4s')))[0]).not.toHaveProperty('side_data_list');

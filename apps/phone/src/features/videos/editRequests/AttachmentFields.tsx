@@ -6,7 +6,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Mic from 'lucide-react-native/icons/mic';
 import Cross from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../../device/device.ts';
@@ -37,6 +37,7 @@ interface ImagesProps {
 }
 
 interface ToolsProps extends ImagesProps {
+  control: Control<Draft>;
   hasVoice: boolean;
   onRecorded(voice: Draft['voice']): void;
 }
@@ -62,13 +63,17 @@ function AttachedImages({ images, onImagesChange }: ImagesProps): ReactElement {
   );
 }
 
-function Tools({ images, onImagesChange, hasVoice, onRecorded }: ToolsProps): ReactElement {
+function Tools({ control, images, onImagesChange, hasVoice, onRecorded }: ToolsProps): ReactElement {
   const t = useText();
   const common = useCommonText();
   const { photos } = useDevice();
   const camera = useCamera();
   const microphone = usePermission('microphone');
-  const [isRecording, setIsRecording] = useState(false);
+  const { value: isRecording, onChange: setIsRecording } = useController({
+    control,
+    name: 'isRecording',
+    rules: { deps: 'text' },
+  }).field;
   const room = MAX_EDIT_IMAGES - images.length;
 
   const adding = useMutation({
@@ -84,8 +89,8 @@ function Tools({ images, onImagesChange, hasVoice, onRecorded }: ToolsProps): Re
         finishLabel={common('done')}
         onCancel={() => setIsRecording(false)}
         onRecorded={(voice) => {
-          setIsRecording(false);
           onRecorded({ id: randomUUID(), ...voice });
+          setIsRecording(false);
         }}
       />
     );
@@ -144,7 +149,13 @@ export function AttachmentFields({ control }: { control: Control<Draft> }): Reac
           <IconButton icon={Cross} color="muted" label={t('removeVoice')} onPress={() => setVoice(null)} />
         </Inline>
       )}
-      <Tools images={images} onImagesChange={setImages} hasVoice={voice !== null} onRecorded={setVoice} />
+      <Tools
+        control={control}
+        images={images}
+        onImagesChange={setImages}
+        hasVoice={voice !== null}
+        onRecorded={setVoice}
+      />
     </Stack>
   );
 }

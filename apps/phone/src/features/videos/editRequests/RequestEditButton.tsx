@@ -47,7 +47,7 @@ function RequestSheet({ videoId, pausedAt, onClose }: Subject & { onClose(): voi
   const toast = useToast();
   const form = useSavingForm({
     schema: draft,
-    defaults: { text: '', atSeconds: pausedAt || null, images: [], voice: null },
+    defaults: { text: '', atSeconds: pausedAt || null, images: [], voice: null, isRecording: false },
     save: useSendDraft(videoId),
     onSaved() {
       toast(t('sent'));

@@ -1,6 +1,8 @@
-import { id, longText } from '@studio/domain/api/fields';
+import { explained, id, longText } from '@studio/domain/api/fields';
 import { SAYS_NOTHING, saysSomething } from '@studio/domain/videos/editRequests';
 import { z } from 'zod';
+
+const STILL_RECORDING = explained({ en: 'Finish the recording first.', ar: 'أنهِ التسجيل أولاً.' }, 'text');
 
 /** Its id is made when it is attached, so that a second try resumes its upload. */
 const attachment = z.object({ id, file: z.object({ uri: z.string(), size: z.number() }) });
@@ -12,6 +14,8 @@ export const draft = z
     atSeconds: z.number().nullable(),
     images: z.array(attachment),
     voice: attachment.extend({ seconds: z.number() }).nullable(),
+    isRecording: z.boolean(),
   })
+  .refine(({ isRecording }) => !isRecording, STILL_RECORDING)
   .refine(saysSomething, SAYS_NOTHING);
 export type Draft = z.infer<typeof draft>;
