@@ -15,13 +15,12 @@ async function recheck(
   { id: paymentId, createdAt, needsReview }: PaymentRow,
 ): Promise<void> {
   const report = await askGateway(context, (gateway) => gateway.lookUp(paymentId));
+  if (report) await settlePayment(context, report);
 
-  const isHeld = needsReview || report?.outcome === 'held';
-  const isStale = context.now > addTime(createdAt, isHeld ? HOLD_LAPSES_AFTER : ABANDONED_AFTER);
-
-  if (isStale && report?.outcome !== 'paid')
+  // Giving up changes nothing for a payment that the report has just settled.
+  const patience = report || needsReview ? HOLD_LAPSES_AFTER : ABANDONED_AFTER;
+  if (context.now > addTime(createdAt, patience))
     await settlePayment(context, { paymentId, outcome: 'failed', charged: null });
-  else if (report) await settlePayment(context, report);
 }
 
 export async function recheckPayment(
