@@ -5,7 +5,7 @@ import { asLocalFile } from './files.ts';
 // The browser asks by itself, when the microphone is opened.
 const granted = { isDenied: async () => false, request: async () => true };
 
-export const permissions: Permissions = { camera: granted, microphone: granted };
+export const permissions: Permissions = { camera: granted, location: granted, microphone: granted };
 
 export const audio: DeviceAudio = {
   async record() {

@@ -3,12 +3,13 @@ import { VideoPlayer } from '@studio/phone/src/device/VideoPlayer.tsx';
 import { audio, permissions } from './audio.ts';
 import { DatePicker } from './DatePicker.tsx';
 import { files, pickFiles } from './files.ts';
+import { location } from './location.ts';
 import { watchNetwork } from './network.ts';
 import { locale } from './PhoneFrame.tsx';
 import { push } from './push.ts';
 import { storage } from './storage.ts';
 import { videos } from './videos.ts';
-import { openCardPage, printer } from './windows.ts';
+import { openCardPage, printer, shareSpreadsheet } from './windows.ts';
 
 const PHOTO_TYPES = 'image/jpeg,image/png,image/webp';
 
@@ -18,6 +19,7 @@ export const previewDevice: Device = {
   DatePicker,
   files,
   locale,
+  location,
   openCardPage,
   permissions,
   photos: {
@@ -27,6 +29,7 @@ export const previewDevice: Device = {
   printer,
   push,
   secrets: storage,
+  shareSpreadsheet,
   storage,
   VideoPlayer,
   videos,

@@ -2,6 +2,7 @@ import { getCameraPermissionsAsync, type PermissionResponse } from 'expo-image-p
 import { permissions } from './permissions.ts';
 
 jest.mock('expo-audio', () => ({}));
+jest.mock('expo-location', () => ({}));
 jest.mock('expo-image-picker', () => ({ getCameraPermissionsAsync: jest.fn() }));
 
 test.each([

@@ -1,5 +1,6 @@
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location';
 
 interface Permission {
   /** Whether the person has said no. Asks nothing. */
@@ -8,7 +9,7 @@ interface Permission {
   request(): Promise<boolean>;
 }
 
-export type Permissions = Record<'camera' | 'microphone', Permission>;
+export type Permissions = Record<'camera' | 'location' | 'microphone', Permission>;
 
 type Ask = () => Promise<{ granted: boolean; canAskAgain: boolean }>;
 
@@ -22,5 +23,6 @@ function permission(check: Ask, request: Ask): Permission {
 
 export const permissions: Permissions = {
   camera: permission(getCameraPermissionsAsync, requestCameraPermissionsAsync),
+  location: permission(getForegroundPermissionsAsync, requestForegroundPermissionsAsync),
   microphone: permission(getRecordingPermissionsAsync, requestRecordingPermissionsAsync),
 };

@@ -5,11 +5,13 @@ import { DatePicker } from './DatePicker.tsx';
 import type { Device } from './device.ts';
 import { files } from './files.ts';
 import { locale } from './locale.ts';
+import { location } from './location.ts';
 import { watchNetwork } from './network.ts';
 import { permissions } from './permissions.ts';
 import { photos } from './photos.ts';
 import { printer } from './printer.ts';
 import { push } from './push.ts';
+import { shareSpreadsheet } from './shareSpreadsheet.ts';
 import { secrets, storage } from './storage.ts';
 import { VideoPlayer } from './VideoPlayer.tsx';
 import { videos } from './videos.ts';
@@ -20,12 +22,14 @@ export const realDevice: Device = {
   DatePicker,
   files,
   locale,
+  location,
   permissions,
   openCardPage,
   photos,
   printer,
   push,
   secrets,
+  shareSpreadsheet,
   storage,
   VideoPlayer,
   videos,

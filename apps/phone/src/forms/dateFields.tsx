@@ -1,5 +1,7 @@
 import { dayOf, inZone, toInstant, type Instant } from '@studio/domain/time/calendar';
+import { timeOfDayOf } from '@studio/domain/time/timeOfDay';
 import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { serverNow } from '../accounts/clock.ts';
@@ -41,7 +43,7 @@ function DateField<Values extends FieldValues>({
     <>
       <PickedField
         {...labelling}
-        icon={Calendar}
+        icon={mode === 'time' ? Clock : Calendar}
         shown={field.value ? show(field.value) : undefined}
         error={fieldState.error?.message}
         onPress={open}
@@ -82,6 +84,20 @@ export function DayField<Values extends FieldValues>(props: FieldProps<Values>):
       mode="date"
       show={useFormat().day}
       valueFrom={(picked) => dayOf(picked, timeZone)}
+    />
+  );
+}
+
+/** Its value is a time of day on the company's clock. */
+export function TimeField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
+  const { timeZone } = useAccount();
+
+  return (
+    <DateField
+      {...props}
+      mode="time"
+      show={useFormat().timeOfDay}
+      valueFrom={(picked) => timeOfDayOf(picked, timeZone)}
     />
   );
 }

@@ -1,7 +1,14 @@
 import { isolateIn } from '@studio/domain/language/language';
 import { formatMoney, type Money } from '@studio/domain/money/money';
 import { inZone, type Day, type Instant, type Month } from '@studio/domain/time/calendar';
-import { formatDateTime, formatDay, formatMonth, formatTime } from '@studio/domain/time/format';
+import {
+  formatDateTime,
+  formatDay,
+  formatMonth,
+  formatShortMonth,
+  formatTime,
+} from '@studio/domain/time/format';
+import { formatTimeOfDay, type TimeOfDay } from '@studio/domain/time/timeOfDay';
 import { useMemo } from 'react';
 import { serverNow } from '../accounts/clock.ts';
 import { useAccount } from '../accounts/hooks.ts';
@@ -42,9 +49,11 @@ const useText = defineText({
 /** In the person's language and the company's time zone. */
 export interface Format {
   time(instant: Instant): string;
+  timeOfDay(time: TimeOfDay): string;
   dateTime(instant: Instant): string;
   day(day: Day): string;
   month(month: Month): string;
+  shortMonth(month: Month): string;
   money(money: Money): string;
   /** One total for each currency, side by side: "250,000 IQD + $40.00". */
   totals(totals: Money[]): string;
@@ -65,9 +74,11 @@ export function useFormat(): Format {
 
     return {
       time: (instant) => formatTime(instant, timeZone, language),
+      timeOfDay: (time) => formatTimeOfDay(time, language),
       dateTime: (instant) => formatDateTime(instant, timeZone, language, currentYear),
       day: (day) => formatDay(day, language, currentYear),
       month: (month) => formatMonth(month, language),
+      shortMonth: (month) => formatShortMonth(month, language),
       money: (money) => formatMoney(money, language),
       totals: (totals) =>
         (totals.length > 0 ? totals : [NO_MONEY]).map((total) => formatMoney(total, language)).join(' + '),

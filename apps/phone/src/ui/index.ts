@@ -1,9 +1,11 @@
 export { Avatar } from './Avatar.tsx';
 export { Badge, CountBadge } from './Badge.tsx';
+export { BarChart, BarList } from './BarChart.tsx';
 export { Button, IconButton } from './Button.tsx';
 export { Card, RowGroup } from './Card.tsx';
 export { Chip, ChipStrip, Segmented } from './choices.tsx';
 export { useCommonText } from './commonText.ts';
+export { ExportButton } from './ExportButton.tsx';
 export { Icon, IconTile } from './Icon.tsx';
 export { Inline, Stack } from './layout.tsx';
 export { MediaImage } from './MediaImage.tsx';

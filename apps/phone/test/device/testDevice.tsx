@@ -1,3 +1,4 @@
+import type { Position } from '@studio/domain/places/place';
 import { TextInput } from 'react-native';
 import type { DatePickerProps } from '../../src/device/DatePicker.tsx';
 import type { Device } from '../../src/device/device.ts';
@@ -22,12 +23,18 @@ export function testDevice(network: Network) {
     DatePicker: TypedDatePicker,
     files,
     locale: { phoneLanguage: jest.fn(() => 'en'), setRightToLeft: jest.fn() },
-    permissions: { camera: grantedPermission(), microphone: grantedPermission() },
+    location: { current: jest.fn(async (): Promise<Position | undefined> => undefined) },
+    permissions: {
+      camera: grantedPermission(),
+      location: grantedPermission(),
+      microphone: grantedPermission(),
+    },
     openCardPage: jest.fn(async (_url: string) => {}),
     photos: { pick: jest.fn(async () => []), take: jest.fn(async () => undefined) },
     printer: { print: jest.fn(), sharePdf: jest.fn() },
     push: fakePush(),
     secrets: memoryStore(),
+    shareSpreadsheet: jest.fn(),
     storage: memoryStore(),
     VideoPlayer: TypedVideoPlayer,
     videos: testVideos(),

@@ -8,6 +8,7 @@ const MONTH_NAMES: Record<Language, string[]> = {
     '،',
   ),
 };
+const SHORT_ARABIC_MONTHS = 'ك2 شباط آذار نيسان أيار حزيران تموز آب أيلول ت1 ت2 ك1'.split(' ');
 const WEEKDAY_NAMES: Record<Language, string[]> = {
   en: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
   ar: ['الاثنين', 'الثلاثاء', 'الأربعاء', 'الخميس', 'الجمعة', 'السبت', 'الأحد'],
@@ -59,4 +60,12 @@ export function formatDateTime(
 export function formatMonth(month: Month, language: Language): string {
   const date = inZone(month, 'utc');
   return `${monthName(date.month, language)} ${date.year}`;
+}
+
+/** "Jan", for the foot of a chart. */
+export function formatShortMonth(month: Month, language: Language): string {
+  const number = inZone(month, 'utc').month;
+  return language === 'en'
+    ? monthName(number, language).slice(0, 3)
+    : (SHORT_ARABIC_MONTHS[number - 1] ?? '');
 }

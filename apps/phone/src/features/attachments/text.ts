@@ -5,6 +5,10 @@ export const useText = defineText({
     en: 'The camera is turned off for this app. Allow it in Settings to take photos.',
     ar: 'الكاميرا غير مسموحة لهذا التطبيق. اسمح بها من الإعدادات لالتقاط الصور.',
   },
+  locationDenied: {
+    en: 'Location is turned off for this app. Allow it in Settings. It is read only when you tap.',
+    ar: 'الموقع غير مسموح لهذا التطبيق. اسمح به من الإعدادات، ولن يُقرأ إلا عندما تضغط الزر.',
+  },
   microphoneDenied: {
     en: 'The microphone is turned off for this app. Allow it in Settings to record.',
     ar: 'الميكروفون غير مسموح لهذا التطبيق. اسمح به من الإعدادات للتسجيل.',
