@@ -14,7 +14,8 @@ export const TOP_SHORT_SIDE = 1080;
 export const VIDEO_VIEWERS: Role[] = ['client', 'editor', 'publisher', 'operations', 'management'];
 
 /** The `refId` of each of these notifications is an episode's id. */
-export type VideoNoticeKind = 'version_playable' | 'version_ready' | 'video_failed' | 'edit_requested';
+export type VideoNoticeKind =
+  'version_playable' | 'version_ready' | 'version_approved' | 'video_failed' | 'edit_requested';
 
 /** A draft plays for staff alone. `final` is the version with which editing ended unapproved. */
 const videoState = z.enum(['processing', 'failed', 'draft', 'released', 'approved', 'final']);

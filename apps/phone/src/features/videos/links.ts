@@ -6,6 +6,7 @@ const openReview: OpenRecord = (navigation, episodeId) => navigation.navigate('R
 export const videoNoticeTargets: Record<VideoNoticeKind, OpenRecord> = {
   version_playable: openReview,
   version_ready: openReview,
+  version_approved: openReview,
   video_failed: openReview,
   edit_requested: openReview,
 };

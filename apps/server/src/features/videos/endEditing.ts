@@ -2,8 +2,11 @@ import type { InputOf } from '@studio/domain/api/endpoint';
 import type * as endpoints from '@studio/domain/videos/endpoints';
 import type { WriteContext } from '../../context.ts';
 import { lockEpisodeInStage } from '../episodes/access.ts';
+import { holderOrOperations } from '../episodes/team.ts';
 import { advanceStage } from '../episodes/timeline.ts';
+import { notify } from '../notifications/notify.ts';
 import { lockVisibleVersion, moveVideoTo } from './access.ts';
+import { videoNotice } from './notices.ts';
 import { newestReleasedId, openRequestCount } from './readVideos.ts';
 import { refusal } from './refusals.ts';
 
@@ -15,6 +18,9 @@ export async function approveVideo(context: WriteContext, { videoId }: { videoId
 
   await moveVideoTo(context, videoId, 'approved');
   await advanceStage(context, episode, { kind: 'approved' });
+
+  const editor = await holderOrOperations(context.tx, episode, 'editor');
+  await notify(context, editor, videoNotice('version_approved', { video, episode }));
 }
 
 export async function finishEditing(

@@ -10,6 +10,7 @@ function titlesFor(version: number): Record<VideoNoticeKind, Bilingual> {
   return {
     version_playable: { en: `Version ${version} is ready to send`, ar: `النسخة ${version} جاهزة للإرسال` },
     version_ready: { en: `Version ${version} is ready to watch`, ar: `النسخة ${version} جاهزة للمشاهدة` },
+    version_approved: { en: `Version ${version} was approved`, ar: `اعتُمدت النسخة ${version}` },
     video_failed: { en: `Version ${version} could not be processed`, ar: `تعذّرت معالجة النسخة ${version}` },
     edit_requested: { en: `Edit requested on version ${version}`, ar: `طلب تعديل على النسخة ${version}` },
   };

@@ -74,6 +74,14 @@ test('approving twice at once ends editing once', async ({ company }) => {
   });
 });
 
+test('the editor is told that the client approved', async ({ company }) => {
+  const { client, editor, videoId } = await editingWith(company, 'released');
+
+  await client.call(videos.approveVideo, { videoId });
+
+  expect(await noticeKindsOf(editor)).toEqual(['version_approved']);
+});
+
 test("a client cannot approve another's version", async ({ company }) => {
   const { videoId } = await editingWith(company, 'released');
   const { login: stranger } = await addClient(company);
