@@ -1,9 +1,10 @@
 import type { Company } from '@studio/server/test/startCompany';
-import { fireEvent, render, within, type RenderResult } from '@testing-library/react-native/pure';
+import { fireEvent, within } from '@testing-library/react-native/pure';
 import { App } from '../src/App.tsx';
 import { afterThisTest } from './cleanUps.ts';
 import { testDevice } from './device/testDevice.tsx';
 import { startNetwork } from './network.ts';
+import { startApp, type RunningApp } from './runningApps.tsx';
 
 type Name = string | RegExp;
 type Credentials = { username: string; password: string; role: string };
@@ -14,7 +15,7 @@ const TAPPABLE = /^(button|tab|radio|checkbox|switch|link)$/;
 export async function newPhone(company: Company) {
   const network = await startNetwork(company.url);
   const device = testDevice(network);
-  let app: RenderResult | undefined;
+  let app: RunningApp | undefined;
 
   /** Testing Library would print the whole tree, which buries what a person would see. */
   function missing(name: Name) {
@@ -34,12 +35,12 @@ export async function newPhone(company: Company) {
     },
 
     async launch() {
-      app = await render(<App serverUrl={network.url} device={device} />);
+      app = await startApp(<App serverUrl={network.url} device={device} />);
     },
 
     /** Ends the app as the system would. What it stored stays on the phone. */
     async kill() {
-      await app?.unmount();
+      await app?.stop();
       app = undefined;
     },
 

@@ -59,10 +59,6 @@ async function edit(phone: Phone, company: Company) {
 }
 
 async function watchAndApprove(phone: Phone) {
-  // Testing Library delivers taps only to the app that was launched last.
-  await phone.kill();
-  await phone.launch();
-  await openEpisode(phone);
   await phone.tap('Watch and review');
 
   const player = await phone.screen.findByLabelText('Video player');
