@@ -31,7 +31,6 @@ export const push: Push = {
   permission: async () => 'granted',
   askPermission: async () => undefined,
   token: async () => token,
-  forgetTap: () => undefined,
 
   watchTaps(listener) {
     tapListeners.add(listener);

@@ -15,7 +15,7 @@ export function FirstPasswordScreen(): ReactElement {
   const form = useWriteForm(choosePassword, { defaults: { newPassword: '' } });
 
   return (
-    <OutsidePage>
+    <OutsidePage footer={<SubmitButton form={form} />}>
       <StudioMark />
       <Stack gap="none">
         <Text variant="title" role="heading">
@@ -32,7 +32,6 @@ export function FirstPasswordScreen(): ReactElement {
           hint={t('newPasswordHint')}
           onSubmit={form.submit}
         />
-        <SubmitButton form={form} />
       </Card>
       <SignOutButton account={account} />
     </OutsidePage>

@@ -11,11 +11,14 @@ import type { SavedAccount } from './savedAccounts.ts';
 import { SignOutButton } from './SignOutButton.tsx';
 import { StudioMark } from './StudioMark.tsx';
 import { useText } from './text.ts';
+import { useBackToLeftAccount } from './useBackToLeftAccount.ts';
 
 export function SignInScreen(): ReactElement {
   const t = useText();
   const accounts = useAccounts();
   const saved = useSavedAccounts();
+  useBackToLeftAccount();
+
   const form = useSavingForm({
     schema: signIn.input,
     defaults: { accountType: 'staff', username: '', password: '' },
@@ -34,7 +37,7 @@ export function SignInScreen(): ReactElement {
   }
 
   return (
-    <OutsidePage>
+    <OutsidePage footer={<SubmitButton form={form} submitLabel={t('signIn')} />}>
       <Inline spread>
         <StudioMark />
         {LANGUAGE_CHOICES.filter(({ value }) => value !== saved.language).map(({ value, label }) => (
@@ -81,7 +84,6 @@ export function SignInScreen(): ReactElement {
           label={t('password')}
           onSubmit={form.submit}
         />
-        <SubmitButton form={form} submitLabel={t('signIn')} />
         {signedOut && <SignOutButton account={signedOut} />}
       </Card>
       <Text variant="secondary" color="muted" centered>

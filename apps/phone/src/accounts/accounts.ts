@@ -6,6 +6,7 @@ import { shallow } from 'zustand/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { callPublic } from '../api/http.ts';
 import type { Device } from '../device/device.ts';
+import { discardQueuedFiles } from '../features/chat/unsent/keptFile.ts';
 import { ignoringRemovedAccounts, wipeRemovedAccounts } from './accountStorage.ts';
 import {
   accountFrom,
@@ -92,13 +93,15 @@ export async function openAccounts(serverUrl: string, device: Device): Promise<A
 
     switchTo(accountId) {
       const account = find(accountId);
-      if (!account || account.isSignedOut) return change({ activeId: null });
+      if (!account || account.isSignedOut)
+        return change({ activeId: null, leftId: store.getState().activeId });
       return change({ activeId: account.id, language: account.language });
     },
 
     async remove(accountId) {
       await tokens.discard(accountId);
       await change({ accounts: without(accountId), activeId: activeIdAfterLosing(accountId) });
+      await discardQueuedFiles(device, accountId);
       await wipeRemovedAccounts(device.storage, isSaved);
       await device.videos.discard(accountId);
       // The image cache cannot be emptied for one account alone.

@@ -19,6 +19,8 @@ export interface SavedAccount extends Omit<Profile, 'serverTime'> {
 export interface SavedAccounts {
   accounts: SavedAccount[];
   activeId: string | null;
+  /** The account that was left for the sign-in screen. */
+  leftId?: string | null;
   unreadCounts: Record<string, number>;
   /** For the sign-in screen: the language that was last in use. */
   language: Language;

@@ -9,10 +9,8 @@ export interface Push {
   permission(): Promise<'granted' | 'askable' | 'blocked'>;
   askPermission(): Promise<void>;
   token(): Promise<string>;
-  /** Reports each tapped push's data, starting with the tap that opened the app. */
+  /** Reports each tapped push's data once, starting with the tap that opened the app. */
   watchTaps(listener: (data: unknown) => void): () => void;
-  /** Until this is called, the last tap is reported again after a restart. */
-  forgetTap(): void;
 }
 
 // A push shows while the app is open too, since it may be for another of the saved accounts.
@@ -47,8 +45,10 @@ export const push: Push = {
   token: async () => (await Notifications.getExpoPushTokenAsync()).data,
 
   watchTaps(listener) {
-    const report = (response: Notifications.NotificationResponse): void =>
+    function report(response: Notifications.NotificationResponse): void {
+      Notifications.clearLastNotificationResponse();
       listener(response.notification.request.content.data);
+    }
 
     const opening = Notifications.getLastNotificationResponse();
     if (opening) report(opening);
@@ -56,6 +56,4 @@ export const push: Push = {
     const subscription = Notifications.addNotificationResponseReceivedListener(report);
     return () => subscription.remove();
   },
-
-  forgetTap: () => Notifications.clearLastNotificationResponse(),
 };

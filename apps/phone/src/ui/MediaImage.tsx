@@ -1,5 +1,5 @@
 import { IMAGE_FILES, type MediaLink } from '@studio/domain/media/endpoints';
-import { Image, type ImageProps } from 'expo-image';
+import { Image, type ImageProps, type ImageSource } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useApi } from '../api/api.ts';
 
@@ -19,11 +19,18 @@ export function MediaImage({
   label,
   style,
 }: MediaImageProps): ReactElement {
-  const source = { uri: useApi().mediaUrl(link, IMAGE_FILES[size]), cacheKey: `${link.id}-${size}` };
+  const api = useApi();
+
+  function sourceOf(wanted: keyof typeof IMAGE_FILES): ImageSource {
+    return { uri: api.mediaUrl(link, IMAGE_FILES[wanted]), cacheKey: `${link.id}-${wanted}` };
+  }
 
   return (
     <Image
-      source={source}
+      source={sourceOf(size)}
+      // On a weak network, or with none, the thumbnail stands in for the full picture.
+      placeholder={size === 'full' ? sourceOf('thumbnail') : undefined}
+      placeholderContentFit={fit}
       recyclingKey={link.id}
       cachePolicy="memory-disk"
       contentFit={fit}

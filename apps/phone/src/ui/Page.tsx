@@ -3,6 +3,7 @@ import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useColors } from './theme.ts';
+import { useOpeningScroll, type ViewRef } from './useOpeningScroll.ts';
 
 /** How much of the bottom of the screen the floating bar covers. */
 export const FloatingBarClearance = createContext(0);
@@ -19,12 +20,15 @@ export interface PageProps {
   /** Leaves scrolling and padding to the list inside. */
   holdsList?: boolean;
   refreshControl?: ScrollViewProps['refreshControl'];
+  /** The part of a long page that must be in view when it opens. */
+  opensAt?: ViewRef;
 }
 
-export function Page({ children, footer, holdsList, refreshControl }: PageProps): ReactElement {
+export function Page({ children, footer, holdsList, refreshControl, opensAt }: PageProps): ReactElement {
   const colors = useColors();
   const clearance = useBottomClearance();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { scrolling, content } = useOpeningScroll(opensAt);
 
   return (
     <View style={[styles.page, { backgroundColor: colors.canvas }]}>
@@ -32,12 +36,14 @@ export function Page({ children, footer, holdsList, refreshControl }: PageProps)
         children
       ) : (
         <KeyboardAwareScrollView
+          {...scrolling}
           bottomOffset={footerHeight + space.xl}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
-          contentContainerStyle={[styles.content, { paddingBottom: footer ? space.lg : clearance }]}
         >
-          {children}
+          <View {...content} style={[styles.content, { paddingBottom: footer ? space.lg : clearance }]}>
+            {children}
+          </View>
         </KeyboardAwareScrollView>
       )}
       {footer ? (

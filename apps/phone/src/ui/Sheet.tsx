@@ -9,6 +9,7 @@ import { useCommonText } from './commonText.ts';
 import { FloatingBarClearance } from './Page.tsx';
 import { Text } from './Text.tsx';
 import { FLOATING_SHADOW, radius, space, useColors } from './theme.ts';
+import { Toast } from './Toast.tsx';
 
 interface SheetProps {
   title: string;
@@ -60,6 +61,7 @@ export function Sheet({ title, onClose, children, holdsList }: SheetProps): Reac
             )}
           </View>
         </KeyboardAvoidingView>
+        <Toast />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,5 +1,6 @@
-import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useProvided } from '../useProvided.ts';
 import { Text } from './Text.tsx';
@@ -9,15 +10,30 @@ const SHOWN_FOR_MS = 3000;
 const ABOVE_FLOATING_BAR = 96;
 
 const ToastContext = createContext<((message: string) => void) | undefined>(undefined);
+const ShownMessage = createContext('');
 
 /** For a short "that worked" where the screen does not show it by itself. */
 export function useToast(): (message: string) => void {
   return useProvided(ToastContext);
 }
 
-export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+/** A sheet is a window of its own above the app's, so it draws the toast too. */
+export function Toast(): ReactElement | null {
   const colors = useColors();
-  const insets = useSafeAreaInsets();
+  const bottom = useSafeAreaInsets().bottom + ABOVE_FLOATING_BAR;
+  const message = use(ShownMessage);
+  if (!message) return null;
+
+  return (
+    <KeyboardStickyView style={[styles.toast, { bottom, backgroundColor: colors.text }]}>
+      <Text variant="secondary" weight="medium" color="canvas" centered>
+        {message}
+      </Text>
+    </KeyboardStickyView>
+  );
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [message, setMessage] = useState('');
 
   useEffect(() => {
@@ -30,16 +46,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={setMessage}>
-      {children}
-      {message ? (
-        <View
-          style={[styles.toast, { bottom: insets.bottom + ABOVE_FLOATING_BAR, backgroundColor: colors.text }]}
-        >
-          <Text variant="secondary" weight="medium" color="canvas" centered>
-            {message}
-          </Text>
-        </View>
-      ) : null}
+      <ShownMessage value={message}>
+        {children}
+        <Toast />
+      </ShownMessage>
     </ToastContext>
   );
 }

@@ -1,4 +1,5 @@
 import type { MediaLink } from '@studio/domain/media/endpoints';
+import { StatusBar } from 'expo-status-bar';
 import Cross from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { Modal, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -25,6 +26,7 @@ function Viewer({ link, label, onClose }: { link: MediaLink; label: string; onCl
 
   return (
     <Modal statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
+      <StatusBar style="light" />
       <View style={[styles.fill, { backgroundColor: colors.canvas, paddingTop: top, paddingBottom: bottom }]}>
         <IconButton icon={Cross} label={t('close')} onPress={onClose} />
         <Zoomable>

@@ -1,8 +1,8 @@
-/** Like the system, it keeps a tap until the app says that it has dealt with it. */
+/** Like the system, it reports a tap once, and holds it only while the app is closed. */
 export function fakePush() {
   const listeners = new Set<(data: unknown) => void>();
   const token = `ExponentPushToken[${crypto.randomUUID()}]`;
-  let lastTap: unknown;
+  let openingTap: unknown;
 
   return {
     nameChannel: jest.fn(),
@@ -11,18 +11,15 @@ export function fakePush() {
     token: async () => token,
 
     tap(data: unknown) {
-      lastTap = data;
+      if (listeners.size === 0) openingTap = data;
       for (const listener of listeners) listener(data);
     },
 
     watchTaps(listener: (data: unknown) => void) {
-      if (lastTap) listener(lastTap);
+      if (openingTap) listener(openingTap);
+      openingTap = undefined;
       listeners.add(listener);
       return () => void listeners.delete(listener);
-    },
-
-    forgetTap() {
-      lastTap = undefined;
     },
   };
 }

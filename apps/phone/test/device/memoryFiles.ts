@@ -15,6 +15,7 @@ export function memoryFiles() {
       contents.get(uri).subarray(offset, offset + length),
 
     keep: async ({ uri }: { uri: string }, name: string) => void contents.set(name, contents.get(uri)),
+    keptNames: () => [...contents.keys()].filter((name) => !name.startsWith('file:')),
     keptUri: (name: string) => name,
     discard: (name: string) => void contents.delete(name),
   };

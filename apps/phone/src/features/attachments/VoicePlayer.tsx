@@ -1,12 +1,12 @@
 import { VOICE_FILE } from '@studio/domain/attachments/voice';
 import type { MediaLink } from '@studio/domain/media/endpoints';
+import { formatMoment } from '@studio/domain/videos/moment';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useApi } from '../../api/api.ts';
 import type { LocalFile } from '../../device/files.ts';
 import { IconButton, Inline, ProgressBar, Stack, Text } from '../../ui/index.ts';
-import { minutesAndSeconds } from './minutesAndSeconds.ts';
 import { useText } from './text.ts';
 import { useVoicePlayback } from './useVoicePlayback.ts';
 
@@ -37,7 +37,7 @@ export function VoicePlayer({ source, seconds = 0 }: VoicePlayerProps): ReactEle
       </Stack>
       {shownSeconds > 0 && (
         <Text variant="secondary" color="muted">
-          {minutesAndSeconds(shownSeconds)}
+          {formatMoment(shownSeconds)}
         </Text>
       )}
     </Inline>

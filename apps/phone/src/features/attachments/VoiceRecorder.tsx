@@ -1,4 +1,5 @@
 import { MAX_VOICE_SECONDS } from '@studio/domain/attachments/voice';
+import { formatMoment } from '@studio/domain/videos/moment';
 import { useKeepAwake } from 'expo-keep-awake';
 import Mic from 'lucide-react-native/icons/mic';
 import Cross from 'lucide-react-native/icons/x';
@@ -6,7 +7,6 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 import type { RecordedVoice, Recording } from '../../device/audio.ts';
 import { useDevice } from '../../device/device.ts';
 import { Button, Icon, IconButton, Inline, Text, useToast } from '../../ui/index.ts';
-import { minutesAndSeconds } from './minutesAndSeconds.ts';
 import { useText } from './text.ts';
 
 const TICK_MS = 250;
@@ -69,7 +69,7 @@ export function VoiceRecorder({ finishLabel, onRecorded, onCancel }: VoiceRecord
       <IconButton icon={Cross} label={t('cancelRecording')} onPress={onCancel} />
       <Inline grow>
         <Icon icon={Mic} color="danger" />
-        <Text weight="semibold">{minutesAndSeconds(seconds)}</Text>
+        <Text weight="semibold">{formatMoment(seconds)}</Text>
         <Text color="muted" lines={1}>
           {t('recording')}
         </Text>

@@ -2,7 +2,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { getEpisode, updateEpisode } from '@studio/domain/episodes/endpoints';
 import type { Episode } from '@studio/domain/episodes/episode';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useMayCall } from '../../accounts/hooks.ts';
 import { useRead } from '../../api/queries.ts';
 import { Badge, IconButton, Inline, QueryView, Screen, Stack, Text } from '../../ui/index.ts';
@@ -46,9 +46,15 @@ export function EpisodeScreen({ route }: StaticScreenProps<{ episodeId: string }
   const t = useText();
   const mayEdit = useMayCall(updateEpisode);
   const query = useRead(getEpisode, route.params);
+  const currentStage = useRef(null);
 
   return (
-    <Screen title={t('episode')} headerAction={mayEdit && query.data && <EditButton episode={query.data} />}>
+    <Screen
+      key={route.params.episodeId}
+      opensAt={currentStage}
+      title={t('episode')}
+      headerAction={mayEdit && query.data && <EditButton episode={query.data} />}
+    >
       <QueryView query={query} skeletonRows={6}>
         {(episode) => (
           <>
@@ -57,7 +63,7 @@ export function EpisodeScreen({ route }: StaticScreenProps<{ episodeId: string }
               <AskQuestionChip episode={episode} />
             </ClientChats>
             <SocialLinks clientId={episode.clientId} />
-            <Timeline episode={episode} />
+            <Timeline episode={episode} currentStageRef={currentStage} />
             <NotesSection clientId={episode.clientId} episodeId={episode.id} />
           </>
         )}

@@ -13,7 +13,7 @@ import type { Storage } from '../../../device/storage.ts';
 import { useProvided } from '../../../useProvided.ts';
 import { changeThread, withSent } from '../thread/thread.ts';
 import { keptFileOf, keptNameOf } from './keptFile.ts';
-import { runOutbox, type Outbox, type QueuedMessage } from './outbox.ts';
+import { outboxKeyOf, runOutbox, type Outbox, type QueuedMessage } from './outbox.ts';
 
 interface Unsent {
   outbox: Outbox;
@@ -39,9 +39,7 @@ export function UnsentProvider({ children }: { children: ReactNode }): ReactElem
   const { files, storage } = useDevice();
 
   const [unsent] = useState<Unsent>(() => ({
-    outbox: savedStore<{ queue: QueuedMessage[] }>(storage, accountStorageKey(accountId, 'outbox'), {
-      queue: [],
-    }),
+    outbox: savedStore<{ queue: QueuedMessage[] }>(storage, outboxKeyOf(accountId), { queue: [] }),
     drafts: savedStore(storage, accountStorageKey(accountId, 'drafts'), {}),
   }));
 

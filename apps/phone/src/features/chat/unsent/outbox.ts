@@ -1,5 +1,6 @@
 import type { Message } from '@studio/domain/chat/message';
 import type { StoreApi } from 'zustand';
+import { accountStorageKey } from '../../../accounts/savedAccounts.ts';
 import type { Api } from '../../../api/api.ts';
 import { ApiError, Unreachable } from '../../../api/http.ts';
 
@@ -17,6 +18,10 @@ export interface QueuedMessage extends Pick<Message, 'id' | 'type' | 'body' | 'c
 
 /** Oldest first. */
 export type Outbox = StoreApi<{ queue: QueuedMessage[] }>;
+
+export function outboxKeyOf(accountId: string): string {
+  return accountStorageKey(accountId, 'outbox');
+}
 
 export function removeFromOutbox(outbox: Outbox, id: string): void {
   outbox.setState(({ queue }) => ({ queue: queue.filter((message) => message.id !== id) }));

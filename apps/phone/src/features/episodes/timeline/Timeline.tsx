@@ -2,6 +2,7 @@ import type { Episode } from '@studio/domain/episodes/episode';
 import { STAGES, statusOfStage, type Stage } from '@studio/domain/episodes/stages';
 import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
+import type { ViewRef } from '../../../ui/useOpeningScroll.ts';
 import { EditingStage } from './EditingStage.tsx';
 import { FilmingStage } from './FilmingStage.tsx';
 import { PreparationStage } from './PreparationStage.tsx';
@@ -19,7 +20,12 @@ const CONTENTS: Record<Stage, ComponentType<StageProps>> = {
   results: ResultsStage,
 };
 
-export function Timeline({ episode }: { episode: Episode }): ReactElement {
+interface TimelineProps {
+  episode: Episode;
+  currentStageRef: ViewRef;
+}
+
+export function Timeline({ episode, currentStageRef }: TimelineProps): ReactElement {
   return (
     <View>
       {STAGES.map((stage) => {
@@ -27,9 +33,11 @@ export function Timeline({ episode }: { episode: Episode }): ReactElement {
         const status = statusOfStage(episode, stage);
 
         return (
-          <StageFrame key={stage} episode={episode} stage={stage} status={status}>
-            <Content episode={episode} status={status} />
-          </StageFrame>
+          <View key={stage} ref={stage === episode.stage ? currentStageRef : undefined}>
+            <StageFrame episode={episode} stage={stage} status={status}>
+              <Content episode={episode} status={status} />
+            </StageFrame>
+          </View>
         );
       })}
     </View>
