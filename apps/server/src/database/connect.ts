@@ -1,6 +1,7 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
+import { CamelCasePlugin, CompiledQuery, Kysely, PostgresDialect, type Transaction } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { preparingPool } from './preparingPool.ts';
 import type { DB } from './tables.ts';
 
 export type Database = Kysely<DB>;
@@ -8,9 +9,18 @@ export type Tx = Transaction<DB>;
 
 const POOL_SIZE = 10;
 
+// Compiling a query to machine code takes far longer than running any of ours.
+const SESSION_SETTINGS = CompiledQuery.raw(`set time zone 'UTC'; set datestyle = iso; set jit = off`);
+
+/** From "2027-01-10 07:00:00.5+00", which is how the session's settings make PostgreSQL write a time. */
+function toInstant(text: string): string {
+  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+}
+
 // Rows carry the domain's own types: an instant and a day are text, and a count or a sum is a number.
 const types = new pg.TypeOverrides();
-types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text: string) => new Date(text).toISOString());
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, toInstant);
 types.setTypeParser(pg.types.builtins.DATE, String);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
@@ -23,5 +33,11 @@ export function connect(databaseUrl: string, log: Logger): Database {
   pool.on('error', logLoss);
   pool.on('connect', (client) => client.on('error', logLoss));
 
-  return new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  const dialect = new PostgresDialect({
+    pool: preparingPool(pool),
+    async onCreateConnection(connection) {
+      await connection.executeQuery(SESSION_SETTINGS);
+    },
+  });
+  return new Kysely<DB>({ dialect, plugins: [new CamelCasePlugin()] });
 }

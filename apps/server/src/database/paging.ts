@@ -35,7 +35,8 @@ export async function fetchPage<Tables, From extends keyof Tables, Row>(
   }
 
   const rows = await sorted
-    .limit(limit + 1)
+    // A limit in the text, and not a parameter, lets PostgreSQL keep one plan for the statement.
+    .limit(sql.lit(limit + 1))
     .$castTo<Row & { sortKey: string }>()
     .execute();
   const items = rows.slice(0, limit);

@@ -1,4 +1,4 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { hash, timingSafeEqual } from 'node:crypto';
 import type { MediaLink } from '@studio/domain/media/endpoints';
 import type { Instant } from '@studio/domain/time/calendar';
 import type { RequestContext } from '../context.ts';
@@ -11,9 +11,8 @@ function dayNumber(now: Instant): number {
 }
 
 function tokenFor(secretKey: string, mediaId: string, signInId: string, day: number): string {
-  const signature = createHmac('sha256', secretKey)
-    .update(`media-link ${mediaId} ${signInId} ${day}`)
-    .digest('base64url');
+  // Unlike SHA-256, this hash cannot be extended, so it needs no HMAC, which is far slower to set up.
+  const signature = hash('sha512-256', `${secretKey} media-link ${mediaId} ${signInId} ${day}`, 'base64url');
   return `${signInId}.${signature.slice(0, SIGNATURE_LENGTH)}`;
 }
 

@@ -32,7 +32,7 @@ function Count({
 export function MyDayCard(): ReactElement {
   const t = useText();
   const navigation = useNavigation();
-  const query = useRead(getWorkload, { day: useToday(), order: 'desc' });
+  const query = useRead(getWorkload, { day: useToday() });
 
   return (
     <QueryView query={query} skeletonRows={1}>
@@ -40,7 +40,7 @@ export function MyDayCard(): ReactElement {
         mine && (
           <Card onPress={() => workloadLink.open(navigation)}>
             <Inline align="flex-start">
-              <Count label={t('uploadedToday')} count={mine.videos.length} />
+              <Count label={t('uploadedToday')} count={mine.uploaded} />
               <Count label={t('dueToday')} count={mine.due} />
               <Count label={t('overdue')} count={mine.overdue} isAlarming={mine.overdue > 0} />
             </Inline>

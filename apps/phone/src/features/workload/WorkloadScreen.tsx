@@ -16,7 +16,7 @@ export function WorkloadScreen(): ReactElement {
   const yesterday = addDays(today, -1);
   const [day, setDay] = useState(today);
   const [order, setOrder] = useState<'asc' | 'desc'>('desc');
-  const query = useRead(getWorkload, { day, order });
+  const query = useRead(getWorkload, { day });
 
   return (
     <Screen title={t(workloadLink.label)}>
@@ -33,7 +33,7 @@ export function WorkloadScreen(): ReactElement {
       <QueryView query={query}>
         {({ editors }) =>
           editors.length > 0 ? (
-            editors.map((editor) => <EditorGroup key={editor.id} editor={editor} />)
+            editors.map((editor) => <EditorGroup key={editor.id} editor={editor} day={day} order={order} />)
           ) : (
             <EmptyState icon={workloadLink.icon} hint={t('noEditors')} />
           )

@@ -16,6 +16,7 @@ export const useText = defineText({
   version: { en: 'Version {{number}}', ar: 'النسخة {{number}}' },
   desc: { en: 'Newest first', ar: 'الأحدث أولاً' },
   asc: { en: 'Oldest first', ar: 'الأقدم أولاً' },
+  showMore: { en: 'Show more', ar: 'عرض المزيد' },
   noEditors: { en: 'Management has not added an editor yet.', ar: 'لم تضف الإدارة أي مونتير بعد.' },
   uploadedToday: { en: 'Uploaded today', ar: 'رُفعت اليوم' },
   dueToday: { en: 'Due today', ar: 'مستحقة اليوم' },

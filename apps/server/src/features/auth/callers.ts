@@ -1,6 +1,7 @@
 import type { Instant } from '@studio/domain/time/calendar';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../context.ts';
+import { compileOnce, type Given } from '../../database/compileOnce.ts';
 import type { Database } from '../../database/connect.ts';
 import type { DB } from '../../database/tables.ts';
 import { ACCESS_TOKEN_MINUTES, hashToken } from './tokens.ts';
@@ -28,16 +29,24 @@ function activeCallers(db: Database): SelectQueryBuilder<DB, 'signIns' | 'users'
     .where('users.active', 'is', true);
 }
 
-export function callerWithToken(
+const callersWithToken = compileOnce((db, given: Given<{ accessHash: string; now: Instant }>) =>
+  activeCallers(db)
+    .innerJoin('tokens', 'tokens.signInId', 'signIns.id')
+    .where('tokens.accessHash', '=', given('accessHash'))
+    .where(
+      sql<Instant>`tokens.issued_at + make_interval(mins => ${ACCESS_TOKEN_MINUTES})`,
+      '>',
+      given('now'),
+    ),
+);
+
+export async function callerWithToken(
   db: Database,
   accessToken: string,
   now: Instant,
 ): Promise<Caller | undefined> {
-  return activeCallers(db)
-    .innerJoin('tokens', 'tokens.signInId', 'signIns.id')
-    .where('tokens.accessHash', '=', hashToken(accessToken))
-    .where(sql`tokens.issued_at + make_interval(mins => ${ACCESS_TOKEN_MINUTES})`, '>', now)
-    .executeTakeFirst();
+  const [caller] = await callersWithToken(db, { accessHash: hashToken(accessToken), now });
+  return caller;
 }
 
 export function callerWithSignIn(db: Database, signInId: string): Promise<Caller | undefined> {

@@ -2,6 +2,7 @@ import type { Role } from '@studio/domain/people/roles';
 import { sql, type Nullable, type Selectable, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Actor } from '../../context.ts';
+import { compileOnce, type Given } from '../../database/compileOnce.ts';
 import type { Database, Tx } from '../../database/connect.ts';
 import type { DB } from '../../database/tables.ts';
 import { notFound } from '../../http/refusals.ts';
@@ -88,19 +89,24 @@ export async function requireVisibleConversation(
     .executeTakeFirstOrThrow(notFound);
 }
 
-/** The lock puts a conversation's messages in one order, which is also the order of their commits. */
-export function lockConversation(tx: Tx, conversationId: string): Promise<LockedConversation> {
+const lockWithReaders = compileOnce((tx, given: Given<{ conversationId: string }>) => {
   const readers = readings(tx)
     .select(['reader.id', 'reader.role', 'participants.isMember'])
-    .where('conversations.id', '=', conversationId);
+    .where('conversations.id', '=', given('conversationId'));
 
   return tx
     .selectFrom('conversations')
     .selectAll()
     .select(jsonArrayFrom(readers).as('readers'))
-    .where('id', '=', conversationId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(notFound);
+    .where('id', '=', given('conversationId'))
+    .forNoKeyUpdate();
+});
+
+/** The lock puts a conversation's messages in one order, which is also the order of their commits. */
+export async function lockConversation(tx: Tx, conversationId: string): Promise<LockedConversation> {
+  const [conversation] = await lockWithReaders(tx, { conversationId });
+  if (!conversation) throw notFound();
+  return conversation;
 }
 
 export async function lockVisibleConversation(

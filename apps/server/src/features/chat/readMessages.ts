@@ -60,7 +60,7 @@ export async function listMessages(
     .select(['mediaId', 'voiceSeconds', 'emailState', 'createdAt', 'editedAt', 'deletedAt'])
     .where('conversationId', '=', conversationId)
     .orderBy(changedAfter === undefined ? 'position' : 'revision', 'desc')
-    .limit(limit + 1);
+    .limit(sql.lit(limit + 1));
   if (before !== undefined) wanted = wanted.where('position', '<', before);
   if (changedAfter !== undefined) wanted = wanted.where('revision', '>', changedAfter);
 
