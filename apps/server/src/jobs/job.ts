@@ -17,6 +17,8 @@ export interface Job<Data extends object = object> {
   concurrency?: number;
   retryLimit?: number;
   timeLimitSeconds?: number;
+  /** Is given the data when the last attempt throws or is killed. List it before this job. */
+  afterLastFailure?: Job<Data>;
   run(context: Context, data: Data, attempt: Attempt): Promise<void>;
 }
 

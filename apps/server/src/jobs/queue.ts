@@ -39,6 +39,7 @@ export async function createQueues(queue: PgBoss, jobs: Job[]): Promise<void> {
       retryLimit: retryLimitOf(job),
       retryDelay: FIRST_RETRY_SECONDS,
       retryBackoff: true,
+      ...(job.afterLastFailure && { deadLetter: job.afterLastFailure.name }),
     };
     await queue.createQueue(job.name, options);
     // A queue that an earlier release created still has that release's options.

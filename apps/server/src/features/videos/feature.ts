@@ -9,7 +9,7 @@ import { requestEdit } from './editRequests/requestEdit.ts';
 import { approveVideo, finishEditing } from './endEditing.ts';
 import { getReview, listAwaitingReview } from './readVideos.ts';
 import { sendReadyMessage, withdrawVideo } from './releaseVideo.ts';
-import { completeVideoLadder, makeVideoPlayable } from './transcodeVideo.ts';
+import { completeVideoLadder, giveUpOnVideo, makeVideoPlayable } from './transcodeVideo.ts';
 import { videoPurpose } from './uploadVideo.ts';
 
 export const videos: Feature = {
@@ -25,6 +25,6 @@ export const videos: Feature = {
     writeRoute(requests.setEditRequestDone, setEditRequestDone),
     writeRoute(requests.withdrawEditRequest, withdrawEditRequest),
   ],
-  jobs: [makeVideoPlayable, completeVideoLadder],
+  jobs: [giveUpOnVideo, makeVideoPlayable, completeVideoLadder],
   mediaPurposes: [videoPurpose, editImagePurpose, editVoicePurpose],
 };

@@ -172,3 +172,20 @@ test('the editor is told when a video cannot be processed', async ({ company }) 
   expect((await video.version()).state).toBe('failed');
   expect(await noticeKindsOf(video.editor)).toEqual(['video_failed']);
 });
+
+test('a version whose worker is killed at every attempt fails, and does not stay processing', async ({
+  company,
+}) => {
+  const video = await upload(company, await makeClip());
+  const { queue } = company.runtime;
+  const { name, retryLimit } = makeVideoPlayable;
+
+  // This is what the queue does with a job whose worker has gone silent.
+  for (let retries = 0; retries <= retryLimit; retries += 1) {
+    const [attempt] = await queue.fetch(name, { ignoreStartAfter: true });
+    await queue.fail(name, attempt.id);
+  }
+  await company.runQueuedJobs();
+
+  expect((await video.version()).state).toBe('failed');
+});

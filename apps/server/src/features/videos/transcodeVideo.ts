@@ -33,6 +33,12 @@ async function recordFailure(context: ChangeContext, videoId: string): Promise<v
   await announceEpisode(context.tx, version.episode);
 }
 
+/** A worker that is killed during its last attempt cannot record the failure itself. */
+export const giveUpOnVideo: Job<{ videoId: string }> = {
+  name: 'give-up-on-video',
+  run: (context, { videoId }) => inTransaction(context, (changing) => recordFailure(changing, videoId)),
+};
+
 async function retryOrGiveUp(
   context: Context,
   videoId: string,
@@ -72,6 +78,7 @@ async function recordComplete(context: ChangeContext, videoId: string, downloadF
 export const makeVideoPlayable: Job<{ videoId: string }> = {
   name: 'make-video-playable',
   ...PASS_LIMITS,
+  afterLastFailure: giveUpOnVideo,
 
   async run(context, { videoId }, attempt) {
     const { db, services } = context;
@@ -95,6 +102,7 @@ export const makeVideoPlayable: Job<{ videoId: string }> = {
 export const completeVideoLadder: Job<{ videoId: string; playable: Playable }> = {
   name: 'complete-video-ladder',
   ...PASS_LIMITS,
+  afterLastFailure: giveUpOnVideo,
 
   async run(context, { videoId, playable }, attempt) {
     const work = { store: context.services.media, mediaId: videoId, signal: attempt.signal };
