@@ -10,6 +10,20 @@ const SERVER = { regex: '^@studio/server|/server/src/', message: 'This workspace
 const PHONE = { regex: '^@studio/phone|/phone/src/', message: 'This workspace never imports the phone app.' };
 const INPUT_OUTPUT = { regex: '^(node:|react|expo|kysely|fastify|pg$)', message: 'The domain has no I/O.' };
 
+// Hermes has only part of Intl, and words dates differently on each system.
+const LOCALE_WORDING = [
+  'toLocaleString',
+  'toLocaleDateString',
+  'toLocaleTimeString',
+  'toRelative',
+  'toHuman',
+  'monthShort',
+  'monthLong',
+  'weekdayShort',
+  'weekdayLong',
+];
+const USE_OWN_FORMATS = "This differs or fails on a phone. Use the domain's own formats.";
+
 function forbidImports(files, patterns) {
   return { files, ignores: TESTS, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
@@ -55,6 +69,17 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/consistent-type-assertions': ['error', { assertionStyle: 'never' }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['apps/phone/src/**', 'packages/domain/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'Intl', message: USE_OWN_FORMATS },
+        ...LOCALE_WORDING.map((property) => ({ property, message: USE_OWN_FORMATS })),
+      ],
     },
   },
   { files: ['apps/phone/**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
