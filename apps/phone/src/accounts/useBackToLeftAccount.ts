@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { useAccounts, useSavedAccounts } from './hooks.ts';
 import { usableAccounts } from './savedAccounts.ts';
 
@@ -10,7 +10,7 @@ export function useBackToLeftAccount(): void {
   const leftId = usableAccounts(saved).find(({ id }) => id === saved.leftId)?.id;
 
   useEffect(() => {
-    if (!leftId) return undefined;
+    if (!leftId || Platform.OS !== 'android') return undefined;
 
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       void switchTo(leftId);

@@ -1,6 +1,7 @@
 import { useRef, type ComponentProps, type ComponentRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 import type { KeyboardAwareScrollView, KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 export type ViewRef = RefObject<ComponentRef<typeof View> | null>;
 
@@ -14,6 +15,7 @@ interface OpeningScroll {
  * in view until the person first touches the page.
  */
 export function useOpeningScroll(target: ViewRef | undefined): OpeningScroll {
+  const insets = useSafeAreaInsets();
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const content: ViewRef = useRef(null);
   const windowHeight = useRef(0);
@@ -23,7 +25,7 @@ export function useOpeningScroll(target: ViewRef | undefined): OpeningScroll {
     if (wasTouched.current || !content.current) return;
 
     target?.current?.measureLayout(content.current, (_left, top, _width, height) => {
-      const roomAbove = Math.max(0, windowHeight.current - height);
+      const roomAbove = Math.max(0, windowHeight.current - insets.bottom - height);
       scrollView.current?.scrollTo({ y: Math.max(0, top - roomAbove), animated: false });
     });
   }

@@ -52,7 +52,7 @@ export function EpisodeScreen({ route }: StaticScreenProps<{ episodeId: string }
     <Screen
       key={route.params.episodeId}
       opensAt={currentStage}
-      title={t('episode')}
+      title={query.data?.title ?? t('episode')}
       headerAction={mayEdit && query.data && <EditButton episode={query.data} />}
     >
       <QueryView query={query} skeletonRows={6}>
