@@ -1,13 +1,16 @@
 import type { Feature } from '../feature.ts';
 import { afterMessage } from './afterMessage.ts';
+import { appointments } from './appointments/feature.ts';
 import { auth } from './auth/feature.ts';
 import { chat } from './chat/feature.ts';
 import { clients } from './clients/feature.ts';
 import { company } from './company/feature.ts';
 import { contracts } from './contracts/feature.ts';
+import { designTasks } from './designTasks/feature.ts';
 import { dollarRates } from './dollarRates/feature.ts';
 import { email } from './email/feature.ts';
 import { episodes } from './episodes/feature.ts';
+import { hospitality } from './hospitality/feature.ts';
 import { notes } from './notes/feature.ts';
 import { notifications } from './notifications/feature.ts';
 import { payments } from './payments/feature.ts';
@@ -18,19 +21,24 @@ import { quickQuestions } from './quickQuestions/feature.ts';
 import { receipts } from './receipts/feature.ts';
 import { salesInbox } from './salesInbox/feature.ts';
 import { subscribers } from './subscribers/feature.ts';
+import { targets } from './targets/feature.ts';
 import { uploads } from './uploads/feature.ts';
 import { videos } from './videos/feature.ts';
+import { visitors } from './visitors/feature.ts';
 import { workload } from './workload/feature.ts';
 
 export const features: Feature[] = [
+  appointments,
   auth,
   chat(afterMessage),
   clients,
   company,
   contracts,
+  designTasks,
   dollarRates,
   email,
   episodes,
+  hospitality,
   notes,
   notifications,
   payments,
@@ -41,7 +49,9 @@ export const features: Feature[] = [
   receipts,
   salesInbox,
   subscribers,
+  targets,
   uploads,
   videos,
+  visitors,
   workload,
 ];

@@ -1,11 +1,14 @@
 /** The kinds of data that can change. A change to one makes phones refetch the reads that list it. */
 export type Topic =
+  | 'appointments'
   | 'clientMoney'
   | 'clients'
   | 'company'
   | 'conversations'
+  | 'designTasks'
   | 'dollarRates'
   | 'episodes'
+  | 'hospitality'
   | 'inbox'
   | 'leads'
   | 'messages'
@@ -14,9 +17,12 @@ export type Topic =
   | 'people'
   | 'platformAccounts'
   | 'presence'
+  | 'privateNotes'
   | 'questionTemplates'
   | 'seenMarks'
-  | 'trash';
+  | 'targets'
+  | 'trash'
+  | 'visitors';
 
 export interface LiveEvent {
   topic: Topic;

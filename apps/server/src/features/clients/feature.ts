@@ -1,12 +1,15 @@
 import * as endpoints from '@studio/domain/clients/endpoints';
+import * as names from '@studio/domain/clients/names';
 import type { Feature } from '../../feature.ts';
 import { route, writeRoute } from '../../http/route.ts';
+import { listClientNames } from './names.ts';
 import { getClient, listClients } from './readClients.ts';
 import { createClient, updateClient } from './saveClient.ts';
 
 export const clients: Feature = {
   routes: [
     route(endpoints.listClients, listClients),
+    route(names.listClientNames, listClientNames),
     route(endpoints.getClient, getClient),
     writeRoute(endpoints.createClient, createClient),
     writeRoute(endpoints.updateClient, updateClient),

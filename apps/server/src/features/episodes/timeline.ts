@@ -51,6 +51,17 @@ export async function deadlineOnEntering({ tx, now }: WriteContext, stage: Stage
   return addWorkingDays(now, stageDays.parse(company.stageDays)[stage], await readWorkCalendar(tx));
 }
 
+async function endOfLinkedShoot(tx: Tx, episodeId: string): Promise<Instant | undefined> {
+  const shoot = await tx
+    .selectFrom('appointmentEpisodes')
+    .innerJoin('appointments', 'appointments.id', 'appointmentEpisodes.appointmentId')
+    .select('endsAt')
+    .where('episodeId', '=', episodeId)
+    .executeTakeFirst();
+
+  return shoot?.endsAt;
+}
+
 /** The only way from one stage to the next. The caller has locked the episode and checked its stage. */
 export async function advanceStage(
   context: WriteContext,
@@ -61,10 +72,12 @@ export async function advanceStage(
   const stage = stageAfter(episode.stage);
   if (!stage) throw new Error(`No stage follows ${episode.stage}.`);
 
+  const shootEnd = stage === 'filming' ? await endOfLinkedShoot(tx, episode.id) : undefined;
+
   await recordStageEvent(context, episode, ending);
   const advanced = await changeEpisode(tx, episode.id, {
     stage,
-    dueAt: await deadlineOnEntering(context, stage),
+    dueAt: shootEnd ?? (await deadlineOnEntering(context, stage)),
   });
 
   const nextToAct = await holderOrOperations(tx, advanced, STAGE_OWNERS[stage]);

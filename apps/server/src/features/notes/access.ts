@@ -1,19 +1,20 @@
-import type { NoteSubject } from '@studio/domain/notes/endpoints';
 import type { Selectable } from 'kysely';
 import type { Actor, WriteContext } from '../../context.ts';
 import type { Database } from '../../database/connect.ts';
 import type { DB } from '../../database/tables.ts';
 import { notFound } from '../../http/refusals.ts';
 import { announce } from '../../live/announce.ts';
-import { clientsWorkedFor, staffAssignedTo } from '../clients/assigned.ts';
+import { staffAssignedTo } from '../clients/assigned.ts';
+import { clientsKnownTo } from '../clients/names.ts';
 import { visibleEpisodes } from '../episodes/access.ts';
 
+/** Refuses unless the caller knows the client, and sees the episode as one of that client's. */
 export async function requireSubject(
   db: Database,
   actor: Actor,
-  { clientId, episodeId }: NoteSubject,
+  { clientId, episodeId }: { clientId: string; episodeId?: string | null },
 ): Promise<void> {
-  await clientsWorkedFor(db, actor).where('clients.id', '=', clientId).executeTakeFirstOrThrow(notFound);
+  await clientsKnownTo(db, actor).where('clients.id', '=', clientId).executeTakeFirstOrThrow(notFound);
   if (!episodeId) return;
 
   await visibleEpisodes(db, actor)

@@ -1,0 +1,66 @@
+import type { InputOf } from '@studio/domain/api/endpoint';
+import { WITH_DESIGNER } from '@studio/domain/designTasks/designTask';
+import type * as endpoints from '@studio/domain/designTasks/endpoints';
+import { recordAudit } from '../../audit/recordAudit.ts';
+import type { WriteContext } from '../../context.ts';
+import { isRetry } from '../../database/isRetry.ts';
+import { requireSubject } from '../notes/access.ts';
+import { notify } from '../notifications/notify.ts';
+import { requireRole } from '../people/directory.ts';
+import { announceTask, changeTask, lockTaskIn } from './access.ts';
+import { requireOwnImages } from './images.ts';
+import { designNotice } from './notices.ts';
+import { refusal } from './refusals.ts';
+
+export async function requestDesign(
+  context: WriteContext,
+  input: InputOf<typeof endpoints.requestDesign>,
+): Promise<{ id: string }> {
+  const { tx, actor, now } = context;
+  const { id, title, designerId, dueAt, imageIds } = input;
+  if (await isRetry(context, input)) return { id };
+
+  await requireSubject(tx, actor, input);
+  await requireRole(tx, designerId, 'designer');
+  await requireOwnImages(context, id, imageIds);
+  if (dueAt <= now) throw refusal('date_in_past');
+
+  const task = await tx
+    .insertInto('designTasks')
+    .values({ ...input, requesterId: actor.id, createdAt: now })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+  await recordAudit(context, 'design_requested', id, { title, designerId, dueAt });
+  await notify(context, [designerId], designNotice('design_requested', task));
+  await announceTask(tx, task);
+  return { id };
+}
+
+export async function updateDesignTask(
+  context: WriteContext,
+  { id, ...details }: InputOf<typeof endpoints.updateDesignTask>,
+): Promise<void> {
+  const { tx, actor, now } = context;
+  const { title, designerId, dueAt } = details;
+  const before = await lockTaskIn(context, id, [...WITH_DESIGNER, 'delivered']);
+
+  const hasNewSubject = details.clientId !== before.clientId || details.episodeId !== before.episodeId;
+  const newImageIds = details.imageIds.filter((imageId) => !before.imageIds.includes(imageId));
+  if (hasNewSubject) await requireSubject(tx, actor, details);
+  await requireRole(tx, designerId, 'designer');
+  await requireOwnImages(context, id, newImageIds);
+  if (dueAt !== before.dueAt && dueAt <= now) throw refusal('date_in_past');
+
+  const after = await changeTask(tx, id, details);
+
+  await recordAudit(context, 'design_changed', id, { title, designerId, dueAt });
+  if (designerId === before.designerId) {
+    await notify(context, [designerId], designNotice('design_changed', after));
+  } else {
+    await notify(context, [designerId], designNotice('design_requested', after));
+    await notify(context, [before.designerId], designNotice('design_withdrawn', before));
+    await announceTask(tx, before);
+  }
+  await announceTask(tx, after);
+}

@@ -1,0 +1,122 @@
+import type { InputOf } from '@studio/domain/api/endpoint';
+import type { Page } from '@studio/domain/api/paging';
+import * as endpoints from '@studio/domain/hospitality/endpoints';
+import { dayPeriod } from '@studio/domain/time/calendar';
+import type { Selectable } from 'kysely';
+import { recordAudit } from '../../audit/recordAudit.ts';
+import type { RequestContext, WriteContext } from '../../context.ts';
+import type { Database, Tx } from '../../database/connect.ts';
+import { namedBy } from '../../database/expressions.ts';
+import { isRetry } from '../../database/isRetry.ts';
+import { fetchPage } from '../../database/paging.ts';
+import type { DB } from '../../database/tables.ts';
+import { defineRefusals, notFound } from '../../http/refusals.ts';
+import { announce } from '../../live/announce.ts';
+
+const refusal = defineRefusals({
+  host_not_staff: {
+    field: 'hostId',
+    en: 'Choose someone who works here.',
+    ar: 'اختر أحد الموظفين الحاليين.',
+  },
+});
+
+export function announceGuests(db: Database): Promise<void> {
+  return announce(db, { topic: 'hospitality' }, { roles: endpoints.GUEST_READERS });
+}
+
+function lockGuest(tx: Tx, id: string): Promise<Selectable<DB['guests']>> {
+  return tx
+    .selectFrom('guests')
+    .selectAll()
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirstOrThrow(notFound);
+}
+
+async function requireHost(db: Database, hostId: string): Promise<void> {
+  await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', hostId)
+    .where('role', '!=', 'client')
+    .where('active', 'is', true)
+    .executeTakeFirstOrThrow(() => refusal('host_not_staff'));
+}
+
+export function listGuests(
+  { db, timeZone }: RequestContext,
+  input: InputOf<typeof endpoints.listGuests>,
+): Promise<Page<endpoints.Guest>> {
+  const { from, until } = dayPeriod(input.day, timeZone);
+  const query = db
+    .selectFrom('guests')
+    .selectAll()
+    .select(namedBy('users', 'guests.hostId').as('host'))
+    .where('at', '>=', from)
+    .where('at', '<', until);
+
+  return fetchPage(query, input, ['at', 'id']);
+}
+
+export async function addGuest(
+  context: WriteContext,
+  guest: InputOf<typeof endpoints.addGuest>,
+): Promise<{ id: string }> {
+  const { tx } = context;
+  const { id, hostId } = guest;
+  if (await isRetry(context, guest)) return { id };
+
+  if (hostId) await requireHost(tx, hostId);
+
+  await tx
+    .insertInto('guests')
+    .values({ ...guest, source: 'by_hand' })
+    .execute();
+
+  await recordAudit(context, 'guest_added', id, { name: guest.name });
+  await announceGuests(tx);
+  return { id };
+}
+
+export async function updateGuest(
+  context: WriteContext,
+  { id, ...details }: InputOf<typeof endpoints.updateGuest>,
+): Promise<void> {
+  const { tx } = context;
+  const before = await lockGuest(tx, id);
+
+  if (details.hostId && details.hostId !== before.hostId) await requireHost(tx, details.hostId);
+
+  await tx.updateTable('guests').set(details).where('id', '=', id).execute();
+
+  await recordAudit(context, 'guest_changed', id, details);
+  await announceGuests(tx);
+}
+
+export async function markGuestServed(
+  context: WriteContext,
+  { id, isServed }: InputOf<typeof endpoints.markGuestServed>,
+): Promise<void> {
+  const { tx, now } = context;
+  const { servedAt } = await lockGuest(tx, id);
+
+  await tx
+    .updateTable('guests')
+    .set({ servedAt: isServed ? (servedAt ?? now) : null })
+    .where('id', '=', id)
+    .execute();
+
+  await recordAudit(context, 'guest_changed', id, { isServed });
+  await announceGuests(tx);
+}
+
+export async function removeGuest(context: WriteContext, { id }: { id: string }): Promise<void> {
+  const { tx } = context;
+  const { name, at } = await lockGuest(tx, id);
+
+  await tx.deleteFrom('guests').where('id', '=', id).execute();
+
+  await recordAudit(context, 'guest_removed', id, { name, at });
+  await announceGuests(tx);
+}

@@ -1,0 +1,71 @@
+// Nothing here is audited: management reads the audit log, and may not even learn that a note exists.
+import type { InputOf } from '@studio/domain/api/endpoint';
+import type * as endpoints from '@studio/domain/notes/privateNotes';
+import type { Selectable } from 'kysely';
+import type { WriteContext } from '../../context.ts';
+import { isRetry } from '../../database/isRetry.ts';
+import type { DB } from '../../database/tables.ts';
+import { defineRefusals, notFound } from '../../http/refusals.ts';
+import { announce } from '../../live/announce.ts';
+import { requireSubject } from './access.ts';
+
+const refusal = defineRefusals({
+  reminder_in_past: { field: 'remindAt', en: 'Choose a time in the future.', ar: 'اختر وقتاً في المستقبل.' },
+});
+
+function lockOwnPrivateNote(
+  { tx, actor }: WriteContext,
+  id: string,
+): Promise<Selectable<DB['privateNotes']>> {
+  return tx
+    .selectFrom('privateNotes')
+    .selectAll()
+    .where('id', '=', id)
+    .where('authorId', '=', actor.id)
+    .forUpdate()
+    .executeTakeFirstOrThrow(notFound);
+}
+
+function announceToAuthor({ tx, actor }: WriteContext): Promise<void> {
+  return announce(tx, { topic: 'privateNotes' }, { userIds: [actor.id] });
+}
+
+export async function addPrivateNote(
+  context: WriteContext,
+  note: InputOf<typeof endpoints.addPrivateNote>,
+): Promise<{ id: string }> {
+  const { tx, actor, now } = context;
+  const { id, remindAt } = note;
+  if (await isRetry(context, note)) return { id };
+
+  await requireSubject(tx, actor, note);
+  if (remindAt && remindAt <= now) throw refusal('reminder_in_past');
+
+  await tx
+    .insertInto('privateNotes')
+    .values({ ...note, authorId: actor.id, createdAt: now })
+    .execute();
+
+  await announceToAuthor(context);
+  return { id };
+}
+
+export async function editPrivateNote(
+  context: WriteContext,
+  { id, text, remindAt }: InputOf<typeof endpoints.editPrivateNote>,
+): Promise<void> {
+  const { tx, now } = context;
+  const before = await lockOwnPrivateNote(context, id);
+
+  if (remindAt && remindAt !== before.remindAt && remindAt <= now) throw refusal('reminder_in_past');
+
+  await tx.updateTable('privateNotes').set({ text, remindAt }).where('id', '=', id).execute();
+  await announceToAuthor(context);
+}
+
+export async function deletePrivateNote(context: WriteContext, { id }: { id: string }): Promise<void> {
+  await lockOwnPrivateNote(context, id);
+
+  await context.tx.deleteFrom('privateNotes').where('id', '=', id).execute();
+  await announceToAuthor(context);
+}

@@ -1,0 +1,104 @@
+import type { InputOf } from '@studio/domain/api/endpoint';
+import * as endpoints from '@studio/domain/visitors/endpoints';
+import type { Selectable } from 'kysely';
+import { recordAudit } from '../../audit/recordAudit.ts';
+import type { WriteContext } from '../../context.ts';
+import type { Tx } from '../../database/connect.ts';
+import { isRetry } from '../../database/isRetry.ts';
+import type { DB } from '../../database/tables.ts';
+import { defineRefusals, notFound } from '../../http/refusals.ts';
+import { announce } from '../../live/announce.ts';
+import { requireOwnUpload } from '../../media/ownMedia.ts';
+import { followVisitor } from '../hospitality/arrivals.ts';
+import { notify } from '../notifications/notify.ts';
+import { staffWithRole } from '../people/directory.ts';
+
+const refusal = defineRefusals({
+  photo_required: {
+    status: 400,
+    field: 'photoId',
+    en: "Take the visitor's photo.",
+    ar: 'التقط صورة الزائر.',
+  },
+});
+
+function lockVisitor(tx: Tx, visitorId: string): Promise<Selectable<DB['visitors']>> {
+  return tx
+    .selectFrom('visitors')
+    .selectAll()
+    .where('id', '=', visitorId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(notFound);
+}
+
+function announceVisitors(tx: Tx): Promise<void> {
+  return announce(tx, { topic: 'visitors' }, { roles: endpoints.VISITOR_READERS });
+}
+
+export async function logVisitor(
+  context: WriteContext,
+  input: InputOf<typeof endpoints.logVisitor>,
+): Promise<{ id: string }> {
+  const { tx, actor, now } = context;
+  const { id, name, photoId, isCameraDenied } = input;
+  if (await isRetry(context, input)) return { id };
+
+  if (!photoId && !isCameraDenied) throw refusal('photo_required');
+  if (photoId) await requireOwnUpload(context, photoId, endpoints.VISITOR_PHOTO_UPLOAD);
+
+  const visitor = { id, name, photoId, inAt: now, loggedById: actor.id };
+  await tx.insertInto('visitors').values(visitor).execute();
+  await followVisitor(context, visitor);
+
+  await recordAudit(context, 'visitor_logged', id, { name, isCameraDenied });
+  await notify(context, await staffWithRole(tx, 'sales', 'pr'), {
+    kind: 'visitor',
+    refId: id,
+    title: { en: 'A visitor has arrived', ar: 'وصل زائر' },
+    body: { en: name, ar: name },
+  });
+  await announceVisitors(tx);
+  return { id };
+}
+
+export async function checkOutVisitor(
+  context: WriteContext,
+  { visitorId }: { visitorId: string },
+): Promise<void> {
+  const { tx, now } = context;
+  const { outAt } = await lockVisitor(tx, visitorId);
+  if (outAt) return;
+
+  await tx.updateTable('visitors').set({ outAt: now }).where('id', '=', visitorId).execute();
+
+  await recordAudit(context, 'visitor_checked_out', visitorId);
+  await announceVisitors(tx);
+}
+
+export async function undoVisitorCheckOut(
+  context: WriteContext,
+  { visitorId }: { visitorId: string },
+): Promise<void> {
+  const { tx } = context;
+  const { outAt } = await lockVisitor(tx, visitorId);
+  if (!outAt) return;
+
+  await tx.updateTable('visitors').set({ outAt: null }).where('id', '=', visitorId).execute();
+
+  await recordAudit(context, 'visitor_check_out_undone', visitorId, { outAt });
+  await announceVisitors(tx);
+}
+
+export async function renameVisitor(
+  context: WriteContext,
+  { visitorId, name }: InputOf<typeof endpoints.renameVisitor>,
+): Promise<void> {
+  const { tx } = context;
+  const visitor = await lockVisitor(tx, visitorId);
+
+  await tx.updateTable('visitors').set({ name }).where('id', '=', visitorId).execute();
+  await followVisitor(context, { ...visitor, name });
+
+  await recordAudit(context, 'visitor_renamed', visitorId, { from: visitor.name, to: name });
+  await announceVisitors(tx);
+}
