@@ -7,7 +7,7 @@ import { foldForSearch } from '@studio/domain/language/search';
 import type { Role } from '@studio/domain/people/roles';
 import { addTime } from '@studio/domain/time/calendar';
 import { sql, type Insertable } from 'kysely';
-import { PgBoss } from 'pg-boss';
+import { fromKysely, PgBoss } from 'pg-boss';
 import { systemContext } from '../src/context.ts';
 import { createServer } from '../src/createServer.ts';
 import { connect } from '../src/database/connect.ts';
@@ -27,6 +27,7 @@ const PASSWORD = 'a-test-password';
 const FAR_FUTURE = '2099-01-01T00:00:00.000Z';
 
 const passwordHash = hashPassword(PASSWORD);
+let databaseCreated: Promise<void> | undefined;
 
 /** Stands still until a test moves it. */
 function createClock() {
@@ -46,7 +47,7 @@ function createClock() {
 /** The real server, on an empty database. One company at a time runs in a test process. */
 export async function startCompany(otherServices: Partial<Services> = {}) {
   const databaseUrl = throwawayDatabaseUrl(String(process.pid));
-  await createDatabase(databaseUrl, process.env.TEST_TEMPLATE);
+  await (databaseCreated ??= createDatabase(databaseUrl, process.env.TEST_TEMPLATE));
 
   const log = createLog('error');
   const db = connect(databaseUrl, log);
@@ -55,8 +56,8 @@ export async function startCompany(otherServices: Partial<Services> = {}) {
   const mediaFolder = await mkdtemp(path.join(tmpdir(), 'studio-test-'));
   const services = { ...(await testServices(mediaFolder)), ...otherServices };
   const queue = await new PgBoss({
-    connectionString: databaseUrl,
-    max: 1,
+    db: fromKysely(db.withoutPlugins()),
+    migrate: false,
     supervise: false,
     schedule: false,
   }).start();
