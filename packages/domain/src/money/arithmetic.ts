@@ -16,26 +16,42 @@ function product(numbers: number[]): bigint {
   return numbers.reduce((total, number) => total * BigInt(number), 1n);
 }
 
-/**
- * Multiplies and divides whole numbers exactly, then rounds once. A half rounds away from zero, so a line
- * and its reversal cancel out. The divisors must be positive.
- */
-export function roundedRatio(factors: number[], divisors: number[]): number {
-  const dividend = product(factors);
-  const divisor = product(divisors);
-  const half = dividend < 0n ? -divisor : divisor;
+/** Whole numbers to multiply, over positive whole numbers to divide by. */
+interface Ratio {
+  factors: number[];
+  divisors: number[];
+}
 
+/** Adds exactly, then rounds once. A half rounds away from zero, so a line and its reversal cancel out. */
+export function roundedSum(ratios: Ratio[]): number {
+  let dividend = 0n;
+  let divisor = 1n;
+
+  for (const { factors, divisors } of ratios) {
+    dividend = dividend * product(divisors) + product(factors) * divisor;
+    divisor *= product(divisors);
+  }
+
+  const half = dividend < 0n ? -divisor : divisor;
   return Number((2n * dividend + half) / (2n * divisor));
+}
+
+export function roundedRatio(factors: number[], divisors: number[]): number {
+  return roundedSum([{ factors, divisors }]);
+}
+
+/** What the money is worth in that currency, before any rounding. */
+export function conversion({ amount, currency }: Money, target: Currency, rate: DollarRate): Ratio {
+  if (currency === target) return { factors: [amount], divisors: [] };
+  if (target === 'IQD')
+    return { factors: [amount, rate], divisors: [CENTS_PER_DOLLAR, RATE_UNITS_PER_DINAR] };
+  return { factors: [amount, CENTS_PER_DOLLAR, RATE_UNITS_PER_DINAR], divisors: [rate] };
 }
 
 export function convert(money: Money, currency: Currency, rate: DollarRate): Money {
   if (money.currency === currency) return money;
 
-  const amount =
-    currency === 'IQD'
-      ? roundedRatio([money.amount, rate], [CENTS_PER_DOLLAR, RATE_UNITS_PER_DINAR])
-      : roundedRatio([money.amount, CENTS_PER_DOLLAR, RATE_UNITS_PER_DINAR], [rate]);
-  return { amount, currency };
+  return { amount: roundedSum([conversion(money, currency, rate)]), currency };
 }
 
 /** One total for each currency that has any, since dinars are never added to dollars. */

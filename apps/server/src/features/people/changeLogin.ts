@@ -73,7 +73,10 @@ export async function setLoginActive(
 
   await tx
     .updateTable('users')
-    .set({ active })
+    .set((user) => ({
+      active,
+      deactivatedAt: active ? null : user.fn.coalesce('deactivatedAt', user.val(context.now)),
+    }))
     .where('id', '=', userId)
     .returning('id')
     .executeTakeFirstOrThrow(notFound);

@@ -1,0 +1,102 @@
+import type { InputOf, OutputOf } from '@studio/domain/api/endpoint';
+import type { Page } from '@studio/domain/api/paging';
+import type * as endpoints from '@studio/domain/attendance/endpoints';
+import { OVERSEER_ROLES } from '@studio/domain/employment/employment';
+import type { PersonMonth } from '@studio/domain/employment/endpoints';
+import { addMonths, dayOf, monthOf, type Day } from '@studio/domain/time/calendar';
+import { monthSpan, type Span } from '@studio/domain/time/spans';
+import { sql, type RawBuilder } from 'kysely';
+import type { RequestContext } from '../../context.ts';
+import { matchesSearch } from '../../database/expressions.ts';
+import { fetchPage } from '../../database/paging.ts';
+import { requireOwnOrRole } from '../employment/access.ts';
+import { readEmployee } from '../employment/employees.ts';
+import { roll, rollOn, TOTALS } from './roll.ts';
+
+/** Nobody is missing from a day that has not come. */
+function upToToday({ now, timeZone }: RequestContext, { firstDay, lastDay }: Span): Span {
+  const today = dayOf(now, timeZone);
+  return { firstDay, lastDay: lastDay < today ? lastDay : today };
+}
+
+function sinceLastMonth(today: Day): Span {
+  return { ...monthSpan(addMonths(monthOf(today), -1)), lastDay: today };
+}
+
+function awaitsSettling(matter: endpoints.Matter, today: Day): RawBuilder<boolean> {
+  if (matter === 'missing') return sql`status = 'missing' and day < ${today}`;
+  if (matter === 'overtime') return sql`extra_minutes > 0 and overtime_minutes is null`;
+  return sql`status = 'late'`;
+}
+
+export async function getAttendanceMonth(
+  context: RequestContext,
+  { userId, month }: PersonMonth,
+): Promise<OutputOf<typeof endpoints.getAttendanceMonth>> {
+  const { db, actor } = context;
+  requireOwnOrRole(actor, userId, OVERSEER_ROLES);
+  const days = db.selectFrom(roll(upToToday(context, monthSpan(month)))).where('userId', '=', userId);
+
+  return {
+    name: (await readEmployee(db, userId)).name,
+    totals: await days.select(TOTALS).executeTakeFirstOrThrow(),
+    days: await days.selectAll().orderBy('day', 'desc').execute(),
+  };
+}
+
+export async function getAttendanceToday({
+  db,
+  now,
+  timeZone,
+}: RequestContext): Promise<OutputOf<typeof endpoints.getAttendanceToday>> {
+  const today = dayOf(now, timeZone);
+
+  return {
+    totals: await db.selectFrom(rollOn(today)).select(TOTALS).executeTakeFirstOrThrow(),
+    toSettle: await db
+      .selectFrom(roll(sinceLastMonth(today)))
+      .select([
+        sql<number>`count(*) filter (where ${awaitsSettling('missing', today)})`.as('missing'),
+        sql<number>`count(*) filter (where ${awaitsSettling('overtime', today)})`.as('overtime'),
+      ])
+      .executeTakeFirstOrThrow(),
+  };
+}
+
+export function listAttendanceOfDay(
+  context: RequestContext,
+  input: InputOf<typeof endpoints.listAttendanceOfDay>,
+): Promise<Page<endpoints.AttendanceDay>> {
+  const span = upToToday(context, { firstDay: input.day, lastDay: input.day });
+
+  let query = context.db.selectFrom(roll(span)).selectAll();
+  if (input.status) query = query.where('status', '=', input.status);
+  return fetchPage(query, input, ['searchText', 'userId']);
+}
+
+export function listAttendanceTotals(
+  context: RequestContext,
+  input: InputOf<typeof endpoints.listAttendanceTotals>,
+): Promise<OutputOf<typeof endpoints.listAttendanceTotals>> {
+  const query = context.db
+    .selectFrom(roll(upToToday(context, monthSpan(input.month))))
+    .select(['userId as id', 'name'])
+    .select(TOTALS)
+    .where(matchesSearch('searchText', input.search))
+    .groupBy(['searchText', 'userId', 'name']);
+
+  return fetchPage(query, input, ['searchText', 'userId']);
+}
+
+export function listDaysToSettle(
+  { db, now, timeZone }: RequestContext,
+  input: InputOf<typeof endpoints.listDaysToSettle>,
+): Promise<Page<endpoints.AttendanceDay>> {
+  const today = dayOf(now, timeZone);
+  const query = db
+    .selectFrom(roll(sinceLastMonth(today)))
+    .selectAll()
+    .where(awaitsSettling(input.matter, today));
+
+  return fetchPage(query, input, ['day', 'searchText', 'userId']);
+}

@@ -1,0 +1,29 @@
+import { OVERSEER_ROLES } from '@studio/domain/employment/employment';
+import type { Role } from '@studio/domain/people/roles';
+import type { Actor, WriteContext } from '../../context.ts';
+import type { Database } from '../../database/connect.ts';
+import { notFound } from '../../http/refusals.ts';
+import { announce } from '../../live/announce.ts';
+import { staffWithRole } from '../people/directory.ts';
+import { refusal } from './refusals.ts';
+
+export function hasRole(actor: Actor, roles: readonly Role[]): boolean {
+  return roles.includes(actor.role);
+}
+
+export function requireOwnOrRole(actor: Actor, userId: string, roles: readonly Role[]): void {
+  if (actor.id !== userId && !hasRole(actor, roles)) throw notFound();
+}
+
+export async function isSoleManager(db: Database, actor: Actor): Promise<boolean> {
+  return actor.role === 'management' && (await staffWithRole(db, 'management')).length === 1;
+}
+
+/** Nobody decides or edits their own pay, attendance, request or dispute, except a sole manager. */
+export async function requireSomeoneElse({ tx, actor }: WriteContext, userId: string): Promise<void> {
+  if (actor.id === userId && !(await isSoleManager(tx, actor))) throw refusal('own_record');
+}
+
+export function announceAbout(db: Database, topic: 'attendance' | 'requests', userId: string): Promise<void> {
+  return announce(db, { topic, about: { userId } }, { userIds: [userId], roles: OVERSEER_ROLES });
+}

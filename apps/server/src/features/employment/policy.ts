@@ -1,0 +1,38 @@
+import type { StaffPolicy } from '@studio/domain/employment/endpoints';
+import { STAFF_ROLES } from '@studio/domain/people/roles';
+import { recordAudit } from '../../audit/recordAudit.ts';
+import type { WriteContext } from '../../context.ts';
+import type { Database, Tx } from '../../database/connect.ts';
+import { announce } from '../../live/announce.ts';
+import { refusal } from './refusals.ts';
+
+export function readStaffPolicy(db: Database): Promise<StaffPolicy> {
+  return db
+    .selectFrom('staffPolicy')
+    .select(['startDay', 'payday', 'overtimePercent', 'leaveDays'])
+    .executeTakeFirstOrThrow();
+}
+
+/** Issuing, paying, and whatever depends on what has been paid, take turns. Take it before a person's lock. */
+export async function lockPayroll(tx: Tx): Promise<void> {
+  await tx.selectFrom('staffPolicy').select('isOnlyRow').forUpdate().execute();
+}
+
+export async function updateStaffPolicy(context: WriteContext, policy: StaffPolicy): Promise<void> {
+  const { tx } = context;
+  await lockPayroll(tx);
+  const before = await readStaffPolicy(tx);
+
+  const issued = await tx
+    .selectFrom('payslips')
+    .select('id')
+    .where('issuedOn', 'is not', null)
+    .limit(1)
+    .executeTakeFirst();
+  if (issued && policy.startDay !== before.startDay) throw refusal('start_day_fixed');
+
+  await tx.updateTable('staffPolicy').set(policy).execute();
+
+  await recordAudit(context, 'staff_policy_changed', null, { from: before, to: policy });
+  await announce(tx, { topic: 'company' }, { roles: STAFF_ROLES });
+}

@@ -1,0 +1,37 @@
+import * as endpoints from '@studio/domain/payroll/endpoints';
+import * as salaryEndpoints from '@studio/domain/payroll/salaryEndpoints';
+import type { Feature } from '../../feature.ts';
+import { route, writeRoute } from '../../http/route.ts';
+import { addAdjustment, trashAdjustment, trashedAdjustment } from './adjustments.ts';
+import { answerDispute, listDisputes, raiseDispute } from './disputes.ts';
+import { exportPayroll } from './exportPayroll.ts';
+import { getSalaryCard } from './getSalaryCard.ts';
+import { issuePayroll, reissuePayslip } from './issuePayroll.ts';
+import { markPaid } from './markPaid.ts';
+import { getPayroll, getPayrollTasks, listPayslips } from './readPayroll.ts';
+import { runPayroll } from './runPayroll.ts';
+import { listSalaries, readSalaries, setSalary } from './salaries.ts';
+
+export const payroll: Feature = {
+  routes: [
+    route(endpoints.getSalaryCard, getSalaryCard),
+    route(endpoints.listPayslips, listPayslips),
+    route(endpoints.getPayroll, getPayroll),
+    route(endpoints.getPayrollTasks, getPayrollTasks),
+    route(endpoints.exportPayroll, exportPayroll),
+    route(endpoints.listDisputes, listDisputes),
+    writeRoute(endpoints.issuePayroll, issuePayroll),
+    writeRoute(endpoints.reissuePayslip, reissuePayslip),
+    writeRoute(endpoints.markPaid, markPaid),
+    writeRoute(endpoints.raiseDispute, raiseDispute),
+    writeRoute(endpoints.answerDispute, answerDispute),
+
+    route(salaryEndpoints.listSalaries, listSalaries),
+    route(salaryEndpoints.getSalaries, ({ db }, { userId }) => readSalaries(db, userId)),
+    writeRoute(salaryEndpoints.setSalary, setSalary),
+    writeRoute(salaryEndpoints.addAdjustment, addAdjustment),
+    writeRoute(salaryEndpoints.trashAdjustment, trashAdjustment),
+  ],
+  jobs: [runPayroll],
+  trashKinds: [trashedAdjustment],
+};

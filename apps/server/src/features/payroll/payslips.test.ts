@@ -1,0 +1,237 @@
+import { randomUUID } from 'node:crypto';
+import { setEmployment, updateStaffPolicy } from '@studio/domain/employment/endpoints';
+import { answerDispute, getSalaryCard, raiseDispute } from '@studio/domain/payroll/endpoints';
+import { trashAdjustment } from '@studio/domain/payroll/salaryEndpoints';
+import { setLoginActive } from '@studio/domain/people/endpoints';
+import { trashReceipt } from '@studio/domain/receipts/endpoints';
+import { getRequest } from '@studio/domain/requests/endpoints';
+import { weekdayOf } from '@studio/domain/time/calendar';
+import { daysIn, monthSpan } from '@studio/domain/time/spans';
+import { restoreFromTrash } from '@studio/domain/trash/endpoints';
+import { expect } from 'vitest';
+import { addSubscriber, dinars, dollars } from '../../../test/builders/clientMoney.ts';
+import { FEBRUARY, JANUARY, MARCH, openStudio, type Studio } from '../../../test/builders/staff.ts';
+import { test } from '../../../test/companyTest.ts';
+import type { Company } from '../../../test/startCompany.ts';
+
+const DAY_ABSENT = '2027-01-09';
+
+async function eventfulJanuary(company: Company) {
+  const studio = await openStudio(company, dinars(1_200_000));
+
+  await studio.arriveLate(JANUARY, { 3: 5, 4: 5, 5: 5, 10: 37 });
+  await studio.grantOvertime('2027-01-05', 300);
+  await studio.rule(DAY_ABSENT, 'absent');
+  await studio.adjustPay(JANUARY, 'bonus', dinars(50_000));
+  await studio.adjustPay(JANUARY, 'deduction', dinars(10_000));
+  await studio.takeAdvance(dinars(240_000));
+  return studio;
+}
+
+async function disputeAbsence({ worker, accounts }: Studio, outcome: 'upheld' | 'rejected') {
+  const { id: disputeId } = await worker.call(raiseDispute, {
+    id: randomUUID(),
+    month: JANUARY,
+    day: DAY_ABSENT,
+    text: 'I was on a shoot',
+  });
+  await accounts.call(answerDispute, { disputeId, outcome, answer: 'We asked operations' });
+}
+
+test('a payslip holds every kind of line', async ({ company }) => {
+  const { payslip } = await eventfulJanuary(company);
+
+  expect(await payslip(JANUARY)).toMatchObject({
+    overtime: 45_000,
+    deductions: 58_000,
+    lateDeduction: 3700,
+    net: 993_300,
+  });
+});
+
+test.for([
+  ['upheld', 1_041_300],
+  ['rejected', 993_300],
+] as const)(
+  'a disputed absence that is %s before payment leaves a net of %d',
+  async ([outcome, net], { company }) => {
+    const studio = await eventfulJanuary(company);
+    await studio.issue(JANUARY);
+
+    await disputeAbsence(studio, outcome);
+
+    expect(await studio.payslip(JANUARY)).toMatchObject({ status: 'issued', net });
+  },
+);
+
+test('a dispute upheld after payment is made good once, on the next payslip', async ({ company }) => {
+  const studio = await eventfulJanuary(company);
+  await studio.pay(JANUARY);
+
+  await disputeAbsence(studio, 'upheld');
+
+  await studio.pay(FEBRUARY);
+  const payslips = await Promise.all([JANUARY, FEBRUARY, MARCH].map((month) => studio.payslip(month)));
+  expect(payslips.map(({ net }) => net)).toEqual([993_300, 1_248_000, 1_200_000]);
+});
+
+test('an upheld dispute may award an amount', async ({ company }) => {
+  const { worker, accounts, payslip } = await openStudio(company);
+  const { id: disputeId } = await worker.call(raiseDispute, {
+    id: randomUUID(),
+    month: JANUARY,
+    text: 'My bonus is missing',
+  });
+
+  await accounts.call(answerDispute, {
+    disputeId,
+    outcome: 'upheld',
+    answer: 'So it is',
+    award: dinars(25_000),
+  });
+
+  expect(await payslip(JANUARY)).toMatchObject({ net: 925_000 });
+});
+
+test('an accountant cannot answer their own dispute', async ({ company }) => {
+  const { accounts } = await openStudio(company);
+  const { id: disputeId } = await accounts.call(raiseDispute, {
+    id: randomUUID(),
+    month: JANUARY,
+    text: 'Too low',
+  });
+
+  const attempt = accounts.call(answerDispute, { disputeId, outcome: 'upheld', answer: 'I agree' });
+
+  await expect(attempt).rejects.toMatchObject({ code: 'own_record' });
+});
+
+test.for([
+  [1480_00, 996_854],
+  [1462_50, 985_067],
+] as const)(
+  'a dollar salary converts once: at %d hundredths to %d',
+  async ([rate, netDinars], { company }) => {
+    const studio = await openStudio(company, dollars(800));
+    await studio.setRate(rate, '2027-02-01');
+
+    await studio.arriveLate(FEBRUARY, { 1: 5, 2: 5, 3: 5, 4: 12 });
+    await studio.grantOvertime('2027-02-03', 90);
+    await studio.adjustPay(FEBRUARY, 'bonus', dollars(25));
+    await studio.takeAdvance(dollars(160));
+
+    expect(await studio.payslip(FEBRUARY)).toMatchObject({
+      overtime: 9_38,
+      lateDeduction: 83,
+      net: 673_55,
+      netDinars,
+    });
+  },
+);
+
+test('a joiner gets part of the base, and the minute rate of the whole', async ({ company }) => {
+  const { hr, userId, arriveLate, payslip } = await openStudio(company, dinars(1_000_000));
+  await hr.call(setEmployment, { userId, zoneId: null, joinedOn: '2027-01-17', leftOn: null });
+
+  await arriveLate(JANUARY, { 17: 5, 18: 5, 19: 5, 20: 12 });
+
+  expect(await payslip(JANUARY)).toMatchObject({ base: 520_000, lateDeduction: 1000, net: 519_000 });
+});
+
+test("pay and lateness count from the company's start date", async ({ company }) => {
+  const { manager, arriveLate, payslip } = await openStudio(company, dinars(1_000_000));
+  await arriveLate(JANUARY, { 3: 5, 4: 5, 5: 5, 20: 12 });
+
+  await manager.call(updateStaffPolicy, {
+    startDay: '2027-01-17',
+    payday: 3,
+    overtimePercent: 150,
+    leaveDays: 21,
+  });
+
+  expect(await payslip(JANUARY)).toMatchObject({ net: 520_000 });
+});
+
+test('a leaver is paid up to the day of their deactivation', async ({ company }) => {
+  const { manager, userId, setClock, payslip } = await openStudio(company, dinars(1_000_000));
+  setClock('2027-01-16');
+
+  await manager.call(setLoginActive, { userId, active: false });
+
+  expect(await payslip(JANUARY)).toMatchObject({ net: 480_000 });
+});
+
+test('an advance is recovered only down to a net of 0, and the rest stays open', async ({ company }) => {
+  const studio = await openStudio(company, dinars(600_000));
+  studio.setClock('2027-02-28');
+  const requestId = await studio.takeAdvance(dinars(180_000));
+  const workingDays = daysIn(monthSpan(FEBRUARY)).filter((day) => weekdayOf(day) !== 5);
+  for (const day of workingDays.slice(0, 18)) await studio.rule(day, 'absent');
+
+  await studio.pay(FEBRUARY);
+
+  expect(await studio.payslip(FEBRUARY)).toMatchObject({ net: 0 });
+  expect(await studio.worker.call(getRequest, { requestId })).toMatchObject({ outstanding: dinars(30_000) });
+  expect(await studio.payslip(MARCH)).toMatchObject({ net: 570_000 });
+});
+
+test('a negative net is a line on the next payslip', async ({ company }) => {
+  const { adjustPay, pay, payslip } = await openStudio(company);
+  await adjustPay(JANUARY, 'deduction', dinars(1_000_000));
+
+  await pay(JANUARY);
+
+  expect(await payslip(JANUARY)).toMatchObject({ net: 0 });
+  expect(await payslip(FEBRUARY)).toMatchObject({ net: 800_000 });
+});
+
+test('commission leaves out promotion money, and is taken back when its receipt is trashed', async ({
+  company,
+}) => {
+  const { office, sales, accounts, changeSalary, pay, payslip } = await openStudio(company);
+  await changeSalary({ userId: sales.id, commissionBasisPoints: 300 });
+  const { takeCash } = await addSubscriber(company, { office, price: dinars(3_000_000) });
+  await takeCash(dinars(1_500_000));
+  await takeCash(dinars(300_000), { purpose: 'promotion' });
+  const receiptId = await takeCash(dollars(400));
+  await pay(JANUARY);
+
+  await accounts.call(trashReceipt, { id: receiptId, reason: 'Refunded' });
+
+  expect(await payslip(JANUARY, sales.id)).toMatchObject({ bonuses: 62_760 });
+  expect(await payslip(FEBRUARY, sales.id)).toMatchObject({ deductions: 17_760 });
+});
+
+test('a raise starts on the 1st of its month', async ({ company }) => {
+  const { changeSalary, setClock, payslip } = await openStudio(company);
+
+  await changeSalary({ fromMonth: FEBRUARY, base: dinars(1_000_000) });
+
+  setClock('2027-02-01');
+  expect([(await payslip(JANUARY)).net, (await payslip(FEBRUARY)).net]).toEqual([900_000, 1_000_000]);
+});
+
+test('a bonus counts only while it is out of the trash', async ({ company }) => {
+  const { accounts, adjustPay, payslip } = await openStudio(company);
+  const { id } = await adjustPay(JANUARY, 'bonus', dinars(50_000));
+
+  await accounts.call(trashAdjustment, { id, reason: 'Wrong person' });
+  expect(await payslip(JANUARY)).toMatchObject({ bonuses: 0 });
+
+  await accounts.call(restoreFromTrash, { id });
+  expect(await payslip(JANUARY)).toMatchObject({ bonuses: 50_000 });
+});
+
+test('an accountant cannot set their own salary', async ({ company }) => {
+  const { accounts, changeSalary } = await openStudio(company);
+
+  await expect(changeSalary({ userId: accounts.id })).rejects.toMatchObject({ code: 'own_record' });
+});
+
+test("HR cannot read someone's salary card", async ({ company }) => {
+  const { hr, userId } = await openStudio(company);
+
+  await expect(hr.call(getSalaryCard, { userId, month: JANUARY })).rejects.toMatchObject({
+    code: 'not_found',
+  });
+});

@@ -1,0 +1,89 @@
+import type { InputOf } from '@studio/domain/api/endpoint';
+import type * as endpoints from '@studio/domain/requests/endpoints';
+import type { StaffRequest, Verdict } from '@studio/domain/requests/request';
+import { dayOf } from '@studio/domain/time/calendar';
+import { recordAudit } from '../../audit/recordAudit.ts';
+import type { WriteContext } from '../../context.ts';
+import { announceAbout, requireSomeoneElse } from '../employment/access.ts';
+import { tellAsAssistant } from '../employment/assistant.ts';
+import { lockEmployee } from '../employment/employees.ts';
+import { lockPayroll } from '../employment/policy.ts';
+import { actOnVerdict } from './actOnVerdict.ts';
+import { awaitsPayingOut } from './advances.ts';
+import { readRequest } from './readRequests.ts';
+import { refusal } from './refusals.ts';
+
+/** Reads it again under its person's lock, since it may have changed during the wait. */
+async function lockRequest(context: WriteContext, requestId: string): Promise<StaffRequest> {
+  const { tx } = context;
+  const { person } = await readRequest(tx, context, requestId);
+
+  await lockEmployee(tx, person.id);
+  return readRequest(tx, context, requestId);
+}
+
+async function setVerdict(
+  context: WriteContext,
+  requestId: string,
+  verdict: Verdict,
+  note: string,
+): Promise<void> {
+  const request = await context.tx
+    .updateTable('requests')
+    .set({ verdict, decidedById: context.actor.id, decisionNote: note })
+    .where('id', '=', requestId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+  await recordAudit(context, `request_${verdict}`, requestId, { reason: note });
+  await actOnVerdict(context, request);
+}
+
+export async function decideRequest(
+  context: WriteContext,
+  { requestId, verdict, note }: InputOf<typeof endpoints.decideRequest>,
+): Promise<void> {
+  const request = await lockRequest(context, requestId);
+
+  await requireSomeoneElse(context, request.person.id);
+  if (request.verdict !== 'referred') throw refusal('already_decided');
+
+  await setVerdict(context, requestId, verdict, note);
+}
+
+export async function cancelRequest(
+  context: WriteContext,
+  { requestId, reason }: InputOf<typeof endpoints.cancelRequest>,
+): Promise<void> {
+  await lockPayroll(context.tx);
+  const request = await lockRequest(context, requestId);
+  if (!request.mayCancel) throw refusal('cannot_cancel');
+
+  await setVerdict(context, requestId, 'cancelled', reason);
+}
+
+export async function payOutAdvance(
+  context: WriteContext,
+  { requestId }: { requestId: string },
+): Promise<void> {
+  const { tx, now, timeZone } = context;
+  const { person } = await lockRequest(context, requestId);
+  await requireSomeoneElse(context, person.id);
+
+  await tx
+    .updateTable('requests')
+    .set({ paidOutOn: dayOf(now, timeZone) })
+    .where('id', '=', requestId)
+    .where(awaitsPayingOut)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => refusal('nothing_to_pay_out'));
+
+  await recordAudit(context, 'advance_paid_out', requestId);
+  await tellAsAssistant(context, [person.id], {
+    kind: 'advance_paid_out',
+    refId: requestId,
+    title: { en: 'Your advance was paid out', ar: 'صُرفت سلفتك' },
+    body: { en: 'It will be deducted from your salary.', ar: 'ستُستقطع من راتبك.' },
+  });
+  await announceAbout(tx, 'requests', person.id);
+}

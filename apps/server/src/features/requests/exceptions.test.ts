@@ -1,0 +1,67 @@
+import { decideRequest } from '@studio/domain/requests/endpoints';
+import { expect } from 'vitest';
+import { JANUARY, openStudio, type Studio } from '../../../test/builders/staff.ts';
+import { test } from '../../../test/companyTest.ts';
+
+/** The month's third exception, asked 20 minutes into the shift of 12 January. */
+async function referredException({ askException }: Studio) {
+  await askException('2027-01-03', '09:00');
+  await askException('2027-01-04', '09:00');
+  return (await askException('2027-01-12', '09:20')).id;
+}
+
+test('the first two exceptions of each month pass, and the third is referred', async ({ company }) => {
+  const { askException } = await openStudio(company);
+
+  const verdicts = [];
+  for (const day of ['01-04', '01-12', '01-20', '02-01'])
+    verdicts.push((await askException(`2027-${day}`)).verdict);
+
+  expect(verdicts).toEqual(['auto_approved', 'auto_approved', 'referred', 'auto_approved']);
+});
+
+test('a rejected exception does not count', async ({ company }) => {
+  const studio = await openStudio(company);
+
+  await studio.manager.call(decideRequest, {
+    requestId: await referredException(studio),
+    verdict: 'rejected',
+  });
+
+  expect((await studio.askException('2027-01-13')).reason).toContain('exception 3 of the month');
+});
+
+test('an exception that is approved later takes its place among the late arrivals', async ({ company }) => {
+  const studio = await openStudio(company);
+  const requestId = await referredException(studio);
+  await studio.arriveLate(JANUARY, { 10: 5, 11: 10, 13: 45, 14: 12 });
+  expect(await studio.payslip(JANUARY)).toMatchObject({ lateDeduction: 900 });
+
+  await studio.manager.call(decideRequest, { requestId, verdict: 'approved' });
+
+  expect(await studio.payslip(JANUARY)).toMatchObject({ lateDeduction: 4275 });
+});
+
+test('an approved exception comes before a later check-in of that day', async ({ company }) => {
+  const studio = await openStudio(company);
+  const requestId = await referredException(studio);
+  await studio.arrive('2027-01-12', 180);
+
+  await studio.manager.call(decideRequest, { requestId, verdict: 'approved' });
+
+  expect(await studio.dayOfWork('2027-01-12')).toMatchObject({ lateMinutes: 20, source: 'exception' });
+});
+
+test('a day has one waiting exception', async ({ company }) => {
+  const studio = await openStudio(company);
+  await referredException(studio);
+
+  await expect(studio.askException('2027-01-12')).rejects.toMatchObject({ code: 'exception_waiting' });
+});
+
+test('someone who has checked in needs no exception', async ({ company }) => {
+  const { arrive, askException } = await openStudio(company);
+  await arrive('2027-01-12');
+
+  await expect(askException('2027-01-12')).rejects.toMatchObject({ code: 'already_checked_in' });
+});

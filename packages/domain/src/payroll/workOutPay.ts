@@ -1,0 +1,80 @@
+import { isEmployedIn } from '../employment/employment.ts';
+import type { DollarRate } from '../money/arithmetic.ts';
+import { monthOf, type Month } from '../time/calendar.ts';
+import { monthsFrom, yearOf } from '../time/spans.ts';
+import { advanceLines, correctionLines, type OtherPayslip } from './carryOver.ts';
+import { earnedLines } from './earnings.ts';
+import type { PayFacts, PayMonth } from './facts.ts';
+import { totalOf, type Figures, type PayLine } from './lines.ts';
+import type { HoldReason } from './payslip.ts';
+import { amountIn, salaryIn } from './rules.ts';
+
+function payMonthOf(facts: PayFacts, month: Month, rateIfNone: DollarRate | null): PayMonth | undefined {
+  const salary = salaryIn(facts.salaries, month);
+  if (!salary) return undefined;
+
+  const terms = facts.issued.find((payslip) => payslip.month === month)?.terms ?? facts.todaysTerms;
+  const workingDays = facts
+    .workingDaysOfYear(yearOf(month), terms.weekdaysOff)
+    .filter((day) => day.startsWith(month));
+  return { ...salary, ...terms, rate: terms.rate ?? rateIfNone, month, workingDays };
+}
+
+function involvesDollars(facts: PayFacts, month: Month): boolean {
+  const salaries = facts.salaries.filter(({ fromMonth }) => fromMonth <= month).map(({ base }) => base);
+  const paid = facts.issued.flatMap(({ figures }) => figures?.net ?? []);
+
+  return [...salaries, ...paid, ...facts.adjustments, ...facts.advances].some(
+    ({ currency }) => currency === 'USD',
+  );
+}
+
+function linesOf(facts: PayFacts, payMonth: PayMonth, others: OtherPayslip[]): PayLine[] {
+  const lines = [...earnedLines(facts, payMonth), ...correctionLines(others, payMonth)];
+  const net = totalOf(lines);
+
+  if (net < 0) return [...lines, { kind: 'shortfall', amount: -net }];
+  return [...lines, ...advanceLines(facts.advances, others, payMonth, net)];
+}
+
+function awaitsPayment(facts: PayFacts, month: Month): boolean {
+  const issued = facts.issued.find((payslip) => payslip.month === month);
+  return issued ? issued.figures === null : isEmployedIn(facts, month);
+}
+
+/** The paid payslips, and the earlier unpaid ones as they stand, so that nothing is carried over twice. */
+function otherPayslips(facts: PayFacts, current: PayMonth): OtherPayslip[] {
+  const others: OtherPayslip[] = [];
+
+  function add(month: Month, paidLines?: PayLine[]): void {
+    const payMonth = payMonthOf(facts, month, current.rate);
+    if (!payMonth) return;
+
+    const lines = paidLines ?? linesOf(facts, payMonth, others);
+    others.push({ month, currency: payMonth.base.currency, lines, earned: earnedLines(facts, payMonth) });
+  }
+
+  for (const { month, figures } of facts.issued) {
+    if (figures) add(month, figures.lines);
+  }
+  for (const month of monthsFrom(monthOf(facts.countsFrom), current.month)) {
+    if (month < current.month && awaitsPayment(facts, month)) add(month);
+  }
+  return others;
+}
+
+/** One person's payslip for one month, or what is missing for it. */
+export function workOutPay(facts: PayFacts, month: Month): Figures | HoldReason {
+  const paid = facts.issued.find((payslip) => payslip.month === month)?.figures;
+  if (paid) return paid;
+
+  const payMonth = payMonthOf(facts, month, facts.todaysTerms.rate);
+  if (!payMonth) return 'no_salary';
+
+  const { base, rate, workingDays } = payMonth;
+  if (rate === null && involvesDollars(facts, month)) return 'no_rate';
+
+  const lines = linesOf(facts, payMonth, otherPayslips(facts, payMonth));
+  const net = { amount: totalOf(lines), currency: base.currency };
+  return { base, rate, workingDays: workingDays.length, lines, net, netDinars: amountIn('IQD', net, rate) };
+}
