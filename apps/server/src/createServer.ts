@@ -8,6 +8,7 @@ import { serveHealth } from './http/health.ts';
 import { serveOpenApi } from './http/openApi.ts';
 import { logRequests } from './http/requestLog.ts';
 import { serveRoutes, type Route } from './http/route.ts';
+import { serveFileRoutes } from './http/serveFileRoutes.ts';
 import { serveLiveSockets } from './live/sockets.ts';
 import { finishUploadRoute } from './media/finishUpload.ts';
 import { receiveUploads } from './media/receiveUploads.ts';
@@ -23,6 +24,7 @@ export const allRoutes: Route[] = [
   finishUploadRoute(mediaPurposes),
   ...trashRoutes(features.flatMap((feature) => feature.trashKinds ?? [])),
 ];
+const jsonRoutes = allRoutes.filter(({ endpoint }) => !endpoint.maxFileBytes);
 
 export interface ServerOptions {
   databaseUrl: string;
@@ -45,10 +47,11 @@ export async function createServer(runtime: Runtime, options: ServerOptions): Pr
   await serveLiveSockets(app, runtime, options.databaseUrl);
   serveHealth(app, runtime);
   serveOpenApi(app, allRoutes);
-  serveRoutes(app, runtime, allRoutes);
+  serveRoutes(app, runtime, jsonRoutes);
   serveMedia(app, runtime, mediaPurposes);
 
   // Each of these gets a scope of its own, in which it may change how bodies are parsed.
+  await serveFileRoutes(app, runtime, allRoutes);
   await app.register(async (scope) => receiveUploads(scope, runtime, mediaPurposes, options.databaseUrl));
   for (const { rawRoutes } of features) {
     if (rawRoutes) await app.register(async (scope) => rawRoutes(scope, runtime));

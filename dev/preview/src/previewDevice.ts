@@ -2,7 +2,7 @@ import type { Device } from '@studio/phone/src/device/device.ts';
 import { VideoPlayer } from '@studio/phone/src/device/VideoPlayer.tsx';
 import { audio, permissions } from './audio.ts';
 import { DatePicker } from './DatePicker.tsx';
-import { files, pickFiles } from './files.ts';
+import { files, pickDocument, pickFiles } from './files.ts';
 import { location } from './location.ts';
 import { watchNetwork } from './network.ts';
 import { locale } from './PhoneFrame.tsx';
@@ -26,6 +26,7 @@ export const previewDevice: Device = {
     pick: (limit) => pickFiles(PHOTO_TYPES, limit),
     take: async () => (await pickFiles(PHOTO_TYPES, 1))[0],
   },
+  pickDocument,
   printer,
   push,
   secrets: storage,

@@ -8,6 +8,8 @@ import type { Accounts } from '../accounts/accounts.ts';
 import { useProvided } from '../useProvided.ts';
 import { ApiError, send, Unreachable, withHeaders, type Reply, type SendOptions } from './http.ts';
 
+const FILE_TIMEOUT_MS = 3 * 60_000;
+
 /** The server, as one account sees it. */
 export interface Api {
   serverUrl: string;
@@ -72,7 +74,9 @@ export function createApi({ serverUrl, tokens, store }: Accounts, accountId: str
     mediaUrl: (link, fileName) => `${serverUrl}${link.path}/${fileName}`,
 
     async call(endpoint, input, options) {
-      return (await sendAsAccount<OutputOf<typeof endpoint>>(requestFor(endpoint, input), options)).body;
+      const request = requestFor(endpoint, input);
+      const timeoutMs = endpoint.maxFileBytes ? FILE_TIMEOUT_MS : undefined;
+      return (await sendAsAccount<OutputOf<typeof endpoint>>(request, { timeoutMs, ...options })).body;
     },
   };
 }

@@ -9,6 +9,7 @@ import { location } from './location.ts';
 import { watchNetwork } from './network.ts';
 import { permissions } from './permissions.ts';
 import { photos } from './photos.ts';
+import { pickDocument } from './pickDocument.ts';
 import { printer } from './printer.ts';
 import { push } from './push.ts';
 import { shareSpreadsheet } from './shareSpreadsheet.ts';
@@ -26,6 +27,7 @@ export const realDevice: Device = {
   permissions,
   openCardPage,
   photos,
+  pickDocument,
   printer,
   push,
   secrets,

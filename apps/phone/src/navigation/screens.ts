@@ -1,4 +1,5 @@
 import { ChangePasswordScreen } from '../accounts/ChangePasswordScreen.tsx';
+import { campaignScreens } from '../features/campaigns/screens.ts';
 import { chatScreens } from '../features/chat/screens.ts';
 import { clientScreens } from '../features/clients/screens.ts';
 import { companyScreens } from '../features/company/screens.ts';
@@ -10,6 +11,8 @@ import { notificationScreens } from '../features/notifications/screens.ts';
 import { paymentScreens } from '../features/payments/screens.ts';
 import { peopleScreens } from '../features/people/screens.ts';
 import { platformAccountScreens } from '../features/platformAccounts/screens.ts';
+import { programScreens } from '../features/programs/screens.ts';
+import { protocolTaskScreens } from '../features/protocolTasks/screens.ts';
 import { quickQuestionScreens } from '../features/quickQuestions/screens.ts';
 import { receiptScreens } from '../features/receipts/screens.ts';
 import { salesInboxScreens } from '../features/salesInbox/screens.ts';
@@ -23,6 +26,7 @@ import { Shell } from '../panels/Shell.tsx';
 export const screens = {
   Shell,
   ChangePassword: ChangePasswordScreen,
+  ...campaignScreens,
   ...chatScreens,
   ...clientScreens,
   ...companyScreens,
@@ -34,6 +38,8 @@ export const screens = {
   ...paymentScreens,
   ...peopleScreens,
   ...platformAccountScreens,
+  ...programScreens,
+  ...protocolTaskScreens,
   ...quickQuestionScreens,
   ...receiptScreens,
   ...salesInboxScreens,

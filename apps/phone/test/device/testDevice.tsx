@@ -31,6 +31,7 @@ export function testDevice(network: Network) {
     },
     openCardPage: jest.fn(async (_url: string) => {}),
     photos: { pick: jest.fn(async () => []), take: jest.fn(async () => undefined) },
+    pickDocument: jest.fn(),
     printer: { print: jest.fn(), sharePdf: jest.fn() },
     push: fakePush(),
     secrets: memoryStore(),

@@ -3,6 +3,7 @@ import { afterMessage } from './afterMessage.ts';
 import { appointments } from './appointments/feature.ts';
 import { attendance } from './attendance/feature.ts';
 import { auth } from './auth/feature.ts';
+import { campaigns } from './campaigns/feature.ts';
 import { chat } from './chat/feature.ts';
 import { clients } from './clients/feature.ts';
 import { company } from './company/feature.ts';
@@ -21,6 +22,8 @@ import { payments } from './payments/feature.ts';
 import { payroll } from './payroll/feature.ts';
 import { people } from './people/feature.ts';
 import { platformAccounts } from './platformAccounts/feature.ts';
+import { programs } from './programs/feature.ts';
+import { protocolTasks } from './protocolTasks/feature.ts';
 import { push } from './push/feature.ts';
 import { quickQuestions } from './quickQuestions/feature.ts';
 import { receipts } from './receipts/feature.ts';
@@ -38,6 +41,7 @@ export const features: Feature[] = [
   appointments,
   attendance,
   auth,
+  campaigns,
   chat(afterMessage),
   clients,
   company,
@@ -56,6 +60,8 @@ export const features: Feature[] = [
   payroll,
   people,
   platformAccounts,
+  programs,
+  protocolTasks,
   push,
   quickQuestions,
   receipts,

@@ -5,12 +5,17 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { Route } from './route.ts';
 
+const FILE_BODY = { required: true, content: { 'application/octet-stream': {} } };
+
 function json(schema: object): object {
   return { content: { 'application/json': { schema } } };
 }
 
 function describeInput(endpoint: Endpoint): object {
-  const { properties = {}, required = [] } = z.toJSONSchema(endpoint.input, { io: 'input' });
+  const { properties = {}, required = [] } = z.toJSONSchema(endpoint.input, {
+    io: 'input',
+    unrepresentable: 'any',
+  });
   const inPath = pathParameters(endpoint);
   const others = Object.keys(properties).filter((name) => !inPath.includes(name));
 
@@ -24,6 +29,10 @@ function describeInput(endpoint: Endpoint): object {
   }
 
   if (endpoint.method === 'GET') return { parameters: [...inPath, ...others].map(parameter) };
+  if (endpoint.maxFileBytes) {
+    const inQuery = others.filter((name) => name !== 'file');
+    return { parameters: [...inPath, ...inQuery].map(parameter), requestBody: FILE_BODY };
+  }
 
   const body = {
     type: 'object',

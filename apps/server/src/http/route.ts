@@ -71,6 +71,7 @@ export function serveRoutes(app: FastifyInstance, runtime: Runtime, routes: Rout
     app.route({
       method: endpoint.method,
       url: endpoint.path,
+      bodyLimit: endpoint.maxFileBytes,
       async handler(request, reply) {
         // Parsing drops every field that the endpoint does not declare.
         const output = endpoint.output.parse(await handle(runtime, request));

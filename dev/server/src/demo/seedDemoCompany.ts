@@ -1,5 +1,6 @@
 import { inZone, toInstant } from '@studio/domain/time/calendar';
 import { inTransaction, systemContext, type ChangeContext, type Runtime } from '@studio/server/context';
+import { seedCampaigns } from './campaigns.ts';
 import { seedClientDetails } from './clientDetails.ts';
 import { seedClientMoney } from './clientMoney.ts';
 import { seedCompany } from './company.ts';
@@ -8,6 +9,8 @@ import { seedEpisodes } from './episodes.ts';
 import { seedLeads } from './leads.ts';
 import { seedMessages } from './messages.ts';
 import { seedPeople } from './people.ts';
+import { seedPrograms } from './programs.ts';
+import { seedProtocolTasks } from './protocolTasks.ts';
 
 const PARTS: ((demo: Demo) => Promise<void>)[] = [
   seedCompany,
@@ -16,6 +19,9 @@ const PARTS: ((demo: Demo) => Promise<void>)[] = [
   seedClientDetails,
   seedMessages,
   seedLeads,
+  seedProtocolTasks,
+  seedPrograms,
+  seedCampaigns,
 ];
 
 async function seed(context: ChangeContext): Promise<void> {

@@ -11,6 +11,8 @@ export interface Endpoint<Input extends z.ZodObject = z.ZodObject, Output extend
   roles: readonly Role[] | 'public';
   /** What a read shows, or what a write changes. */
   topics: readonly Topic[];
+  /** Makes the body the bytes of the input's `file`. Its other fields then travel in the query. */
+  maxFileBytes?: number;
   input: Input;
   output: Output;
 }

@@ -39,6 +39,9 @@ export const webLink = z.string().overwrite(normalizeTyped).min(1).max(2000).pip
 /** A yes-or-no filter, which reaches the server as text in the query. */
 export const flag = z.union([z.boolean(), z.stringbool()]).optional();
 
+/** The `file` of an endpoint that sets `maxFileBytes`. */
+export const fileBytes = z.instanceof(Uint8Array);
+
 export const noInput = z.object({});
 export const noOutput = z.void();
 export const created = z.object({ id });

@@ -1,4 +1,5 @@
 import type { Endpoint } from './endpoint.ts';
+import { fileBytes } from './fields.ts';
 
 const PATH_PARAMETER = /:(\w+)/g;
 
@@ -13,6 +14,11 @@ export interface HttpRequest {
   body?: string | Uint8Array<ArrayBuffer>;
 }
 
+function withQuery(path: string, fields: [string, unknown][]): string {
+  const query = fields.map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`).join('&');
+  return query ? `${path}?${query}` : path;
+}
+
 export function requestFor(endpoint: Endpoint, input: Record<string, unknown>): HttpRequest {
   const { method } = endpoint;
   const path = endpoint.path.replace(PATH_PARAMETER, (_match, name: string) =>
@@ -24,11 +30,14 @@ export function requestFor(endpoint: Endpoint, input: Record<string, unknown>): 
     ([name, value]) => value !== undefined && !inPath.includes(name),
   );
 
-  if (method !== 'GET') {
-    const body = JSON.stringify(Object.fromEntries(fields));
-    return { method, path, headers: { 'content-type': 'application/json' }, body };
+  if (endpoint.maxFileBytes) {
+    const others = fields.filter(([name]) => name !== 'file');
+    const headers = { 'content-type': 'application/octet-stream' };
+    return { method, path: withQuery(path, others), headers, body: fileBytes.optional().parse(input.file) };
   }
 
-  const query = fields.map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`).join('&');
-  return { method, path: query ? `${path}?${query}` : path };
+  if (method === 'GET') return { method, path: withQuery(path, fields) };
+
+  const body = JSON.stringify(Object.fromEntries(fields));
+  return { method, path, headers: { 'content-type': 'application/json' }, body };
 }

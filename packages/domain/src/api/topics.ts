@@ -2,6 +2,7 @@
 export type Topic =
   | 'appointments'
   | 'attendance'
+  | 'campaigns'
   | 'clientMoney'
   | 'clients'
   | 'company'
@@ -21,6 +22,8 @@ export type Topic =
   | 'platformAccounts'
   | 'presence'
   | 'privateNotes'
+  | 'programs'
+  | 'protocolTasks'
   | 'questionTemplates'
   | 'requests'
   | 'seenMarks'

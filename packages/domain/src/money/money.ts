@@ -16,6 +16,7 @@ export const money = z.object({ amount: z.int(), currency });
 export type Money = z.infer<typeof money>;
 
 export const positiveMoney = money.extend({ amount: z.int().positive().max(MAX_AMOUNT) });
+export const zeroOrMoreMoney = money.extend({ amount: z.int().nonnegative().max(MAX_AMOUNT) });
 
 /** "250,000 IQD" or "$1,250.50" */
 export function formatMoney({ amount, currency }: Money, language: Language): string {

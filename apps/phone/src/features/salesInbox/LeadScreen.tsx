@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useRead } from '../../api/queries.ts';
 import { useFormat } from '../../language/useFormat.ts';
 import { Button, Card, Fact, QueryView, Screen, Stack, WriteButton } from '../../ui/index.ts';
+import { LeadCampaign } from '../campaigns/LeadCampaign.tsx';
 import { LeadBadges } from './LeadBadges.tsx';
 import { useText } from './text.ts';
 
@@ -53,6 +54,7 @@ export function LeadScreen({ route }: StaticScreenProps<{ leadId: string }>): Re
                 <Fact label={t('reminderNote')} value={format.line(lead.remindNote)} />
               ) : null}
             </Card>
+            <LeadCampaign leadId={lead.id} />
             <Actions lead={lead} />
           </>
         )}

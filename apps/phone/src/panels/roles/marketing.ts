@@ -1,10 +1,14 @@
+import { campaignsLink } from '../../features/campaigns/links.ts';
+import { LiveCampaigns } from '../../features/campaigns/LiveCampaigns.tsx';
 import { episodesLink } from '../../features/episodes/links.ts';
-import { ProductionCard } from '../../features/episodes/ProductionCard.tsx';
+import { programsLink } from '../../features/programs/links.ts';
 import type { Panel } from '../panel.ts';
 
 export const marketingPanel: Panel = {
-  lead: ProductionCard,
+  lead: LiveCampaigns,
   shortcuts: [],
   cards: [],
-  tasks: { menu: [{ title: { en: 'Production', ar: 'الإنتاج' }, links: [episodesLink] }] },
+  tasks: {
+    menu: [{ title: { en: 'Marketing', ar: 'التسويق' }, links: [campaignsLink, programsLink, episodesLink] }],
+  },
 };

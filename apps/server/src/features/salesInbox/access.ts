@@ -14,8 +14,9 @@ export async function lockLead(context: ChangeContext, leadId: string): Promise<
   return findLead(context.tx, context, leadId);
 }
 
+/** Marketing is told too, since its campaigns and its sales report count leads. */
 export function announceLead(tx: Tx, leadId: string): Promise<void> {
-  return announce(tx, { topic: 'leads', about: { leadId } }, { roles: ['sales', 'management'] });
+  return announce(tx, { topic: 'leads', about: { leadId } }, { roles: ['sales', 'marketing', 'management'] });
 }
 
 export async function changeLead(tx: Tx, leadId: string, changes: Updateable<DB['leads']>): Promise<void> {

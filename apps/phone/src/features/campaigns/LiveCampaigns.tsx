@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { listCampaigns } from '@studio/domain/campaigns/endpoints';
+import type { ReactElement } from 'react';
+import { useRead } from '../../api/queries.ts';
+import { IconTile, QueryView, Row, RowGroup, Section, useCommonText } from '../../ui/index.ts';
+import { CampaignCard } from './CampaignCard.tsx';
+import { campaignsLink } from './links.ts';
+import { useText } from './text.ts';
+
+const CAMPAIGNS_SHOWN = 3;
+
+export function LiveCampaigns(): ReactElement {
+  const t = useText();
+  const common = useCommonText();
+  const navigation = useNavigation();
+
+  const noneLive = (
+    <RowGroup>
+      <Row title={t('noneLive')} leading={<IconTile icon={campaignsLink.icon} tone="muted" />} />
+    </RowGroup>
+  );
+
+  return (
+    <Section
+      title={t('liveCampaigns')}
+      action={{ label: common('seeAll'), onPress: () => campaignsLink.open(navigation) }}
+    >
+      <QueryView query={useRead(listCampaigns, { live: true, limit: CAMPAIGNS_SHOWN })}>
+        {({ items }) =>
+          items.length > 0
+            ? items.map((campaign) => <CampaignCard key={campaign.id} campaign={campaign} />)
+            : noneLive
+        }
+      </QueryView>
+    </Section>
+  );
+}

@@ -1,0 +1,41 @@
+import { defineText } from '../../language/defineText.ts';
+
+export const useText = defineText({
+  campaign: { en: 'Campaign', ar: 'الحملة' },
+  editCampaign: { en: 'Edit campaign', ar: 'تعديل الحملة' },
+  deleteCampaign: { en: 'Delete campaign', ar: 'حذف الحملة' },
+  liveCampaigns: { en: 'Live campaigns', ar: 'الحملات الجارية' },
+  noneLive: { en: 'No campaign is running today', ar: 'لا حملة جارية اليوم' },
+  emptyHint: {
+    en: "Marketing adds the studio's own campaigns, to see what each one brings.",
+    ar: 'يضيف قسم التسويق حملات الاستوديو ليرى ما تجلبه كل حملة.',
+  },
+  planned: { en: 'Planned', ar: 'مخطط لها' },
+  live: { en: 'Live', ar: 'جارية' },
+  ended: { en: 'Ended', ar: 'منتهية' },
+  name: { en: 'Name', ar: 'الاسم' },
+  platform: { en: 'Platform', ar: 'المنصة' },
+  startsOn: { en: 'First day', ar: 'يوم البداية' },
+  endsOn: { en: 'Last day', ar: 'يوم النهاية' },
+  dates: { en: '{{first}} to {{last}}', ar: '{{first}} إلى {{last}}' },
+  budget: { en: 'Budget', ar: 'الميزانية' },
+  spend: { en: 'Spent so far', ar: 'المصروف حتى الآن' },
+  spendHint: {
+    en: "The total that the platform's ad manager shows.",
+    ar: 'المجموع الظاهر في مدير إعلانات المنصة.',
+  },
+  updateSpend: { en: 'Update the spend', ar: 'تحديث المصروف' },
+  spentOf: { en: '{{spend}} spent of {{budget}}', ar: 'صُرف {{spend}} من {{budget}}' },
+  overBudget: { en: 'over budget', ar: 'تجاوز الميزانية' },
+  leads: { en: 'Leads', ar: 'محتملون' },
+  clients: { en: 'Clients', ar: 'عملاء' },
+  client: { en: 'Client', ar: 'عميل' },
+  costPerLead: { en: 'Cost per lead', ar: 'كلفة العميل المحتمل' },
+  costPerClient: { en: 'Cost per client', ar: 'كلفة العميل' },
+  noLeads: { en: 'No leads yet', ar: 'لا عملاء محتملين بعد' },
+  noLeadsHint: {
+    en: "Sales chooses the campaign in each lead's details.",
+    ar: 'يحدد قسم المبيعات الحملة في تفاصيل كل عميل محتمل.',
+  },
+  whichCampaign: { en: 'Choose the campaign that brought them', ar: 'اختر الحملة التي جاء منها' },
+});

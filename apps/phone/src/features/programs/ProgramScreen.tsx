@@ -1,0 +1,87 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { exportPrices, getProgram, listPrices, updateProgram } from '@studio/domain/programs/endpoints';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Upload from 'lucide-react-native/icons/upload';
+import { useState, type ReactElement } from 'react';
+import { useMayCall } from '../../accounts/hooks.ts';
+import { isRefusal } from '../../api/http.ts';
+import { useList, useRead } from '../../api/queries.ts';
+import {
+  Button,
+  Card,
+  EmptyState,
+  ExportButton,
+  IconButton,
+  QueryList,
+  Screen,
+  SearchBar,
+  Text,
+  useCommonText,
+} from '../../ui/index.ts';
+import { FileSummary } from './FileSummary.tsx';
+import { PriceLine } from './rows.tsx';
+import { useText } from './text.ts';
+
+export function ProgramScreen({ route: { params } }: StaticScreenProps<{ programId: string }>): ReactElement {
+  const t = useText();
+  const common = useCommonText();
+  const navigation = useNavigation();
+  const [search, setSearch] = useState<string>();
+
+  const query = useRead(getProgram, params);
+  const program = isRefusal(query.error) ? undefined : query.data;
+  const mayChange = useMayCall(updateProgram) && program !== undefined;
+
+  const header = (
+    <>
+      {program?.description ? <Text color="muted">{program.description}</Text> : null}
+      {program?.priceFile && (
+        <>
+          <Card>
+            <FileSummary file={program.priceFile} />
+            <ExportButton endpoint={exportPrices} input={params} />
+          </Card>
+          <SearchBar onSearch={setSearch} />
+        </>
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      holdsList
+      title={program?.name ?? ''}
+      headerAction={
+        mayChange && (
+          <IconButton
+            icon={Pencil}
+            label={t('editProgram')}
+            onPress={() => navigation.navigate('ProgramForm', { program })}
+          />
+        )
+      }
+      footer={
+        mayChange && (
+          <Button
+            icon={Upload}
+            label={t('upload')}
+            onPress={() => navigation.navigate('PriceFile', params)}
+          />
+        )
+      }
+    >
+      <QueryList
+        query={useList(listPrices, { ...params, search })}
+        header={header}
+        empty={
+          search ? (
+            <EmptyState title={common('nothingFound')} />
+          ) : (
+            <EmptyState title={t('noPrices')} hint={t('noPricesHint')} />
+          )
+        }
+        renderRow={(row) => <PriceLine row={row} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,117 @@
+import type { Money } from '@studio/domain/money/money';
+import {
+  MAX_PRICE_ROWS,
+  type PriceProblem,
+  type PriceRow,
+  type ProblemCause,
+} from '@studio/domain/programs/prices';
+import { currencyIn, type NamedCurrency } from './currencies.ts';
+import { MAX_NAME_LENGTH, UnreadableFile } from './faults.ts';
+import { columnsHeaded, findHeadingRow, rowsWithPriceHeading } from './headings.ts';
+import { readPrice } from './readPrice.ts';
+import { textOf, wordsOf, type Cell, type Sheet, type SheetRow } from './sheet.ts';
+
+const QUOTED_LENGTH = 80;
+const ABSENT = -1;
+const TOTAL = /^(?:(?:grand |sub ?)?total|(?:مجموع|اجمالي)(?: كلي)?)$/;
+const SHORTENED = /(?:^| )(?:thousands?|millions?|000|k|الف|الاف|مليون|ملايين)(?: |$)/;
+/** As in "All prices in USD", "Currency: USD" or "الأسعار بالدولار". */
+const NOTE_OF_UNIT = /(?:\bprices?\b.*\bin |\bcurrency\b|العمل[ةه]|(?:سعر|سعار).* (?=بال))(.+)/i;
+
+export interface PriceTable {
+  rows: PriceRow[];
+  problems: Omit<PriceProblem, 'message'>[];
+  unreadSheets: string[];
+}
+
+interface Layout {
+  width: number;
+  nameColumn: number;
+  priceColumn: number;
+  currencyColumn: number;
+  currency: NamedCurrency | undefined;
+}
+
+function lineOf({ cells }: SheetRow): string {
+  return cells.map(textOf).join(' ').trim();
+}
+
+function quoted(cell: Cell | undefined): string {
+  return textOf(cell).slice(0, QUOTED_LENGTH);
+}
+
+function layoutOf(headingRow: SheetRow, rowsAbove: SheetRow[]): Layout {
+  const { cells } = headingRow;
+  const priceColumns = columnsHeaded('price', headingRow);
+  if (priceColumns.length > 1) {
+    const headings = priceColumns.map((column) => quoted(cells[column])).join(', ');
+    throw new UnreadableFile('several_price_columns', { headings });
+  }
+
+  const [priceColumn = ABSENT] = priceColumns;
+  const [nameColumn = ABSENT] = columnsHeaded('name', headingRow);
+  const [currencyColumn = ABSENT] = columnsHeaded('currency', headingRow);
+
+  const heading = textOf(cells[priceColumn]);
+  const notes = rowsAbove.map((row) => NOTE_OF_UNIT.exec(lineOf(row))?.[1] ?? '').join(' ');
+  if (SHORTENED.test(wordsOf(`${heading} ${notes}`).join(' '))) throw new UnreadableFile('shortened_prices');
+
+  const currency = currencyIn(heading) ?? currencyIn(notes);
+  return { width: cells.length, nameColumn, priceColumn, currencyColumn, currency };
+}
+
+/** In a CSV file, an unquoted 250,000 falls into two cells and would be read as 250. */
+function isSplit(cells: Cell[], { width, priceColumn }: Layout): boolean {
+  return cells[priceColumn + 1] === '000' || cells.slice(width).some((cell) => textOf(cell) !== '');
+}
+
+function priceOfRow(name: string, cells: Cell[], layout: Layout): Money | ProblemCause {
+  if (name === '') return 'no_name';
+  if (name.length > MAX_NAME_LENGTH) return 'long_name';
+  if (TOTAL.test(wordsOf(name).join(' '))) return 'total';
+  if (isSplit(cells, layout)) return 'split_cells';
+
+  return readPrice(cells[layout.priceColumn] ?? '', textOf(cells[layout.currencyColumn]), layout.currency);
+}
+
+function whyNoTable(sheets: Sheet[]): UnreadableFile {
+  if (sheets.every(({ rows }) => rows.length === 0)) return new UnreadableFile('empty_file');
+
+  // A title such as "Price list" is alone in its row, and is no column's heading.
+  const hasPriceColumn = sheets
+    .flatMap(({ rows }) => rowsWithPriceHeading(rows))
+    .some(({ cells }) => cells.filter((cell) => textOf(cell) !== '').length > 1);
+  return new UnreadableFile(hasPriceColumn ? 'no_name_column' : 'no_price_column');
+}
+
+/** Reads the first sheet that has a name column and a price column. */
+export function readTable(sheets: Sheet[]): PriceTable {
+  const [sheet, ...others] = sheets.filter(({ rows }) => findHeadingRow(rows));
+  const headingRow = sheet && findHeadingRow(sheet.rows);
+  if (!sheet || !headingRow) throw whyNoTable(sheets);
+
+  const start = sheet.rows.indexOf(headingRow);
+  const layout = layoutOf(headingRow, sheet.rows.slice(0, start));
+
+  // A list that was laid out for printing repeats its headings on every page.
+  const headingLine = lineOf(headingRow);
+  const body = sheet.rows.slice(start).filter((row) => lineOf(row) !== headingLine);
+  if (body.length === 0) throw new UnreadableFile('empty_file');
+  if (body.length > MAX_PRICE_ROWS) throw new UnreadableFile('too_many_rows');
+
+  const table: PriceTable = { rows: [], problems: [], unreadSheets: others.map(({ name }) => name) };
+  for (const { number, cells } of body) {
+    const name = textOf(cells[layout.nameColumn]);
+    const price = priceOfRow(name, cells, layout);
+
+    if (typeof price !== 'string') table.rows.push({ name, price });
+    else
+      table.problems.push({
+        row: number,
+        cause: price,
+        name: quoted(name),
+        value: quoted(cells[layout.priceColumn]),
+      });
+  }
+  return table;
+}

@@ -1,0 +1,95 @@
+import type { ProtocolTaskFields } from '@studio/domain/protocolTasks/endpoints';
+import type { Deletion } from '@studio/domain/trash/endpoints';
+import { recordAudit } from '../../audit/recordAudit.ts';
+import type { WriteContext } from '../../context.ts';
+import type { Tx } from '../../database/connect.ts';
+import { isRetry } from '../../database/isRetry.ts';
+import { defineRefusals } from '../../http/refusals.ts';
+import { notify } from '../notifications/notify.ts';
+import { moveToTrash, type TrashKind } from '../trash/moveToTrash.ts';
+import { announceTask, lockVisibleTask } from './access.ts';
+import { replaceSteps, settleCompletion } from './checklist.ts';
+import { taskNotice } from './notices.ts';
+
+const refusal = defineRefusals({
+  not_staff: { field: 'assigneeId', en: 'Choose someone who works here.', ar: 'اختر أحد الموظفين الحاليين.' },
+  due_in_past: { field: 'dueAt', en: 'Choose a time in the future.', ar: 'اختر وقتاً في المستقبل.' },
+});
+
+async function requireStaff(tx: Tx, userId: string): Promise<void> {
+  await tx
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where('role', '<>', 'client')
+    .where('active', 'is', true)
+    .executeTakeFirstOrThrow(() => refusal('not_staff'));
+}
+
+export async function createProtocolTask(
+  context: WriteContext,
+  input: ProtocolTaskFields,
+): Promise<{ id: string }> {
+  const { tx, now } = context;
+  const { steps, ...task } = input;
+  const { id, assigneeId } = task;
+  if (await isRetry(context, input)) return { id };
+
+  await requireStaff(tx, assigneeId);
+  if (task.dueAt <= now) throw refusal('due_in_past');
+
+  await tx.insertInto('protocolTasks').values(task).execute();
+  await replaceSteps(tx, id, steps);
+
+  await recordAudit(context, 'protocol_task_created', id, task);
+  await notify(context, [assigneeId], taskNotice('protocol_task_assigned', task));
+  await announceTask(tx, id, assigneeId);
+  return { id };
+}
+
+export async function updateProtocolTask(
+  context: WriteContext,
+  { id, steps, ...changes }: ProtocolTaskFields,
+): Promise<void> {
+  const { tx, now } = context;
+  const before = await lockVisibleTask(context, id);
+  const task = { ...before, ...changes };
+
+  await requireStaff(tx, task.assigneeId);
+  if (task.dueAt !== before.dueAt && task.dueAt <= now) throw refusal('due_in_past');
+
+  await tx.updateTable('protocolTasks').set(changes).where('id', '=', id).execute();
+  await replaceSteps(tx, id, steps);
+  await settleCompletion(context, task);
+
+  const kind = task.assigneeId === before.assigneeId ? 'protocol_task_changed' : 'protocol_task_assigned';
+  await recordAudit(context, 'protocol_task_changed', id, changes);
+  await notify(context, [task.assigneeId], taskNotice(kind, task));
+  await announceTask(tx, id, before.assigneeId, task.assigneeId);
+}
+
+export const trashedProtocolTask: TrashKind = {
+  name: 'protocol_task',
+  label: { en: 'Protocol task', ar: 'مهمة بروتوكول' },
+  bin: 'management',
+
+  async restore({ tx }, id) {
+    const { assigneeId } = await tx
+      .updateTable('protocolTasks')
+      .set({ deletedAt: null })
+      .where('id', '=', id)
+      .returning('assigneeId')
+      .executeTakeFirstOrThrow();
+    await announceTask(tx, id, assigneeId);
+  },
+};
+
+export async function trashProtocolTask(context: WriteContext, deletion: Deletion): Promise<void> {
+  const { tx, now } = context;
+  const { id, title, assigneeId } = await lockVisibleTask(context, deletion.id);
+
+  await tx.updateTable('protocolTasks').set({ deletedAt: now }).where('id', '=', id).execute();
+
+  await moveToTrash(context, trashedProtocolTask, deletion, { en: title, ar: title });
+  await announceTask(tx, id, assigneeId);
+}
