@@ -13,12 +13,3 @@ export async function workbookWithRows(rowsXml: string) {
 
   return new Uint8Array(zipSync({ ...parts, 'xl/worksheets/sheet1.xml': sheet }));
 }
-
-/** A workbook whose index says that its last part unpacks to 2 GB. */
-export async function workbookOfHugePart() {
-  const file = Buffer.from(await workbook({ Prices: [['Name', 'Price']] }));
-  const unpackedSizeOffset = file.lastIndexOf('PK\x01\x02') + 24;
-
-  file.writeUInt32LE(2_000_000_000, unpackedSizeOffset);
-  return new Uint8Array(file);
-}

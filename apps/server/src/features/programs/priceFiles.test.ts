@@ -7,7 +7,7 @@ import { dinars, dollars } from '../../../test/builders/clientMoney.ts';
 import { addProgram, csv } from '../../../test/builders/programs.ts';
 import { test } from '../../../test/companyTest.ts';
 import type { Company } from '../../../test/startCompany.ts';
-import { workbookOfHugePart, workbookWithRows } from '../../../test/workbooks.ts';
+import { workbookWithRows } from '../../../test/workbooks.ts';
 
 const JANUARY = csv('name,price', 'Reel,250000', 'Film,$1200');
 const ENDLESS_ROWS = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>';
@@ -93,8 +93,10 @@ describe('the limits', () => {
     });
   });
 
-  test('a workbook that unpacks to gigabytes is refused', async ({ company }) => {
-    await expect(analyse(company, await workbookOfHugePart())).rejects.toMatchObject({
+  test('a workbook that unpacks to over 100 MB is refused', async ({ company }) => {
+    const padded = await workbookWithRows(' '.repeat(101 * 1024 * 1024));
+
+    await expect(analyse(company, padded)).rejects.toMatchObject({
       code: 'sheet_too_large',
     });
   });
