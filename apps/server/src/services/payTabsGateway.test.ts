@@ -138,6 +138,27 @@ test('a held payment that is later captured is paid', async ({ company }) => {
   expect(await payment()).toMatchObject({ status: 'paid', needsReview: false });
 });
 
+test('a held card stays pending although an earlier card was declined', async ({ company }) => {
+  const { id, payTabs, recheck, payment } = await atCardPage(company);
+  payTabs.transactions.push(transaction(id, 'D'), transaction(id, 'H', { tran_type: 'Auth' }));
+
+  await recheck();
+
+  expect(await payment()).toMatchObject({ status: 'pending', needsReview: true });
+});
+
+test('a hold that the merchant voids fails the payment', async ({ company }) => {
+  const { id, payTabs, recheck, payment } = await atCardPage(company);
+  payTabs.transactions.push(
+    transaction(id, 'H', { tran_type: 'Auth' }),
+    transaction(id, 'A', { tran_type: 'Void' }),
+  );
+
+  await recheck();
+
+  expect((await payment()).status).toBe('failed');
+});
+
 test('a repeated callback does not bring a trashed payment back', async ({ company }) => {
   const { id, accounts, callBack, remaining } = await atCardPage(company);
   await callBack(transaction(id));

@@ -13,8 +13,8 @@ import {
 
 // Below the time for which the phone waits for us.
 const TIMEOUT_MS = 15_000;
-/** Declined, error, cancelled, expired and voided. */
-const FAILED_STATUSES = ['D', 'E', 'C', 'X', 'V'];
+/** Declined, error, cancelled and expired. */
+const DECLINED_STATUSES = ['D', 'E', 'C', 'X'];
 /** How a query is answered for a cart that has no transaction yet. */
 const NOTHING_FOUND_STATUSES = [400, 404];
 
@@ -35,6 +35,11 @@ const finishedTransaction = z.object({
   tran_total: z.coerce.string(),
   payment_result: z.object({ response_status: z.string() }),
 });
+type Transaction = z.infer<typeof finishedTransaction>;
+
+/** A cart can have several transactions. Voiding ends a hold, but another card being declined does not. */
+const RESULTS_BY_PRECEDENCE = ['paid', 'voided', 'held', 'declined'] as const;
+const OUTCOMES = { paid: 'paid', voided: 'failed', held: 'held', declined: 'failed' } as const;
 
 /** "25000", "25000.00" and "25000.000" are all 25,000 dinars. */
 function readMoney(total: string, currencyCode: string): Money | null {
@@ -45,27 +50,34 @@ function readMoney(total: string, currencyCode: string): Money | null {
   return Number.isNaN(amount) ? null : { amount, currency };
 }
 
-function outcomeOf(type: string, status: string): GatewayReport['outcome'] | undefined {
-  const isAttempt = type === 'sale' || type === 'auth';
+function resultOf(transaction: Transaction): keyof typeof OUTCOMES | undefined {
+  const type = transaction.tran_type;
+  const status = transaction.payment_result.response_status;
 
   // Refunds and voids are "authorised" too, so the type decides what that means.
   if (status === 'A' && (type === 'sale' || type === 'capture')) return 'paid';
-  if (status === 'A' && (type === 'void' || type === 'release')) return 'failed';
-  if (isAttempt && (status === 'A' || status === 'H')) return 'held';
-  if (isAttempt && FAILED_STATUSES.includes(status)) return 'failed';
-  return undefined;
+  if (status === 'A' && (type === 'void' || type === 'release')) return 'voided';
+  if (type !== 'sale' && type !== 'auth') return undefined;
+
+  if (status === 'V') return 'voided';
+  if (status === 'A' || status === 'H') return 'held';
+  return DECLINED_STATUSES.includes(status) ? 'declined' : undefined;
 }
 
-function reportOf(message: unknown): GatewayReport | null {
-  const { data: transaction } = finishedTransaction.safeParse(message);
-  const outcome = transaction && outcomeOf(transaction.tran_type, transaction.payment_result.response_status);
-  if (!outcome) return null;
+/** Takes one transaction or a list of them, and leaves out those that have no result yet. */
+function transactionsIn(message: unknown): Transaction[] {
+  return [message].flat().flatMap((item) => finishedTransaction.safeParse(item).data ?? []);
+}
 
-  return {
-    paymentId: transaction.cart_id,
-    outcome,
-    charged: readMoney(transaction.tran_total, transaction.tran_currency),
-  };
+function reportOf(transactions: Transaction[]): GatewayReport | null {
+  for (const result of RESULTS_BY_PRECEDENCE) {
+    const deciding = transactions.find((transaction) => resultOf(transaction) === result);
+    if (!deciding) continue;
+
+    const charged = readMoney(deciding.tran_total, deciding.tran_currency);
+    return { paymentId: deciding.cart_id, outcome: OUTCOMES[result], charged };
+  }
+  return null;
 }
 
 /** PayTabs' hosted payment page. Our payment's id is its cart id. */
@@ -111,10 +123,8 @@ export function payTabsGateway({ url, profileId, serverKey, publicUrl }: PayTabs
       const response = await post('/payment/query', { cart_id: paymentId });
       if (NOTHING_FOUND_STATUSES.includes(response.status)) return null;
 
-      const reports = [await accepted(response)].flat().map(reportOf);
-      const withOutcome = (outcome: GatewayReport['outcome']): GatewayReport | null =>
-        reports.find((report) => report?.paymentId === paymentId && report.outcome === outcome) ?? null;
-      return withOutcome('paid') ?? withOutcome('failed') ?? withOutcome('held');
+      const transactions = transactionsIn(await accepted(response));
+      return reportOf(transactions.filter((transaction) => transaction.cart_id === paymentId));
     },
 
     readCallback(body, headers) {
@@ -124,7 +134,7 @@ export function payTabsGateway({ url, profileId, serverKey, publicUrl }: PayTabs
 
       const message: unknown = JSON.parse(body.toString());
       const isForOurProfile = z.object({ profile_id: z.literal(profileId) }).safeParse(message).success;
-      return isForOurProfile ? reportOf(message) : null;
+      return isForOurProfile ? reportOf(transactionsIn(message)) : null;
     },
   };
 }

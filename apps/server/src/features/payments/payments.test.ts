@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { PURPOSES } from '@studio/domain/contracts/pricing';
 import { getPayment, recheckPayment, startPayment, trashPayment } from '@studio/domain/payments/endpoints';
 import { describe, expect } from 'vitest';
 import { addSubscriber, dinars, dollars } from '../../../test/builders/clientMoney.ts';
@@ -13,6 +14,14 @@ async function withPendingPayment(company: Company) {
   const { id: paymentId } = await subscriber.payer.call(startPayment, { purpose: 'remaining' });
   const status = async () => (await subscriber.payer.call(getPayment, { paymentId })).status;
   return { ...subscriber, paymentId, status };
+}
+
+async function withLapsedHold(company: Company) {
+  const payment = await withPendingPayment(company);
+  await payment.hearFromGateway(payment.paymentId, 'held');
+  company.clock.advance({ days: 31 });
+  await company.runJob(recheckPendingPayments.name);
+  return payment;
 }
 
 describe('starting a payment', () => {
@@ -35,6 +44,14 @@ describe('starting a payment', () => {
       });
     },
   );
+
+  test.for(PURPOSES)('a purpose and an amount are enough for %s', async (purpose, { company }) => {
+    const { payer } = await addSubscriber(company);
+
+    const { id } = await payer.call(startPayment, { purpose, amount: 1_000_000 });
+
+    expect(company.services.paymentGateway.orders.get(id).price).toEqual(dinars(1_000_000));
+  });
 
   test('promotion needs a typed amount', async ({ company }) => {
     const { payer } = await addSubscriber(company);
@@ -101,6 +118,14 @@ describe('its result', () => {
     expect((await contract()).remaining).toBe(-300_000);
   });
 
+  test('checking a lapsed hold again does not reopen its review', async ({ company }) => {
+    const { payer, accounts, paymentId } = await withLapsedHold(company);
+
+    await payer.call(recheckPayment, { paymentId });
+
+    expect(await noticeKindsOf(accounts)).toEqual(['payment_needs_review']);
+  });
+
   test('a refunded payment that is trashed is owed again', async ({ company }) => {
     const { accounts, payByCard, contract } = await addSubscriber(company);
     const id = await payByCard({ purpose: 'remaining' });
@@ -152,5 +177,11 @@ describe('the recheck job', () => {
 
     expect(await status()).toBe('pending');
     expect(await noticeKindsOf(accounts)).toEqual(['payment_needs_review']);
+  });
+
+  test('gives up on a held payment after 30 days', async ({ company }) => {
+    const { status } = await withLapsedHold(company);
+
+    expect(await status()).toBe('failed');
   });
 });

@@ -4,22 +4,17 @@ import { notFound } from '../../http/refusals.ts';
 import { EVERY_MINUTE, type Job } from '../../jobs/job.ts';
 import { visiblePayments, type PaymentRow } from './access.ts';
 import { askGateway } from './gateway.ts';
-import { settlePayment } from './settlePayment.ts';
+import { HOLD_LAPSES_AFTER, settlePayment } from './settlePayment.ts';
 
 const ABANDONED_AFTER = { hours: 1 };
-// A hold that nobody captures lapses without a word from the gateway.
-const HOLD_LAPSES_AFTER = { days: 30 };
 
-async function recheck(
-  context: Context,
-  { id: paymentId, createdAt, needsReview }: PaymentRow,
-): Promise<void> {
+async function recheck(context: Context, payment: PaymentRow): Promise<void> {
+  const { id: paymentId, createdAt, needsReview } = payment;
+
   const report = await askGateway(context, (gateway) => gateway.lookUp(paymentId));
-  if (report) await settlePayment(context, report);
+  if (report) return settlePayment(context, report);
 
-  // Giving up changes nothing for a payment that the report has just settled.
-  const patience = report || needsReview ? HOLD_LAPSES_AFTER : ABANDONED_AFTER;
-  if (context.now > addTime(createdAt, patience))
+  if (context.now > addTime(createdAt, needsReview ? HOLD_LAPSES_AFTER : ABANDONED_AFTER))
     await settlePayment(context, { paymentId, outcome: 'failed', charged: null });
 }
 

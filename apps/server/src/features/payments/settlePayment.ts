@@ -1,5 +1,5 @@
 import { PURPOSE_NAMES } from '@studio/domain/contracts/pricing';
-import { dayOf } from '@studio/domain/time/calendar';
+import { addTime, dayOf, type Instant } from '@studio/domain/time/calendar';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import { inTransaction, type ChangeContext, type Context } from '../../context.ts';
 import type { GatewayReport } from '../../services/PaymentGateway.ts';
@@ -10,6 +10,9 @@ import { lineOf, moneyText, salespersonOrOperations, tellClient, tellStaff } fro
 import { staffWithRole } from '../people/directory.ts';
 import type { PaymentRow } from './access.ts';
 
+/** A hold that nobody captures lapses without a word from the gateway, and may still be reported as held. */
+export const HOLD_LAPSES_AFTER = { days: 30 };
+
 const CHANGES = {
   payment_paid: { status: 'paid', needsReview: false },
   payment_failed: { status: 'failed', needsReview: false },
@@ -18,12 +21,17 @@ const CHANGES = {
 type Change = keyof typeof CHANGES;
 
 /** Paid is final. Failed is not, since the gateway may still report that it took the money. */
-function changeFor(payment: PaymentRow, { outcome, charged }: GatewayReport): Change | undefined {
+function changeFor(
+  payment: PaymentRow,
+  { outcome, charged }: GatewayReport,
+  now: Instant,
+): Change | undefined {
   const isThePrice = charged?.amount === payment.amount && charged.currency === payment.currency;
+  const hasLapsed = now > addTime(payment.createdAt, HOLD_LAPSES_AFTER);
 
   if (payment.status === 'paid') return undefined;
   if (outcome === 'paid' && isThePrice) return 'payment_paid';
-  if (outcome === 'failed') return payment.status === 'failed' ? undefined : 'payment_failed';
+  if (outcome === 'failed' || hasLapsed) return payment.status === 'failed' ? undefined : 'payment_failed';
   return payment.needsReview ? undefined : 'payment_needs_review';
 }
 
@@ -54,7 +62,7 @@ export async function applyReport(context: ChangeContext, report: GatewayReport)
   const client = await lockMoneyOf(tx, known.clientId);
   const payment = await thePayment.executeTakeFirstOrThrow();
 
-  const change = changeFor(payment, report);
+  const change = changeFor(payment, report, now);
   if (!change) return;
 
   const { id, clientId, contractId, purpose, amount, currency, rate, credited } = payment;

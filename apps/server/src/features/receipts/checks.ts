@@ -32,7 +32,7 @@ interface Takings {
 export async function placeTakings(
   tx: Tx,
   takings: Takings,
-): Promise<{ contractId: string; credited: number }> {
+): Promise<{ contractId: string; credited: number; paysInFull: boolean }> {
   const { purpose, paid, rate } = takings;
   const contract = await contractToPay(tx, takings);
 
@@ -44,7 +44,8 @@ export async function placeTakings(
     if (paid.amount > quote.amount) throw refusal('more_than_owed', { price: moneyText(quote) });
   }
 
-  return { contractId: contract.id, credited: creditFor(paid, purpose, contract, rate) };
+  const credited = creditFor(paid, purpose, contract, rate);
+  return { contractId: contract.id, credited, paysInFull: credited === price?.amount };
 }
 
 /** Of a receipt and its replacements, only one may be out of the trash, or the money would count twice. */

@@ -1,7 +1,7 @@
 import { getReceipt, listReplaceableReceipts, trashReceipt } from '@studio/domain/receipts/endpoints';
 import { listTrash, restoreFromTrash } from '@studio/domain/trash/endpoints';
 import { expect } from 'vitest';
-import { addSubscriber, dinars } from '../../../test/builders/clientMoney.ts';
+import { addSubscriber, dinars, dollars } from '../../../test/builders/clientMoney.ts';
 import { test } from '../../../test/companyTest.ts';
 import type { Company } from '../../../test/startCompany.ts';
 
@@ -46,6 +46,28 @@ test('a restored receipt counts again', async ({ company }) => {
   await accounts.call(restoreFromTrash, { id });
 
   expect((await contract()).remaining).toBe(400_000);
+});
+
+test('a receipt that settled the balance keeps its worth when it is restored first', async ({ company }) => {
+  const { accounts, takeCash, contract } = await addSubscriber(company, { price: dinars(1_500_000) });
+  const depositId = await takeCash(dinars(500_000));
+  const settlementId = await takeCash(dollars(675.68));
+  for (const id of [depositId, settlementId]) await accounts.call(trashReceipt, { id, reason });
+
+  for (const id of [settlementId, depositId]) await accounts.call(restoreFromTrash, { id });
+
+  expect((await contract()).remaining).toBe(0);
+});
+
+test('a restored receipt that now pays the quoted balance settles it to 0', async ({ company }) => {
+  const { accounts, takeCash, contract } = await addSubscriber(company, { price: dinars(1_500_000) });
+  const id = await takeCash(dollars(675.68));
+  await accounts.call(trashReceipt, { id, reason });
+  await takeCash(dinars(500_000));
+
+  await accounts.call(restoreFromTrash, { id });
+
+  expect((await contract()).remaining).toBe(0);
 });
 
 test('restoring clears the reason, and the audit log keeps it', async ({ company }) => {

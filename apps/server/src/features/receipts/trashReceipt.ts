@@ -25,8 +25,10 @@ export const trashedReceipt: TrashKind = {
     const credit = await lockCredit(tx, 'receipt', id);
 
     await requireNoneStanding(tx, (await paperOf(tx, id)).originalId);
-    const { credited } = await placeTakings(tx, { ...credit, paid: credit });
+    const placed = await placeTakings(tx, { ...credit, paid: credit });
 
+    // Converting it afresh would change the worth of a receipt that had settled a balance exactly.
+    const credited = placed.paysInFull ? placed.credited : credit.credited;
     await changeCredit(tx, credit, { deletedAt: null, credited });
     await announceMoney(tx, credit.clientId);
   },
