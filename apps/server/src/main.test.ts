@@ -87,6 +87,8 @@ test.each([
     /^Cannot use PostgreSQL at .*correct DATABASE_URL\.\n$/,
   ],
   ['no ffmpeg', { PATH: import.meta.dirname }, /^Cannot run ffmpeg: install .*\.\n$/],
+  ['half of the mail settings', { MAIL_ADDRESS: 'sales@studio.example' }, /^Set all of MAIL_ADDRESS.*\.\n$/],
+  ['half of the PayTabs settings', { PAYTABS_PROFILE_ID: '98765' }, /^Set PAYTABS_.* together\.\n$/],
 ])('%s gets one sentence that says what to do', async (_fault, change, sentence) => {
   const settings = { ...(await productionSettings()), ...change };
 

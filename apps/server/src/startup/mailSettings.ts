@@ -1,3 +1,4 @@
+import querystring from 'node:querystring';
 import { z } from 'zod';
 import { emailChannel, type MailServer } from '../services/email/emailChannel.ts';
 import type { MessageChannel } from '../services/MessageChannel.ts';
@@ -20,7 +21,8 @@ function serverAt(url: string): MailServer {
     host: hostname,
     port: Number(port || USUAL_PORTS[protocol]),
     secure: protocol !== 'smtp:',
-    auth: { user: decodeURIComponent(username), pass: decodeURIComponent(password) },
+    // Unlike decodeURIComponent, this takes a stray % for itself and does not throw.
+    auth: { user: querystring.unescape(username), pass: querystring.unescape(password) },
   };
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { CHAT_UPLOADS } from '@studio/domain/chat/message';
 import { deleteMessage, editMessage, listMessages, sendMessage } from '@studio/domain/chat/messageEndpoints';
-import { getLead, listLeads, retryEmail } from '@studio/domain/salesInbox/endpoints';
+import { getLead, listLeads, openSalesThread, retryEmail } from '@studio/domain/salesInbox/endpoints';
 import { expect } from 'vitest';
 import { say, textsIn } from '../../../test/builders/chats.ts';
 import { addClient } from '../../../test/builders/clients.ts';
@@ -35,6 +35,53 @@ test("mail from a client's address goes to that client's thread", async ({ compa
   await receiveEmail(company);
 
   expect((await seller.call(listLeads)).items).toMatchObject([{ name: client.name, clientId: client.id }]);
+});
+
+test("mail in a client's name is shown by its address, and never as from their login", async ({
+  company,
+}) => {
+  const { id: clientId, login } = await addClient(company, { email: RANA.address });
+
+  await receiveEmail(company, { from: { name: login.name, address: RANA.address } });
+
+  const thread = await login.call(openSalesThread, { clientId });
+  expect((await login.call(listMessages, { conversationId: thread.id })).items).toMatchObject([
+    { senderId: null, senderName: RANA.address, emailState: 'received' },
+  ]);
+});
+
+test("a stranger's mail that refers to a client's thread starts a lead of its own", async ({ company }) => {
+  await addClient(company, { email: 'hello@dijla.example' });
+  const from = { name: '', address: 'hello@dijla.example' };
+  await receiveEmail(company, { from, messageId: '<one@dijla.example>' });
+
+  const { seller, leadId } = await addLead(company, {
+    text: 'Pay here',
+    references: ['<one@dijla.example>'],
+  });
+
+  expect(await textsIn(seller, leadId)).toEqual(['Pay here']);
+});
+
+test("a reply goes to the lead's address, and not to another that joined the thread", async ({ company }) => {
+  const { seller, leadId } = await addLead(company, { messageId: '<one@bakery.example>' });
+  const stranger = { name: RANA.name, address: 'stranger@outside.example' };
+  await receiveEmail(company, { from: stranger, references: ['<one@bakery.example>'] });
+
+  await say(seller, leadId, '$1,200');
+  await company.runQueuedJobs();
+
+  expect(company.services.messageChannel.sent).toMatchObject([{ to: RANA.address }]);
+});
+
+test('a reply with no text shows its subject', async ({ company }) => {
+  const { seller, leadId } = await addLead(company, {
+    subject: 'Re: Prices',
+    text: '',
+    references: ['<a@x>'],
+  });
+
+  expect(await textsIn(seller, leadId)).toEqual(['Re: Prices']);
 });
 
 test("a reply is emailed in the lead's own thread", async ({ company }) => {

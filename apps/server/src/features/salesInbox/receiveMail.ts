@@ -9,8 +9,12 @@ import { addMessage } from '../chat/writeMessage.ts';
 import { clientWithAddress, leadWithAddress, threadOfClient, threadOfNewLead } from './startThread.ts';
 import { recordInbound } from './waits.ts';
 
-async function threadHolding(tx: Tx, headerIds: string[]): Promise<{ id: string } | undefined> {
-  if (headerIds.length === 0) return undefined;
+/** A client reads their thread in the app, so mail from any other address is kept out of it. */
+async function threadReferredTo(
+  tx: Tx,
+  { from, references }: IncomingMessage,
+): Promise<{ id: string } | undefined> {
+  if (references.length === 0) return undefined;
 
   return tx
     .selectFrom('emails')
@@ -18,15 +22,17 @@ async function threadHolding(tx: Tx, headerIds: string[]): Promise<{ id: string 
     .innerJoin('leads', 'leads.id', 'messages.conversationId')
     .leftJoin('clients', 'clients.id', 'leads.clientId')
     .select('leads.id')
-    .where('emails.headerId', 'in', headerIds)
+    .where('emails.headerId', 'in', references)
+    .where((row) => row('leads.clientId', 'is', null).or('clients.email', '=', from.address))
     .where('clients.deletedAt', 'is', null)
     .executeTakeFirst();
 }
 
-async function threadFor(context: ChangeContext, { from, references }: IncomingMessage): Promise<string> {
+async function threadFor(context: ChangeContext, incoming: IncomingMessage): Promise<string> {
   const { tx } = context;
+  const { from } = incoming;
 
-  const known = (await threadHolding(tx, references)) ?? (await leadWithAddress(tx, from.address));
+  const known = (await threadReferredTo(tx, incoming)) ?? (await leadWithAddress(tx, from.address));
   if (known) return known.id;
 
   const client = await clientWithAddress(tx, from.address);
@@ -36,9 +42,9 @@ async function threadFor(context: ChangeContext, { from, references }: IncomingM
   return threadOfNewLead(context, { id: randomUUID(), source: 'email', name, email: from.address });
 }
 
-/** A subject is shown where it opens a thread. Attached files stay in the mailbox, and are only named. */
+/** A subject shows where it opens a thread or has no text. Files stay in the mailbox, and are only named. */
 function bodyOf({ subject, text, attachmentNames, references }: IncomingMessage): string {
-  const heading = references.length === 0 ? subject : '';
+  const heading = references.length === 0 || !text ? subject : '';
   const files = attachmentNames.map((name) => `📎 ${name}`).join('\n');
   return [heading, text, files].filter(Boolean).join('\n\n');
 }

@@ -77,3 +77,28 @@ test('mail without a Message-ID is known by its content', async () => {
 test('a character that the database cannot store is dropped', async () => {
   expect((await parse([FROM_RANA], 'Hel\0lo')).text).toBe('Hello');
 });
+
+test('mail whose body cannot be parsed still gives its sender and subject', async () => {
+  const headers = [FROM_RANA, 'Subject: Prices', 'Content-Type: multipart/mixed; boundary=x'];
+  const tooManyParts = '--x\r\n\r\nHello\r\n'.repeat(1100);
+
+  const email = await parse(headers, tooManyParts);
+
+  expect(email).toMatchObject({ from: { address: 'rana@bakery.example' }, subject: 'Prices' });
+});
+
+test('mail with too long a header still gives its sender', async () => {
+  const email = await parse([FROM_RANA, `X-Filler: ${'x'.repeat(3_000_000)}`]);
+
+  expect(email.from.address).toBe('rana@bakery.example');
+});
+
+test('a very long line that nearly introduces a quote is kept', async () => {
+  const line = `${'wrote'.repeat(1900)}${':'.repeat(10_000)}x`;
+
+  expect((await parse([FROM_RANA], `${line}\r\n> Quoted`)).text).toBe(line);
+});
+
+test("a name in place of the sender's address is no address", async () => {
+  expect(await parse(['From: <سارة>'])).toMatchObject({ from: { address: '' }, isAutomatic: true });
+});

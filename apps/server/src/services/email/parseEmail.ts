@@ -6,6 +6,7 @@ const MAX_TEXT_LENGTH = 20_000;
 const MAX_NAME_LENGTH = 120;
 const MAX_HEADER_LENGTH = 254;
 const MOST_LISTED = 50;
+const MAX_HEADER_BLOCK_BYTES = 100_000;
 
 const SIGNS_OF_AUTOMATIC_MAIL: Record<string, RegExp> = {
   'auto-submitted': /^(?!no\b)/i,
@@ -37,13 +38,23 @@ function withoutQuotedThread(text: string): string {
   const lastOwn = lines.findLastIndex((line) => line.trim() !== '' && !line.startsWith('>'));
   if (lastOwn === lines.length - 1) return text;
 
-  const introducesQuote = /(wrote|كتب).*:\P{L}*$/u.test(lines[lastOwn] ?? '');
+  // Two patterns, because one that joins them takes minutes on a long line.
+  const lastLine = lines[lastOwn] ?? '';
+  const introducesQuote = /wrote|كتب/.test(lastLine) && /:[^\p{L}:]*$/u.test(lastLine);
   const own = lines.slice(0, introducesQuote ? lastOwn : lastOwn + 1);
   return own.join('\n').trim() || text;
 }
 
+function parseHeadersAlone(source: Buffer): Promise<ParsedMail> {
+  const [headers] = source.toString('utf8', 0, MAX_HEADER_BLOCK_BYTES).split(/\r?\n\r?\n/);
+  return simpleParser(`${headers}\r\n\r\n`);
+}
+
 export async function parseEmail(source: Buffer, ownAddress: string): Promise<IncomingMessage> {
-  const mail = await simpleParser(source, { skipImageLinks: true, skipTextToHtml: true });
+  // A message that the parser refuses is still a lead, and must not hold up all that follow it.
+  const mail = await simpleParser(source, { skipImageLinks: true, skipTextToHtml: true }).catch(() =>
+    parseHeadersAlone(source),
+  );
 
   const [sender] = mail.from?.value ?? [];
   const address = storable(sender?.address, MAX_HEADER_LENGTH).toLowerCase();
