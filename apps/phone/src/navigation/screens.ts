@@ -1,11 +1,14 @@
 import { ChangePasswordScreen } from '../accounts/ChangePasswordScreen.tsx';
+import { appointmentScreens } from '../features/appointments/screens.ts';
 import { campaignScreens } from '../features/campaigns/screens.ts';
 import { chatScreens } from '../features/chat/screens.ts';
 import { clientScreens } from '../features/clients/screens.ts';
 import { companyScreens } from '../features/company/screens.ts';
 import { contractScreens } from '../features/contracts/screens.ts';
+import { designTaskScreens } from '../features/designTasks/screens.ts';
 import { dollarRateScreens } from '../features/dollarRates/screens.ts';
 import { episodeScreens } from '../features/episodes/screens.ts';
+import { hospitalityScreens } from '../features/hospitality/screens.ts';
 import { noteScreens } from '../features/notes/screens.ts';
 import { notificationScreens } from '../features/notifications/screens.ts';
 import { paymentScreens } from '../features/payments/screens.ts';
@@ -17,8 +20,10 @@ import { quickQuestionScreens } from '../features/quickQuestions/screens.ts';
 import { receiptScreens } from '../features/receipts/screens.ts';
 import { salesInboxScreens } from '../features/salesInbox/screens.ts';
 import { subscriberScreens } from '../features/subscribers/screens.ts';
+import { targetScreens } from '../features/targets/screens.ts';
 import { trashScreens } from '../features/trash/screens.ts';
 import { videoScreens } from '../features/videos/screens.ts';
+import { visitorScreens } from '../features/visitors/screens.ts';
 import { workloadScreens } from '../features/workload/screens.ts';
 import { Shell } from '../panels/Shell.tsx';
 
@@ -26,13 +31,16 @@ import { Shell } from '../panels/Shell.tsx';
 export const screens = {
   Shell,
   ChangePassword: ChangePasswordScreen,
+  ...appointmentScreens,
   ...campaignScreens,
   ...chatScreens,
   ...clientScreens,
   ...companyScreens,
   ...contractScreens,
+  ...designTaskScreens,
   ...dollarRateScreens,
   ...episodeScreens,
+  ...hospitalityScreens,
   ...noteScreens,
   ...notificationScreens,
   ...paymentScreens,
@@ -44,7 +52,9 @@ export const screens = {
   ...receiptScreens,
   ...salesInboxScreens,
   ...subscriberScreens,
+  ...targetScreens,
   ...trashScreens,
   ...videoScreens,
+  ...visitorScreens,
   ...workloadScreens,
 };

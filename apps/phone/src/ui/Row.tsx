@@ -13,15 +13,26 @@ interface RowProps {
   leading?: ReactNode;
   /** An arrow unless it is given, when the row can be pressed. */
   trailing?: ReactNode;
+  /** A button of its own, kept beside the row's pressable part so that a screen reader reaches both. */
+  action?: ReactNode;
   /** More lines, under the subtitle. */
   children?: ReactNode;
   onPress?(): void;
 }
 
 /** One line of a `RowGroup` or a `QueryList`. */
-export function Row({ title, subtitle, leading, trailing, children, onPress }: RowProps): ReactElement {
-  const style = [styles.row, { borderColor: useColors().hairline }];
-  const arrow = onPress && <Icon icon={ChevronRight} color="outline" size={18} directional />;
+export function Row({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  action,
+  children,
+  onPress,
+}: RowProps): ReactElement {
+  const line = { borderTopWidth: StyleSheet.hairlineWidth, borderColor: useColors().hairline };
+  const style = [styles.row, action ? styles.besideAction : line];
+  const arrow = onPress && !action && <Icon icon={ChevronRight} color="outline" size={18} directional />;
 
   const content = (
     <>
@@ -41,11 +52,20 @@ export function Row({ title, subtitle, leading, trailing, children, onPress }: R
     </>
   );
 
-  if (!onPress) return <View style={style}>{content}</View>;
-  return (
+  const row = onPress ? (
     <Touchable onPress={() => onPress()} style={style}>
       {content}
     </Touchable>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+  if (!action) return row;
+
+  return (
+    <View style={[styles.withAction, line]}>
+      {row}
+      <View style={styles.action}>{action}</View>
+    </View>
   );
 }
 
@@ -81,6 +101,8 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
-    borderTopWidth: StyleSheet.hairlineWidth,
   },
+  withAction: { flexDirection: 'row', alignItems: 'center' },
+  besideAction: { flex: 1, paddingEnd: space.sm },
+  action: { maxWidth: '45%', paddingEnd: space.md, paddingVertical: space.sm },
 });

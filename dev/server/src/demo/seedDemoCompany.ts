@@ -1,16 +1,20 @@
 import { inZone, toInstant } from '@studio/domain/time/calendar';
 import { inTransaction, systemContext, type ChangeContext, type Runtime } from '@studio/server/context';
+import { seedAppointments } from './appointments.ts';
 import { seedCampaigns } from './campaigns.ts';
 import { seedClientDetails } from './clientDetails.ts';
 import { seedClientMoney } from './clientMoney.ts';
 import { seedCompany } from './company.ts';
 import type { Demo } from './demo.ts';
+import { seedDesignTasks } from './designTasks.ts';
 import { seedEpisodes } from './episodes.ts';
+import { seedFrontOffice } from './frontOffice.ts';
 import { seedLeads } from './leads.ts';
 import { seedMessages } from './messages.ts';
 import { seedPeople } from './people.ts';
 import { seedPrograms } from './programs.ts';
 import { seedProtocolTasks } from './protocolTasks.ts';
+import { seedPublisherDesk } from './publisherDesk.ts';
 
 const PARTS: ((demo: Demo) => Promise<void>)[] = [
   seedCompany,
@@ -19,6 +23,10 @@ const PARTS: ((demo: Demo) => Promise<void>)[] = [
   seedClientDetails,
   seedMessages,
   seedLeads,
+  seedAppointments,
+  seedDesignTasks,
+  seedPublisherDesk,
+  seedFrontOffice,
   seedProtocolTasks,
   seedPrograms,
   seedCampaigns,

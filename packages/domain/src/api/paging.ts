@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const DEFAULT_PAGE_SIZE = 30;
-const MAX_PAGE_SIZE = 100;
+export const MAX_PAGE_SIZE = 100;
 
 /** The input of a list, to extend with its filters. `cursor` is the previous page's `nextCursor`. */
 export const pageRequest = z.object({

@@ -46,3 +46,7 @@ export function formatPlace({ lat, lng }: Place): string {
 export function googleMapsLink({ lat, lng }: Place): string {
   return `https://www.google.com/maps/search/?api=1&query=${lat}%2C${lng}`;
 }
+
+export function wazeLink({ lat, lng }: Place): string {
+  return `https://waze.com/ul?ll=${lat}%2C${lng}&navigate=yes`;
+}

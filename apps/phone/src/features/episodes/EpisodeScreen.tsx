@@ -7,7 +7,9 @@ import { useMayCall } from '../../accounts/hooks.ts';
 import { useRead } from '../../api/queries.ts';
 import { Badge, IconButton, Inline, QueryView, Screen, Stack, Text } from '../../ui/index.ts';
 import { ClientChats } from '../chat/ClientChats.tsx';
+import { EpisodeDesigns } from '../designTasks/EpisodeDesigns.tsx';
 import { NotesSection } from '../notes/NotesSection.tsx';
+import { PrivateNotesSection } from '../notes/private/PrivateNotesSection.tsx';
 import { SocialLinks } from '../platformAccounts/SocialLinks.tsx';
 import { AskQuestionChip } from '../quickQuestions/AskQuestionChip.tsx';
 import { useText } from './text.ts';
@@ -64,7 +66,9 @@ export function EpisodeScreen({ route }: StaticScreenProps<{ episodeId: string }
             </ClientChats>
             <SocialLinks clientId={episode.clientId} />
             <Timeline episode={episode} currentStageRef={currentStage} />
+            <EpisodeDesigns episode={episode} />
             <NotesSection clientId={episode.clientId} episodeId={episode.id} />
+            <PrivateNotesSection clientId={episode.clientId} episodeId={episode.id} />
           </>
         )}
       </QueryView>

@@ -1,7 +1,9 @@
 import type { EpisodeNoticeKind } from '@studio/domain/episodes/episode';
+import { STAGE_NAMES, type Stage } from '@studio/domain/episodes/stages';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Plus from 'lucide-react-native/icons/plus';
 import type { Link, OpenRecord } from '../../navigation/links.ts';
+import { STAGE_ICONS } from './stageIcons.ts';
 
 export const episodesLink: Link = {
   label: { en: 'Episodes', ar: 'الحلقات' },
@@ -14,6 +16,14 @@ export const newEpisodeLink: Link = {
   icon: Plus,
   open: (navigation) => navigation.navigate('NewEpisodes', {}),
 };
+
+export function stageLink(stage: Stage): Link {
+  return {
+    label: STAGE_NAMES[stage],
+    icon: STAGE_ICONS[stage],
+    open: (navigation) => navigation.navigate('Episodes', { stage }),
+  };
+}
 
 export const openEpisode: OpenRecord = (navigation, episodeId) =>
   navigation.navigate('Episode', { episodeId });

@@ -1,7 +1,10 @@
+import { DesignTaskList } from '../../features/designTasks/DesignTasksScreen.tsx';
+import { DesignsDueLater, DesignsDueToday, ReturnedDesigns } from '../../features/designTasks/homeCards.tsx';
 import type { Panel } from '../panel.ts';
 
 export const designerPanel: Panel = {
+  lead: DesignsDueToday,
   shortcuts: [],
-  cards: [],
-  tasks: { menu: [] },
+  cards: [ReturnedDesigns, DesignsDueLater],
+  tasks: { list: DesignTaskList, links: [] },
 };

@@ -1,7 +1,11 @@
+import { VisitorsInside } from '../../features/visitors/homeCards.tsx';
+import { NewVisitorCard } from '../../features/visitors/NewVisitorCard.tsx';
+import { VisitorList } from '../../features/visitors/VisitorsScreen.tsx';
 import type { Panel } from '../panel.ts';
 
 export const guardPanel: Panel = {
+  lead: NewVisitorCard,
   shortcuts: [],
-  cards: [],
-  tasks: { menu: [] },
+  cards: [VisitorsInside],
+  tasks: { list: VisitorList, links: [] },
 };

@@ -1,9 +1,20 @@
+import {
+  agendaLink,
+  appointmentsLink,
+  bookingRequestsLink,
+  bookingSettingsLink,
+  postponementBoardLink,
+} from '../../features/appointments/links.ts';
 import { clientsLink } from '../../features/clients/links.ts';
 import { departmentsLink, settingsLink } from '../../features/company/links.ts';
+import { designTasksLink } from '../../features/designTasks/links.ts';
 import { dollarRatesLink } from '../../features/dollarRates/links.ts';
 import { OverdueEpisodes } from '../../features/episodes/homeCards.tsx';
 import { episodesLink } from '../../features/episodes/links.ts';
 import { ProductionCard } from '../../features/episodes/ProductionCard.tsx';
+import { hospitalityLink } from '../../features/hospitality/links.ts';
+import { TodaysGuestsCard } from '../../features/hospitality/TodaysGuestsCard.tsx';
+import { privateNotesLink } from '../../features/notes/links.ts';
 import { paymentsLink } from '../../features/payments/links.ts';
 import { peopleLink } from '../../features/people/links.ts';
 import { openQuestionsLink, questionTemplatesLink } from '../../features/quickQuestions/links.ts';
@@ -12,21 +23,37 @@ import { ResponseTimesCard } from '../../features/salesInbox/homeCards.tsx';
 import { monitoringLink, salesInboxLink, salesReminderLink } from '../../features/salesInbox/links.ts';
 import { debtsLink, subscribersLink } from '../../features/subscribers/links.ts';
 import { IncomeCard } from '../../features/subscribers/moneyCards.tsx';
+import { targetsLink } from '../../features/targets/links.ts';
 import { trashLink } from '../../features/trash/links.ts';
+import { visitorsLink } from '../../features/visitors/links.ts';
 import { workloadLink } from '../../features/workload/links.ts';
 import type { Panel } from '../panel.ts';
 
 export const managementPanel: Panel = {
   lead: ProductionCard,
   shortcuts: [peopleLink, episodesLink, clientsLink, settingsLink],
-  cards: [IncomeCard, OverdueEpisodes, ResponseTimesCard],
+  cards: [IncomeCard, OverdueEpisodes, ResponseTimesCard, TodaysGuestsCard],
   tasks: {
     menu: [
       {
         title: { en: 'The company', ar: 'الشركة' },
         links: [peopleLink, departmentsLink, settingsLink, trashLink],
       },
-      { title: { en: 'Production', ar: 'الإنتاج' }, links: [episodesLink, clientsLink, workloadLink] },
+      {
+        title: { en: 'Production', ar: 'الإنتاج' },
+        links: [episodesLink, clientsLink, workloadLink, designTasksLink, targetsLink, privateNotesLink],
+      },
+      {
+        title: { en: 'Bookings', ar: 'الحجوزات' },
+        links: [
+          bookingRequestsLink,
+          postponementBoardLink,
+          agendaLink,
+          appointmentsLink,
+          bookingSettingsLink,
+        ],
+      },
+      { title: { en: 'Front office', ar: 'الاستقبال' }, links: [visitorsLink, hospitalityLink] },
       {
         title: { en: 'Client money', ar: 'حسابات العملاء' },
         links: [subscribersLink, debtsLink, receiptsLink, paymentsLink, dollarRatesLink],

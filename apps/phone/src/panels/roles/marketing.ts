@@ -1,5 +1,6 @@
 import { campaignsLink } from '../../features/campaigns/links.ts';
 import { LiveCampaigns } from '../../features/campaigns/LiveCampaigns.tsx';
+import { designTasksLink } from '../../features/designTasks/links.ts';
 import { episodesLink } from '../../features/episodes/links.ts';
 import { programsLink } from '../../features/programs/links.ts';
 import type { Panel } from '../panel.ts';
@@ -9,6 +10,11 @@ export const marketingPanel: Panel = {
   shortcuts: [],
   cards: [],
   tasks: {
-    menu: [{ title: { en: 'Marketing', ar: 'التسويق' }, links: [campaignsLink, programsLink, episodesLink] }],
+    menu: [
+      {
+        title: { en: 'Marketing', ar: 'التسويق' },
+        links: [campaignsLink, programsLink, episodesLink, designTasksLink],
+      },
+    ],
   },
 };

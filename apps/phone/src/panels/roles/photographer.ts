@@ -1,10 +1,12 @@
+import { agendaLink, appointmentsLink } from '../../features/appointments/links.ts';
+import { NextShootCard } from '../../features/appointments/NextShootCard.tsx';
 import { MyEpisodeQueue } from '../../features/episodes/EpisodeList.tsx';
-import { EpisodesInProgress, NextEpisodeCard } from '../../features/episodes/homeCards.tsx';
+import { FilmingSchedule } from '../../features/episodes/FilmingSchedule.tsx';
 import type { Panel } from '../panel.ts';
 
 export const photographerPanel: Panel = {
-  lead: NextEpisodeCard,
+  lead: NextShootCard,
   shortcuts: [],
-  cards: [EpisodesInProgress],
-  tasks: { list: MyEpisodeQueue, links: [] },
+  cards: [FilmingSchedule],
+  tasks: { list: MyEpisodeQueue, links: [appointmentsLink, agendaLink] },
 };

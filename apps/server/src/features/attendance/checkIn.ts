@@ -3,7 +3,7 @@ import type * as endpoints from '@studio/domain/attendance/endpoints';
 import { judgePosition, type Judgement } from '@studio/domain/attendance/judgePosition';
 import { cutToMinute, shiftAt, type Shift } from '@studio/domain/attendance/shifts';
 import type { Position } from '@studio/domain/places/place';
-import { addDays, addTime, type Instant } from '@studio/domain/time/calendar';
+import { addDays, addTime, dayPeriod, type Instant } from '@studio/domain/time/calendar';
 import type { RequestContext, WriteContext } from '../../context.ts';
 import type { Database } from '../../database/connect.ts';
 import { announceAbout } from '../employment/access.ts';
@@ -61,7 +61,7 @@ export async function checkIn(context: WriteContext, position: Position): Promis
   const employee = await lockEmployee(tx, actor.id);
   const shift = shiftAt(now, await shiftHoursOf(tx, employee), timeZone);
 
-  const workplaces = await workplacesFor(tx);
+  const workplaces = await workplacesFor(tx, actor.id, dayPeriod(shift.day, timeZone));
   if (workplaces.length === 0) throw refusal('no_zone');
 
   const judgement = judgePosition(position, workplaces);

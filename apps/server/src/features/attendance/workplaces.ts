@@ -1,16 +1,23 @@
 import type { Workplace } from '@studio/domain/attendance/judgePosition';
 import type { ShiftHours } from '@studio/domain/attendance/shifts';
+import type { Period } from '@studio/domain/time/calendar';
 import type { Database } from '../../database/connect.ts';
+import { placesOfShoots } from '../appointments/places.ts';
 import type { Employee } from '../employment/employees.ts';
 import { refusal } from './refusals.ts';
 
-/** Every place at which a check-in counts. */
-export function workplacesFor(db: Database): Promise<Workplace[]> {
-  return db
+const SHOOT_RADIUS_M = 200;
+
+/** Every place at which this person's check-in counts on that day. */
+export async function workplacesFor(db: Database, userId: string, day: Period): Promise<Workplace[]> {
+  const zones = await db
     .selectFrom('zones')
     .select(['name', 'lat', 'lng', 'radiusM'])
     .where('deletedAt', 'is', null)
     .execute();
+  const shoots = await placesOfShoots(db, userId, day);
+
+  return [...zones, ...shoots.map((shoot) => ({ ...shoot, radiusM: SHOOT_RADIUS_M }))];
 }
 
 /** A person's hours are those of their own zone, wherever they check in. */

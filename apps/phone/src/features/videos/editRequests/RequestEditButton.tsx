@@ -2,12 +2,10 @@ import { EDIT_IMAGE_UPLOAD, EDIT_VOICE_UPLOAD, requestEdit } from '@studio/domai
 import { formatMoment } from '@studio/domain/videos/moment';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useApi } from '../../../api/api.ts';
 import { useCall } from '../../../api/queries.ts';
-import { uploadFile } from '../../../api/uploadFile.ts';
-import { useDevice } from '../../../device/device.ts';
 import { FormSheet, TextField, useNewId, useSavingForm } from '../../../forms/index.ts';
 import { Button, Segmented, useToast } from '../../../ui/index.ts';
+import { useSendAttachments } from '../../attachments/attachment.ts';
 import { AttachmentFields } from './AttachmentFields.tsx';
 import { draft, type Draft } from './draft.ts';
 import { useText } from './text.ts';
@@ -19,17 +17,14 @@ interface Subject {
 }
 
 function useSendDraft(videoId: string): (values: Draft) => Promise<unknown> {
-  const api = useApi();
-  const { files } = useDevice();
+  const sendImages = useSendAttachments(EDIT_IMAGE_UPLOAD, videoId);
+  const sendVoice = useSendAttachments(EDIT_VOICE_UPLOAD, videoId);
   const send = useCall(requestEdit);
   const requestId = useNewId();
 
-  const upload = (purpose: string, { id, file }: Draft['images'][number]): Promise<void> =>
-    uploadFile(api, files, file, { id, purpose, refId: videoId });
-
   return async ({ text, atSeconds, images, voice }) => {
-    for (const image of images) await upload(EDIT_IMAGE_UPLOAD, image);
-    if (voice) await upload(EDIT_VOICE_UPLOAD, voice);
+    await sendImages(images);
+    if (voice) await sendVoice([voice]);
 
     return send({
       id: requestId,

@@ -1,11 +1,9 @@
-import { explained, id, longText } from '@studio/domain/api/fields';
+import { explained, longText } from '@studio/domain/api/fields';
 import { SAYS_NOTHING, saysSomething } from '@studio/domain/videos/editRequests';
 import { z } from 'zod';
+import { attachment } from '../../attachments/attachment.ts';
 
 const STILL_RECORDING = explained({ en: 'Finish the recording first.', ar: 'أنهِ التسجيل أولاً.' }, 'text');
-
-/** Its id is made when it is attached, so that a second try resumes its upload. */
-const attachment = z.object({ id, file: z.object({ uri: z.string(), size: z.number() }) });
 
 /** An edit request whose files are still on the phone. */
 export const draft = z

@@ -32,10 +32,6 @@ export const useText = defineText({
   wholeVideo: { en: 'The whole video', ar: 'الفيديو كله' },
   send: { en: 'Send the request', ar: 'أرسل الطلب' },
   sent: { en: 'The editor has your request', ar: 'وصل طلبك إلى المونتير' },
-  addImages: { en: 'Add images', ar: 'أضف صوراً' },
-  takePhoto: { en: 'Take a photo', ar: 'التقط صورة' },
   record: { en: 'Record a voice note', ar: 'سجّل ملاحظة صوتية' },
-  removeImage: { en: 'Remove image {{number}}', ar: 'احذف الصورة {{number}}' },
   removeVoice: { en: 'Remove the voice note', ar: 'احذف الملاحظة الصوتية' },
-  imageLimit: { en: 'Up to {{limit}} images', ar: 'حتى {{limit}} صور' },
 });

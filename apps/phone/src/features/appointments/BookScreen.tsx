@@ -1,0 +1,51 @@
+import { bookAppointment } from '@studio/domain/appointments/endpoints';
+import { listClients } from '@studio/domain/clients/endpoints';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useAccount } from '../../accounts/hooks.ts';
+import { FormScreen, PickerField, TextField, useNewId, useWriteForm } from '../../forms/index.ts';
+import { useStack } from '../../navigation/useStack.ts';
+import { bookLink } from './links.ts';
+import { StartField } from './StartField.tsx';
+import { useText } from './text.ts';
+
+export function BookScreen(): ReactElement {
+  const t = useText();
+  const stack = useStack();
+  const { clientId } = useAccount();
+  const isSelfBooking = clientId !== null;
+  const form = useWriteForm(bookAppointment, {
+    defaults: { id: useNewId(), clientId: clientId ?? undefined, isCustom: false, note: '' },
+    onSaved: ({ id }) =>
+      stack.replace(isSelfBooking ? 'Appointment' : 'ConfirmAppointment', { appointmentId: id }),
+  });
+  const { control } = form;
+  const isCustom = useWatch({ control, name: 'isCustom' }) === true;
+
+  return (
+    <FormScreen
+      title={t(bookLink.label)}
+      form={form}
+      submitLabel={t(isSelfBooking && isCustom ? 'sendRequest' : 'book')}
+    >
+      {!isSelfBooking && (
+        <PickerField
+          control={control}
+          name="clientId"
+          label={t('client')}
+          endpoint={listClients}
+          filters={{}}
+        />
+      )}
+      <StartField
+        control={control}
+        name="startsAt"
+        label={t('time')}
+        hint={isSelfBooking ? t('customHint') : undefined}
+        isCustom={isCustom}
+        onCustomChange={(custom) => form.setValue('isCustom', custom)}
+      />
+      <TextField control={control} name="note" kind="paragraph" optional label={t('note')} />
+    </FormScreen>
+  );
+}

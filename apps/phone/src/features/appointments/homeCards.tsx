@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import { countBookingRequests, listAgenda, listAppointments } from '@studio/domain/appointments/endpoints';
+import type { ReactElement } from 'react';
+import { useToday } from '../../accounts/clock.ts';
+import { useRead } from '../../api/queries.ts';
+import type { Link } from '../../navigation/links.ts';
+import { CountBadge, IconTile, QueryView, Row, RowGroup, Section, useCommonText } from '../../ui/index.ts';
+import { AppointmentRow } from './AppointmentRow.tsx';
+import {
+  agendaLink,
+  appointmentsLink,
+  bookingRequestsLink,
+  bookLink,
+  postponementBoardLink,
+} from './links.ts';
+import { useText } from './text.ts';
+
+export function NextAppointment(): ReactElement {
+  const t = useText();
+  const common = useCommonText();
+  const navigation = useNavigation();
+
+  return (
+    <Section
+      title={t('nextAppointment')}
+      action={{ label: common('seeAll'), onPress: () => appointmentsLink.open(navigation) }}
+    >
+      <QueryView query={useRead(listAppointments, { limit: 1 })} skeletonRows={1}>
+        {({ items: [next] }) => (
+          <RowGroup>
+            {next ? (
+              <AppointmentRow appointment={next} />
+            ) : (
+              <Row
+                title={t('noneBooked')}
+                subtitle={t('pickTime')}
+                leading={<IconTile icon={bookLink.icon} />}
+                onPress={() => bookLink.open(navigation)}
+              />
+            )}
+          </RowGroup>
+        )}
+      </QueryView>
+    </Section>
+  );
+}
+
+export function TodaysShoots(): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const query = useRead(listAgenda, { day: useToday() });
+
+  return (
+    <Section
+      title={t('todaysShoots')}
+      action={{ label: t(agendaLink.label), onPress: () => agendaLink.open(navigation) }}
+    >
+      <QueryView query={query} skeletonRows={1}>
+        {({ items }) => (
+          <RowGroup>
+            {items.map((appointment) => (
+              <AppointmentRow key={appointment.id} appointment={appointment} />
+            ))}
+            {items.length === 0 && (
+              <Row title={t('noneBooked')} leading={<IconTile icon={agendaLink.icon} tone="muted" />} />
+            )}
+          </RowGroup>
+        )}
+      </QueryView>
+    </Section>
+  );
+}
+
+function WaitingRow({
+  title,
+  count,
+  link,
+}: {
+  title: string;
+  count: number;
+  link: Link;
+}): ReactElement | null {
+  const navigation = useNavigation();
+  if (count === 0) return null;
+
+  return (
+    <Row
+      title={title}
+      leading={<IconTile icon={link.icon} tone="warning" />}
+      trailing={<CountBadge count={count} />}
+      onPress={() => link.open(navigation)}
+    />
+  );
+}
+
+/** Shows nothing while there is nothing to decide. */
+export function WaitingBookings(): ReactElement | null {
+  const t = useText();
+  const { toConfirm = 0, postponements = 0 } = useRead(countBookingRequests, {}).data ?? {};
+  if (toConfirm + postponements === 0) return null;
+
+  return (
+    <RowGroup>
+      <WaitingRow title={t('bookingsToConfirm')} count={toConfirm} link={bookingRequestsLink} />
+      <WaitingRow title={t('postponementsToDecide')} count={postponements} link={postponementBoardLink} />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { designView, type DesignView } from '@studio/domain/designTasks/designTask';
+import { listDesignTasks, requestDesign } from '@studio/domain/designTasks/endpoints';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { useMayCall } from '../../accounts/hooks.ts';
+import { useList } from '../../api/queries.ts';
+import { Button, Chip, ChipStrip, EmptyState, QueryList, Screen } from '../../ui/index.ts';
+import { DesignTaskRow } from './DesignTaskRow.tsx';
+import { designTasksLink } from './links.ts';
+import { useText } from './text.ts';
+
+export function DesignTaskList(): ReactElement {
+  const t = useText();
+  const [view, setView] = useState<DesignView>('open');
+
+  return (
+    <QueryList
+      query={useList(listDesignTasks, { view })}
+      header={
+        <ChipStrip>
+          {designView.options.map((each) => (
+            <Chip key={each} label={t(each)} isSelected={each === view} onPress={() => setView(each)} />
+          ))}
+        </ChipStrip>
+      }
+      empty={<EmptyState icon={designTasksLink.icon} />}
+      renderRow={(task) => <DesignTaskRow task={task} />}
+    />
+  );
+}
+
+export function DesignTasksScreen(): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const mayRequest = useMayCall(requestDesign);
+
+  return (
+    <Screen
+      holdsList
+      title={t(designTasksLink.label)}
+      footer={
+        mayRequest && (
+          <Button
+            icon={Plus}
+            label={t('request')}
+            onPress={() => navigation.navigate('DesignTaskForm', {})}
+          />
+        )
+      }
+    >
+      <DesignTaskList />
+    </Screen>
+  );
+}

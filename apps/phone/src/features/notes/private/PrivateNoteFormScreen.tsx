@@ -1,0 +1,63 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { listClientNames } from '@studio/domain/clients/names';
+import type { NoteSubject } from '@studio/domain/notes/endpoints';
+import { addPrivateNote, editPrivateNote, type PrivateNote } from '@studio/domain/notes/privateNotes';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useCall } from '../../../api/queries.ts';
+import {
+  DateTimeField,
+  FormScreen,
+  PickerField,
+  TextField,
+  useNewId,
+  useSavingForm,
+} from '../../../forms/index.ts';
+import { Button } from '../../../ui/index.ts';
+import { EpisodeField } from '../../episodes/EpisodeField.tsx';
+import { useText } from './text.ts';
+
+/** Edits `note`, or adds one about `subject`. With neither, it asks what the new note is about. */
+export function PrivateNoteFormScreen({
+  route,
+}: StaticScreenProps<{ note?: PrivateNote; subject?: NoteSubject }>): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const add = useCall(addPrivateNote);
+  const edit = useCall(editPrivateNote);
+  const { note, subject } = route.params;
+  const form = useSavingForm({
+    schema: addPrivateNote.input,
+    defaults: { id: useNewId(), text: '', remindAt: null, episodeId: null, ...subject, ...note },
+    save: (values): Promise<unknown> => (note ? edit(values) : add(values)),
+    onSaved: navigation.goBack,
+  });
+  const { control } = form;
+  const [clientId, remindAt] = useWatch({ control, name: ['clientId', 'remindAt'] });
+
+  return (
+    <FormScreen title={t('privateNote')} form={form}>
+      {!note && !subject && (
+        <>
+          <PickerField
+            control={control}
+            name="clientId"
+            label={t('client')}
+            endpoint={listClientNames}
+            filters={{}}
+          />
+          {clientId ? <EpisodeField control={control} name="episodeId" clientId={clientId} /> : null}
+        </>
+      )}
+      <TextField control={control} name="text" kind="paragraph" label={t('note')} hint={t('onlyYou')} />
+      <DateTimeField control={control} name="remindAt" optional label={t('reminder')} />
+      {remindAt ? (
+        <Button
+          look="plain"
+          label={t('removeReminder')}
+          onPress={() => form.setValue('remindAt', null, { shouldDirty: true, shouldValidate: true })}
+        />
+      ) : null}
+    </FormScreen>
+  );
+}

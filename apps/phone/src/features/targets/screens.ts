@@ -1,0 +1,3 @@
+import { TargetsScreen } from './TargetsScreen.tsx';
+
+export const targetScreens = { Targets: TargetsScreen };

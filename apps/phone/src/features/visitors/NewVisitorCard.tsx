@@ -1,0 +1,61 @@
+import { useMutation } from '@tanstack/react-query';
+import Camera from 'lucide-react-native/icons/camera';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, ErrorText, Icon, radius, space, Stack, Text, Touchable, useColors } from '../../ui/index.ts';
+import { attach, type Attachment } from '../attachments/attachment.ts';
+import { PermissionNotice } from '../attachments/PermissionNotice.tsx';
+import { useCamera } from '../attachments/useCamera.ts';
+import { NewVisitorSheet } from './NewVisitorSheet.tsx';
+import { useText } from './text.ts';
+
+/** One large button that goes straight to the camera, and then asks for the name. */
+export function NewVisitorCard(): ReactElement {
+  const t = useText();
+  const colors = useColors();
+  const { permission, takePhoto } = useCamera();
+  const [arrival, setArrival] = useState<{ photo: Attachment | null }>();
+  const ink = permission.isDenied ? 'muted' : 'onAccent';
+
+  const capture = useMutation({
+    mutationFn: takePhoto,
+    onSuccess(file) {
+      if (file) setArrival({ photo: attach(file) });
+    },
+  });
+
+  return (
+    <Stack gap="sm">
+      <Touchable
+        aria-label={t('newVisitor')}
+        disabled={permission.isDenied || capture.isPending}
+        onPress={() => capture.mutate()}
+        style={[styles.button, { backgroundColor: permission.isDenied ? colors.fill : colors.accent }]}
+      >
+        <Icon icon={Camera} color={ink} size={48} />
+        <Text variant="title" color={ink} centered>
+          {t('newVisitor')}
+        </Text>
+        <Text variant="secondary" color={ink} centered>
+          {t('newVisitorHint')}
+        </Text>
+      </Touchable>
+      <ErrorText error={capture.error} />
+      <PermissionNotice permission={permission} />
+      {permission.isDenied && (
+        <Button label={t('withoutPhoto')} onPress={() => setArrival({ photo: null })} />
+      )}
+      {arrival && (
+        <NewVisitorSheet
+          photo={arrival.photo}
+          onRetake={() => capture.mutate()}
+          onClose={() => setArrival(undefined)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', padding: space.xl, borderRadius: radius.card },
+});

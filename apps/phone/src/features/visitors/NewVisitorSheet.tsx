@@ -1,0 +1,53 @@
+import { logVisitor, VISITOR_PHOTO_UPLOAD } from '@studio/domain/visitors/endpoints';
+import { Image } from 'expo-image';
+import Camera from 'lucide-react-native/icons/camera';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useCall } from '../../api/queries.ts';
+import { FormSheet, TextField, useNewId, useSavingForm } from '../../forms/index.ts';
+import { Button, Inline, radius, Stack, useToast } from '../../ui/index.ts';
+import { useSendAttachments, type Attachment } from '../attachments/attachment.ts';
+import { useText } from './text.ts';
+
+interface NewVisitorSheetProps {
+  /** Null only when the camera is denied. */
+  photo: Attachment | null;
+  onRetake(): void;
+  onClose(): void;
+}
+
+export function NewVisitorSheet({ photo, onRetake, onClose }: NewVisitorSheetProps): ReactElement {
+  const t = useText();
+  const toast = useToast();
+  const sendPhotos = useSendAttachments(VISITOR_PHOTO_UPLOAD);
+  const log = useCall(logVisitor);
+
+  const form = useSavingForm({
+    schema: logVisitor.input,
+    defaults: { id: useNewId(), name: '' },
+    async save(values) {
+      if (photo) await sendPhotos([photo]);
+      return log({ ...values, photoId: photo?.id, isCameraDenied: photo === null });
+    },
+    onSaved() {
+      toast(t('sent'));
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet title={t('newVisitor')} form={form} submitLabel={t('send')} onClose={onClose}>
+      {photo && (
+        <Inline>
+          <Image source={{ uri: photo.file.uri }} accessibilityLabel={t('photo')} style={styles.photo} />
+          <Stack grow>
+            <Button look="plain" icon={Camera} label={t('retake')} onPress={onRetake} />
+          </Stack>
+        </Inline>
+      )}
+      <TextField control={form.control} name="name" kind="name" label={t('name')} onSubmit={form.submit} />
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({ photo: { width: 112, height: 112, borderRadius: radius.card } });

@@ -1,0 +1,43 @@
+import { listVisitors, logVisitor } from '@studio/domain/visitors/endpoints';
+import { useState, type ReactElement } from 'react';
+import { useToday } from '../../accounts/clock.ts';
+import { useMayCall } from '../../accounts/hooks.ts';
+import { useList } from '../../api/queries.ts';
+import { DayStepper, EmptyState, QueryList, Screen } from '../../ui/index.ts';
+import { visitorsLink } from './links.ts';
+import { NewVisitorCard } from './NewVisitorCard.tsx';
+import { useText } from './text.ts';
+import { VisitorRow } from './VisitorRow.tsx';
+
+export function VisitorList(): ReactElement {
+  const t = useText();
+  const today = useToday();
+  const mayLog = useMayCall(logVisitor);
+  // Today is not kept in the state, so that a list left open at the gate moves on at midnight.
+  const [otherDay, setOtherDay] = useState<string>();
+  const day = otherDay ?? today;
+
+  return (
+    <QueryList
+      query={useList(listVisitors, { day })}
+      header={
+        <>
+          {mayLog && <NewVisitorCard />}
+          <DayStepper day={day} onChange={(chosen) => setOtherDay(chosen === today ? undefined : chosen)} />
+        </>
+      }
+      empty={<EmptyState icon={visitorsLink.icon} hint={t('emptyHint')} />}
+      renderRow={(visitor) => <VisitorRow visitor={visitor} />}
+    />
+  );
+}
+
+export function VisitorsScreen(): ReactElement {
+  const t = useText();
+
+  return (
+    <Screen holdsList title={t(visitorsLink.label)}>
+      <VisitorList />
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { MAX_PAGE_SIZE } from '@studio/domain/api/paging';
+import { countVisitors, listVisitors } from '@studio/domain/visitors/endpoints';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useRead } from '../../api/queries.ts';
+import { IconTile, QueryView, Row, RowGroup, Section, space, Text, useCommonText } from '../../ui/index.ts';
+import { visitorsLink } from './links.ts';
+import { useText } from './text.ts';
+import { VisitorRow } from './VisitorRow.tsx';
+
+const ROWS_SHOWN = 3;
+
+export function VisitorsInside(): ReactElement {
+  const t = useText();
+
+  return (
+    <Section title={t('insideNow')}>
+      <QueryView query={useRead(listVisitors, { inside: true, limit: MAX_PAGE_SIZE })} skeletonRows={2}>
+        {({ items }) => (
+          <RowGroup>
+            {items.map((visitor) => (
+              <VisitorRow key={visitor.id} visitor={visitor} />
+            ))}
+            {items.length === 0 && (
+              <Row title={t('nobodyInside')} leading={<IconTile icon={visitorsLink.icon} tone="muted" />} />
+            )}
+          </RowGroup>
+        )}
+      </QueryView>
+    </Section>
+  );
+}
+
+function Count({ label, count }: { label: string; count: number }): ReactElement {
+  return (
+    <View accessible aria-label={`${label}: ${count}`} style={{ flex: 1 }}>
+      <Text variant="secondary" color="muted">
+        {label}
+      </Text>
+      <Text variant="figure">{count}</Text>
+    </View>
+  );
+}
+
+export function TodaysVisitorsCard(): ReactElement {
+  const t = useText();
+  const common = useCommonText();
+  const navigation = useNavigation();
+  const latest = useRead(listVisitors, { inside: true, limit: ROWS_SHOWN }).data?.items;
+
+  return (
+    <Section
+      title={t(visitorsLink.label)}
+      action={{ label: common('seeAll'), onPress: () => visitorsLink.open(navigation) }}
+    >
+      <QueryView query={useRead(countVisitors, {})} skeletonRows={1}>
+        {({ inside, today }) => (
+          <RowGroup>
+            <View style={{ flexDirection: 'row', paddingHorizontal: space.lg, paddingVertical: space.md }}>
+              <Count label={t('insideNow')} count={inside} />
+              <Count label={t('cameToday')} count={today} />
+            </View>
+            {latest?.map((visitor) => (
+              <VisitorRow key={visitor.id} visitor={visitor} />
+            ))}
+          </RowGroup>
+        )}
+      </QueryView>
+    </Section>
+  );
+}

@@ -1,0 +1,27 @@
+import { defineText } from '../../language/defineText.ts';
+
+export const useText = defineText({
+  visitor: { en: 'Visitor', ar: 'الزائر' },
+  newVisitor: { en: 'New visitor', ar: 'زائر جديد' },
+  newVisitorHint: { en: 'Take a photo, type the name, send', ar: 'التقط الصورة، اكتب الاسم، أرسل' },
+  withoutPhoto: { en: 'Log without a photo', ar: 'تسجيل بلا صورة' },
+  retake: { en: 'Retake the photo', ar: 'إعادة التقاط الصورة' },
+  photo: { en: "Visitor's photo", ar: 'صورة الزائر' },
+  name: { en: "Visitor's name", ar: 'اسم الزائر' },
+  send: { en: 'Send', ar: 'إرسال' },
+  sent: { en: 'Sent to sales and public relations', ar: 'تم إبلاغ المبيعات والعلاقات العامة' },
+  insideNow: { en: 'Inside now', ar: 'في الداخل الآن' },
+  nobodyInside: { en: 'No visitor is inside', ar: 'لا زوار في الداخل' },
+  cameToday: { en: 'Came today', ar: 'مجموع اليوم' },
+  since: { en: 'In since {{time}}', ar: 'دخل {{time}}' },
+  stay: { en: '{{from}} to {{until}}', ar: 'من {{from}} إلى {{until}}' },
+  inside: { en: 'Inside', ar: 'في الداخل' },
+  left: { en: 'Left', ar: 'غادر' },
+  cameIn: { en: 'Came in', ar: 'وقت الدخول' },
+  leftAt: { en: 'Left', ar: 'وقت الخروج' },
+  loggedBy: { en: 'Logged by', ar: 'سجّله' },
+  checkOut: { en: 'Check out', ar: 'خروج' },
+  undoCheckOut: { en: 'Undo the check-out', ar: 'التراجع عن تسجيل الخروج' },
+  correctName: { en: 'Correct the name', ar: 'تصحيح الاسم' },
+  emptyHint: { en: 'Visitors appear here as the guard logs them.', ar: 'يظهر الزوار هنا حين يسجّلهم الحارس.' },
+});
