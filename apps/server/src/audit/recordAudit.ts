@@ -1,9 +1,10 @@
 import type { ChangeContext } from '../context.ts';
+import type { AuditAction } from './actions.ts';
 
 /** `details` must hold no password and no private text: management reads this log. */
 export async function recordAudit(
   { tx, actor, now }: ChangeContext,
-  action: string,
+  action: AuditAction,
   refId: string | null,
   details: object = {},
 ): Promise<void> {

@@ -2,6 +2,7 @@ import type { Feature } from '../feature.ts';
 import { afterMessage } from './afterMessage.ts';
 import { appointments } from './appointments/feature.ts';
 import { attendance } from './attendance/feature.ts';
+import { auditLog } from './auditLog/feature.ts';
 import { auth } from './auth/feature.ts';
 import { campaigns } from './campaigns/feature.ts';
 import { chat } from './chat/feature.ts';
@@ -27,8 +28,10 @@ import { protocolTasks } from './protocolTasks/feature.ts';
 import { push } from './push/feature.ts';
 import { quickQuestions } from './quickQuestions/feature.ts';
 import { receipts } from './receipts/feature.ts';
+import { reports } from './reports/feature.ts';
 import { requests } from './requests/feature.ts';
 import { salesInbox } from './salesInbox/feature.ts';
+import { setUp } from './setUp/feature.ts';
 import { subscribers } from './subscribers/feature.ts';
 import { targets } from './targets/feature.ts';
 import { uploads } from './uploads/feature.ts';
@@ -40,6 +43,7 @@ import { zones } from './zones/feature.ts';
 export const features: Feature[] = [
   appointments,
   attendance,
+  auditLog,
   auth,
   campaigns,
   chat(afterMessage),
@@ -65,8 +69,10 @@ export const features: Feature[] = [
   push,
   quickQuestions,
   receipts,
+  reports,
   requests,
   salesInbox,
+  setUp,
   subscribers,
   targets,
   uploads,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { endpoint } from '../api/endpoint.ts';
 import { created, id, named, noOutput, searchText, shortText } from '../api/fields.ts';
 import { pageOf, pageRequest } from '../api/paging.ts';
+import { deletion } from '../trash/endpoints.ts';
 import { phoneNumber } from './phoneNumber.ts';
 
 const READERS = ['client', 'operations', 'sales', 'accounts', 'management'] as const;
@@ -60,5 +61,15 @@ export const updateClient = endpoint({
   roles: WRITERS,
   topics: ['clients', 'episodes'],
   input: oneClient.extend(clientFields),
+  output: noOutput,
+});
+
+export const trashClient = endpoint({
+  method: 'POST',
+  path: '/clients/:id/trash',
+  summary: "Move a client with no money history to management's trash",
+  roles: WRITERS,
+  topics: ['clients', 'people', 'trash'],
+  input: deletion,
   output: noOutput,
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { endpoint } from '../api/endpoint.ts';
 import { flag, id, instant, noInput, noOutput, searchText, shortText } from '../api/fields.ts';
 import { pageOf, pageRequest } from '../api/paging.ts';
+import { deletion } from '../trash/endpoints.ts';
 import { episode, episodeSummary, stage, team } from './episode.ts';
 import { SEATS } from './stages.ts';
 
@@ -93,5 +94,15 @@ export const updateEpisode = endpoint({
     contractId: id.nullish(),
     team: seating.default({}),
   }),
+  output: noOutput,
+});
+
+export const trashEpisode = endpoint({
+  method: 'POST',
+  path: '/episodes/:id/trash',
+  summary: "Move an episode to management's trash",
+  roles: PLANNERS,
+  topics: ['episodes', 'trash'],
+  input: deletion,
   output: noOutput,
 });

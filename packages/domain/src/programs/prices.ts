@@ -22,6 +22,7 @@ export const priceProblem = z.object({
     'no_price',
     'not_a_number',
     'ambiguous_number',
+    'rounded_number',
     'too_precise',
     'out_of_range',
     'other_currency',

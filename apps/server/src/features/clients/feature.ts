@@ -5,6 +5,7 @@ import { route, writeRoute } from '../../http/route.ts';
 import { listClientNames } from './names.ts';
 import { getClient, listClients } from './readClients.ts';
 import { createClient, updateClient } from './saveClient.ts';
+import { trashClient, trashedClient } from './trashClient.ts';
 
 export const clients: Feature = {
   routes: [
@@ -13,5 +14,7 @@ export const clients: Feature = {
     route(endpoints.getClient, getClient),
     writeRoute(endpoints.createClient, createClient),
     writeRoute(endpoints.updateClient, updateClient),
+    writeRoute(endpoints.trashClient, trashClient),
   ],
+  trashKinds: [trashedClient],
 };

@@ -35,4 +35,7 @@ export function lockMoneyOf(tx: Tx, clientId: string): Promise<ClientRow> {
 export async function announceMoney(db: Database, clientId: string): Promise<void> {
   const audience = { ...audienceOfClient(clientId), userIds: await staffAssignedTo(db, clientId) };
   await announce(db, { topic: 'clientMoney', about: { clientId } }, audience);
+
+  // Marketing's reports total this money.
+  await announce(db, { topic: 'clientMoney' }, { roles: ['marketing'] });
 }

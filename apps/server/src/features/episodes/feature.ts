@@ -11,6 +11,7 @@ import { countEpisodes, getEpisode, listEpisodes } from './readEpisodes.ts';
 import { reportOverdueEpisodes } from './reportOverdueEpisodes.ts';
 import { deliverResults, resultsPurpose } from './results.ts';
 import { lastTeamOf } from './team.ts';
+import { trashEpisode, trashedEpisode } from './trashEpisode.ts';
 import { updateEpisode } from './updateEpisode.ts';
 
 export const episodes: Feature = {
@@ -32,7 +33,9 @@ export const episodes: Feature = {
     writeRoute(steps.stopPromotion, stopPromotion),
     writeRoute(steps.finishPromotion, finishPromotion),
     writeRoute(steps.deliverResults, deliverResults),
+    writeRoute(endpoints.trashEpisode, trashEpisode),
   ],
+  trashKinds: [trashedEpisode],
   jobs: [reportOverdueEpisodes],
   mediaPurposes: [resultsPurpose],
 };

@@ -42,7 +42,14 @@ export async function recordStageEvent(
 ): Promise<void> {
   await tx
     .insertInto('stageEvents')
-    .values({ episodeId: episode.id, stage: episode.stage, byId: actor.id, at: now, ...event })
+    .values({
+      episodeId: episode.id,
+      stage: episode.stage,
+      deadline: episode.dueAt,
+      byId: actor.id,
+      at: now,
+      ...event,
+    })
     .execute();
 }
 

@@ -13,7 +13,7 @@ import { lockVisibleClient } from '../clients/access.ts';
 import { clientsWorkedFor, staffAssignedTo } from '../clients/assigned.ts';
 import { digestPassword, sealPassword, unsealPassword } from './sealing.ts';
 
-const LOGGED_AS = { reveal: 'platform_password_revealed', copy: 'platform_password_copied' };
+const LOGGED_AS = { reveal: 'platform_password_revealed', copy: 'platform_password_copied' } as const;
 
 const refusal = defineRefusals({
   platform_account_listed: {

@@ -25,7 +25,7 @@ async function lockRequest(context: WriteContext, requestId: string): Promise<St
 async function setVerdict(
   context: WriteContext,
   requestId: string,
-  verdict: Verdict,
+  verdict: Extract<Verdict, 'approved' | 'rejected' | 'cancelled'>,
   note: string,
 ): Promise<void> {
   const request = await context.tx

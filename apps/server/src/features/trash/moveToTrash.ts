@@ -1,13 +1,17 @@
 import type { Bilingual } from '@studio/domain/language/language';
 import type { Bin, Deletion } from '@studio/domain/trash/endpoints';
+import type { AuditAction } from '../../audit/actions.ts';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
 import type { Database } from '../../database/connect.ts';
 import { announce } from '../../live/announce.ts';
 
+type NameBeforeTrashed<Action> = Action extends `${infer Name}_trashed` ? Name : never;
+
 /** One sort of record that can be deleted. The feature that owns it lists it in its `trashKinds`. */
 export interface TrashKind {
-  name: string;
+  /** The audit log must have wording for `name_trashed` and `name_restored`. */
+  name: NameBeforeTrashed<AuditAction>;
   label: Bilingual;
   /** 'accounts' for a money record. Management sees both bins. */
   bin: Bin;

@@ -3,7 +3,7 @@ import { strFromU8, type Unzipped } from 'fflate';
 import { SaxesParser } from 'saxes';
 
 const BUILT_IN_DOLLAR_FORMATS = ['5', '6', '7', '8', '42', '44'];
-const LETTERS_IN_ALPHABET = 26;
+const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 type Attributes = Record<string, string | undefined>;
 
@@ -53,10 +53,13 @@ function partOfSheet(parts: Unzipped, sheetName: string): Uint8Array | undefined
 
 /** 0 is "A", and 26 is "AA". */
 export function columnLetters(column: number): string {
-  const letter = String.fromCharCode('A'.charCodeAt(0) + (column % LETTERS_IN_ALPHABET));
-  return column < LETTERS_IN_ALPHABET
-    ? letter
-    : columnLetters(Math.floor(column / LETTERS_IN_ALPHABET) - 1) + letter;
+  const letter = ALPHABET.charAt(column % ALPHABET.length);
+  return column < ALPHABET.length ? letter : columnLetters(Math.floor(column / ALPHABET.length) - 1) + letter;
+}
+
+/** "A" gives 1, and "AA" 27. */
+export function columnCountTo(letters: string): number {
+  return [...letters].reduce((count, letter) => count * ALPHABET.length + ALPHABET.indexOf(letter) + 1, 0);
 }
 
 /**

@@ -98,6 +98,10 @@ export const ROW_FAULTS: Record<ProblemCause, Bilingual> = {
     en: 'The dot could mark thousands or cents. Write it like 1250 or 1.25.',
     ar: 'النقطة قد تعني الآلاف أو السنتات. اكتب السعر مثل 1250 أو 1.25',
   },
+  rounded_number: {
+    en: 'A price written with an E may have lost digits. Write it in full.',
+    ar: 'السعر المكتوب بالصيغة العلمية قد يكون فقد بعض أرقامه. اكتبه كاملاً.',
+  },
   too_precise: {
     en: 'Dinars have no decimals, and dollars two. Round the price, or name its currency.',
     ar: 'الدينار بلا كسور والدولار بمرتبتين عشريتين. قرّب السعر أو اذكر عملته.',

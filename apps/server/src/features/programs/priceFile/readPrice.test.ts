@@ -14,6 +14,7 @@ test.each([
   '١٬٢٥٠٬٠٠٠ د.ع',
   'د.ع.1,250,000',
   '1,250,000.00',
+  '１２５００００',
   '1250000 دينار عراقي',
 ])('%s is 1,250,000 dinars', (text) => {
   expect(readPrice(text)).toEqual(dinars(1_250_000));
@@ -42,6 +43,7 @@ test.each([
   ['15%', '', 'not_a_number'],
   ['1,25,000', '', 'not_a_number'],
   ['$1.250', '', 'ambiguous_number'],
+  ['1.25E+06', '', 'rounded_number'],
   ['12.50', '', 'too_precise'],
   ['-500', '', 'out_of_range'],
   ['(500)', '', 'out_of_range'],

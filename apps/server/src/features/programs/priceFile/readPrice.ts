@@ -10,6 +10,7 @@ const SPREADSHEET_PRECISION = 15;
 const FIGURE_AND_ITS_UNIT = /^(\D*)(\d(?:.*\d)?)(\D*)$/;
 const UNIT_CHARACTERS = /^[\p{L}\p{M}\p{Sc}\s.+]*$/u;
 const NEGATIVE = /^\D*[-−]|-$|^\(.*\)$/;
+const SCIENTIFIC = /\de[+-]?\d/i;
 const UNGROUPED = /^(?<whole>\d+)(?:[.,٫](?<fraction>\d+))?$/;
 /** One grouping mark throughout, and another mark before any decimals. */
 const GROUPED =
@@ -32,11 +33,12 @@ function figureOfNumber({ number, unit }: NumberCell): Figure | ProblemCause {
 }
 
 function figureOfText(typed: string): Figure | ProblemCause {
-  const text = normalizeTyped(typed)
+  const text = normalizeTyped(typed.normalize('NFKC'))
     .replace(/\s+/g, ' ')
     .replace(/(^|[\s$])\.(?=\d)/, '$1 0.')
     .trim();
   if (text === '') return 'no_price';
+  if (SCIENTIFIC.test(text)) return 'rounded_number';
 
   const [, before = '', digits = '', after = ''] = FIGURE_AND_ITS_UNIT.exec(text) ?? [];
   const { whole, fraction = '' } = (GROUPED.exec(digits) ?? UNGROUPED.exec(digits))?.groups ?? {};

@@ -40,6 +40,7 @@ describe('a CSV file', () => {
   test.each([
     ['its heading', 'name,Price (USD)\nReel,400'],
     ['an Arabic heading', 'الاسم,السعر بالدولار\nReel,400'],
+    ['a row under the headings', 'name,price\n,$\nReel,400'],
     ['a currency column', 'name,price,currency\nReel,400,usd'],
     ['a note above the table', 'All prices in USD\nname,price\nReel,400'],
   ])('takes the currency from %s', (_place, text) => {

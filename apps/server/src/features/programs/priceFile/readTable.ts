@@ -40,7 +40,13 @@ function quoted(cell: Cell | undefined): string {
   return textOf(cell).slice(0, QUOTED_LENGTH);
 }
 
-function layoutOf(headingRow: SheetRow, rowsAbove: SheetRow[]): Layout {
+/** A heading may go on in the row below it, with a unit such as "$" and no name beside it. */
+function unitIn(row: SheetRow | undefined, nameColumn: number, priceColumn: number): string {
+  const text = textOf(row?.cells[priceColumn]);
+  return textOf(row?.cells[nameColumn]) === '' && !/\p{N}/u.test(text) ? text : '';
+}
+
+function layoutOf(headingRow: SheetRow, rowsAbove: SheetRow[], rowBelow?: SheetRow): Layout {
   const { cells } = headingRow;
   const priceColumns = columnsHeaded('price', headingRow);
   if (priceColumns.length > 1) {
@@ -52,7 +58,7 @@ function layoutOf(headingRow: SheetRow, rowsAbove: SheetRow[]): Layout {
   const [nameColumn = ABSENT] = columnsHeaded('name', headingRow);
   const [currencyColumn = ABSENT] = columnsHeaded('currency', headingRow);
 
-  const heading = textOf(cells[priceColumn]);
+  const heading = `${textOf(cells[priceColumn])} ${unitIn(rowBelow, nameColumn, priceColumn)}`;
   const notes = rowsAbove.map((row) => NOTE_OF_UNIT.exec(lineOf(row))?.[1] ?? '').join(' ');
   if (SHORTENED.test(wordsOf(`${heading} ${notes}`).join(' '))) throw new UnreadableFile('shortened_prices');
 
@@ -91,7 +97,7 @@ export function readTable(sheets: Sheet[]): PriceTable {
   if (!sheet || !headingRow) throw whyNoTable(sheets);
 
   const start = sheet.rows.indexOf(headingRow);
-  const layout = layoutOf(headingRow, sheet.rows.slice(0, start));
+  const layout = layoutOf(headingRow, sheet.rows.slice(0, start), sheet.rows[start + 1]);
 
   // A list that was laid out for printing repeats its headings on every page.
   const headingLine = lineOf(headingRow);

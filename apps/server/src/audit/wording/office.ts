@@ -1,0 +1,18 @@
+export const OFFICE_ACTIONS = {
+  visitor_logged: { en: 'Visitor arrived', ar: 'تسجيل دخول زائر' },
+  visitor_renamed: { en: "Visitor's name corrected", ar: 'تصحيح اسم زائر' },
+  visitor_checked_out: { en: 'Visitor checked out', ar: 'تسجيل خروج زائر' },
+  visitor_check_out_undone: { en: "Visitor's check-out undone", ar: 'التراجع عن خروج زائر' },
+  guest_added: { en: 'Guest added', ar: 'إضافة ضيف' },
+  guest_changed: { en: 'Guest changed', ar: 'تعديل بيانات ضيف' },
+  guest_removed: { en: 'Guest removed', ar: 'إزالة ضيف' },
+  program_created: { en: 'Program added', ar: 'إضافة برنامج' },
+  program_changed: { en: 'Program changed', ar: 'تعديل برنامج' },
+  program_trashed: { en: 'Program deleted', ar: 'حذف برنامج' },
+  program_restored: { en: 'Program restored', ar: 'استعادة برنامج' },
+  price_file_confirmed: { en: 'Price file confirmed', ar: 'اعتماد ملف أسعار' },
+  campaign_created: { en: 'Campaign added', ar: 'إضافة حملة' },
+  campaign_changed: { en: 'Campaign changed', ar: 'تعديل حملة' },
+  campaign_trashed: { en: 'Campaign deleted', ar: 'حذف حملة' },
+  campaign_restored: { en: 'Campaign restored', ar: 'استعادة حملة' },
+};

@@ -1,0 +1,15 @@
+export const SETTINGS_ACTIONS = {
+  settings_changed: { en: 'Company settings changed', ar: 'تعديل إعدادات الشركة' },
+  department_created: { en: 'Department added', ar: 'إضافة قسم' },
+  department_renamed: { en: 'Department renamed', ar: 'تغيير اسم قسم' },
+  zone_saved: { en: 'Zone or shift saved', ar: 'حفظ موقع عمل أو دوام' },
+  zone_trashed: { en: 'Zone deleted', ar: 'حذف موقع عمل' },
+  zone_restored: { en: 'Zone restored', ar: 'استعادة موقع عمل' },
+  holiday_added: { en: 'Holiday added', ar: 'إضافة عطلة' },
+  holiday_removed: { en: 'Holiday removed', ar: 'إزالة عطلة' },
+  staff_policy_changed: { en: 'Attendance and pay settings changed', ar: 'تعديل إعدادات الحضور والرواتب' },
+  booking_settings_changed: { en: 'Booking settings changed', ar: 'تعديل إعدادات الحجز' },
+  sales_inbox_settings_changed: { en: 'Sales reminder changed', ar: 'تعديل تذكير المبيعات' },
+  question_template_saved: { en: 'Quick question saved', ar: 'حفظ سؤال سريع' },
+  question_template_removed: { en: 'Quick question removed', ar: 'إزالة سؤال سريع' },
+};

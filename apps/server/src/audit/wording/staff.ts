@@ -1,0 +1,18 @@
+export const STAFF_ACTIONS = {
+  employment_set: { en: 'Employment details changed', ar: 'تعديل بيانات التوظيف' },
+  attendance_entered: { en: 'Attendance entered by hand', ar: 'إدخال حضور يدوياً' },
+  attendance_ruled: { en: 'Lateness or absence decided', ar: 'البتّ في تأخير أو غياب' },
+  overtime_set: { en: 'Overtime set', ar: 'تحديد وقت إضافي' },
+  request_made: { en: 'Request made', ar: 'تقديم طلب' },
+  request_approved: { en: 'Request approved', ar: 'الموافقة على طلب' },
+  request_rejected: { en: 'Request rejected', ar: 'رفض طلب' },
+  request_cancelled: { en: 'Request cancelled', ar: 'إلغاء طلب' },
+  past_leave_entered: { en: 'Past leave entered', ar: 'إدخال إجازة سابقة' },
+  leave_balance_adjusted: { en: 'Leave balance adjusted', ar: 'تعديل رصيد الإجازات' },
+  protocol_task_created: { en: 'Protocol task created', ar: 'إنشاء مهمة بروتوكول' },
+  protocol_task_changed: { en: 'Protocol task changed', ar: 'تعديل مهمة بروتوكول' },
+  protocol_step_ticked: { en: 'Protocol step ticked', ar: 'إنجاز خطوة في مهمة بروتوكول' },
+  protocol_step_unticked: { en: 'Protocol step reopened', ar: 'إعادة فتح خطوة في مهمة بروتوكول' },
+  protocol_task_trashed: { en: 'Protocol task deleted', ar: 'حذف مهمة بروتوكول' },
+  protocol_task_restored: { en: 'Protocol task restored', ar: 'استعادة مهمة بروتوكول' },
+};

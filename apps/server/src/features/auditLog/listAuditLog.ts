@@ -1,0 +1,35 @@
+import type { InputOf } from '@studio/domain/api/endpoint';
+import type { Page } from '@studio/domain/api/paging';
+import type * as endpoints from '@studio/domain/auditLog/endpoints';
+import { money } from '@studio/domain/money/money';
+import { dayPeriod } from '@studio/domain/time/calendar';
+import { sql } from 'kysely';
+import { actionsIn, wordingOf } from '../../audit/actions.ts';
+import type { RequestContext } from '../../context.ts';
+import { fetchPage, mapPage } from '../../database/paging.ts';
+import { subjectName } from './subjectName.ts';
+
+export async function listAuditLog(
+  { db, language, timeZone }: RequestContext,
+  input: InputOf<typeof endpoints.listAuditLog>,
+): Promise<Page<endpoints.AuditEntry>> {
+  const { area, actorId, day } = input;
+
+  let query = db
+    .selectFrom('auditLog')
+    .leftJoin('users as actor', 'actor.id', 'auditLog.actorId')
+    .select(['auditLog.id', 'action', 'details', 'at', 'actor.name as actorName'])
+    .select([subjectName.as('subject'), sql<string | null>`details ->> 'reason'`.as('reason')]);
+  if (area) query = query.where('action', 'in', actionsIn(area));
+  if (actorId) query = query.where('actorId', '=', actorId);
+  if (day) {
+    const { from, until } = dayPeriod(day, timeZone);
+    query = query.where('at', '>=', from).where('at', '<', until);
+  }
+
+  return mapPage(await fetchPage(query, input, ['at', 'auditLog.id'], 'desc'), (row) => ({
+    ...row,
+    title: wordingOf(row.action)[language],
+    amount: money.safeParse(row.details).data ?? null,
+  }));
+}

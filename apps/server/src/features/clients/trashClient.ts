@@ -1,0 +1,94 @@
+import type { Deletion } from '@studio/domain/trash/endpoints';
+import { sql } from 'kysely';
+import type { WriteContext } from '../../context.ts';
+import type { Tx } from '../../database/connect.ts';
+import { defineRefusals } from '../../http/refusals.ts';
+import { announce } from '../../live/announce.ts';
+import { setLoginActive } from '../people/changeLogin.ts';
+import { loginsOfClient } from '../people/directory.ts';
+import { moveToTrash, type TrashKind } from '../trash/moveToTrash.ts';
+import { audienceOfClient, lockVisibleClient } from './access.ts';
+
+const refusal = defineRefusals({
+  has_money_history: {
+    en: 'A client who has had a contract, a receipt or a payment cannot be deleted.',
+    ar: 'لا يمكن حذف عميل له عقد أو وصل أو دفعة.',
+  },
+  has_work: {
+    en: "Delete the client's episodes and design tasks first.",
+    ar: 'احذف حلقات العميل ومهام التصميم الخاصة به أولاً.',
+  },
+  has_appointment: {
+    en: "Cancel the client's coming appointments first.",
+    ar: 'ألغِ مواعيد العميل القادمة أولاً.',
+  },
+  has_login: {
+    en: 'This client has a login, so only management can delete them.',
+    ar: 'لهذا العميل حساب دخول، فلا يحذفه إلا الإدارة.',
+  },
+});
+
+async function refuseIfInUse({ tx, now }: WriteContext, clientId: string): Promise<void> {
+  const theirs = sql`where client_id = ${clientId}`;
+
+  // Every receipt and payment belongs to a contract, and a voided contract is history too.
+  const { hasContract, hasWork, hasAppointment } = await tx
+    .selectNoFrom([
+      sql<boolean>`exists (select from contracts ${theirs})`.as('hasContract'),
+      sql<boolean>`exists (select from episodes ${theirs} and deleted_at is null)
+        or exists (select from design_tasks ${theirs} and deleted_at is null)`.as('hasWork'),
+      sql<boolean>`exists (select from appointments ${theirs} and status <> 'cancelled' and ends_at > ${now})`.as(
+        'hasAppointment',
+      ),
+    ])
+    .executeTakeFirstOrThrow();
+
+  if (hasContract) throw refusal('has_money_history');
+  if (hasWork) throw refusal('has_work');
+  if (hasAppointment) throw refusal('has_appointment');
+}
+
+/** The client's chats and sales thread go and come back with them. */
+async function announceClient(tx: Tx, clientId: string): Promise<void> {
+  for (const topic of ['clients', 'conversations', 'inbox'] as const) {
+    await announce(tx, { topic, about: { clientId } }, audienceOfClient(clientId));
+  }
+}
+
+export const trashedClient: TrashKind = {
+  name: 'client',
+  label: { en: 'Client', ar: 'عميل' },
+  bin: 'management',
+
+  async restore(context, id) {
+    const { tx } = context;
+    await tx.updateTable('clients').set({ deletedAt: null }).where('id', '=', id).execute();
+
+    const logins = await tx
+      .deleteFrom('trashedClientLogins')
+      .where('clientId', '=', id)
+      .returning('userId')
+      .execute();
+    for (const { userId } of logins) await setLoginActive(context, { userId, active: true });
+
+    await announceClient(tx, id);
+  },
+};
+
+export async function trashClient(context: WriteContext, deletion: Deletion): Promise<void> {
+  const { tx, actor, now } = context;
+  const { id: clientId, name } = await lockVisibleClient(tx, actor, deletion.id);
+  const logins = await loginsOfClient(tx, clientId);
+
+  await refuseIfInUse(context, clientId);
+  if (logins.length > 0 && actor.role !== 'management') throw refusal('has_login');
+
+  await tx.updateTable('clients').set({ deletedAt: now }).where('id', '=', clientId).execute();
+  for (const userId of logins) {
+    await setLoginActive(context, { userId, active: false });
+    await tx.insertInto('trashedClientLogins').values({ userId, clientId }).execute();
+  }
+
+  await moveToTrash(context, trashedClient, deletion, { en: name, ar: name });
+  await announceClient(tx, clientId);
+}
