@@ -1,5 +1,6 @@
-import { markConversationRead } from '@studio/domain/chat/messageEndpoints';
+import { listMessages, markConversationRead } from '@studio/domain/chat/messageEndpoints';
 import { addDirectChat, addHistory, inboxOf, say, textsIn } from '@studio/server/test/builders/chats';
+import { makeClip } from '@studio/server/test/clips';
 import { act, fireEvent, waitFor } from '@testing-library/react-native/pure';
 import { tokenize } from 'linkifyjs';
 import { AppState, Linking } from 'react-native';
@@ -112,6 +113,18 @@ test('a draft survives a restart', async () => {
   await openFromInbox(phone, /Draft/);
 
   await phone.screen.findByDisplayValue('Half a thought');
+});
+
+test('a chosen photo reaches the other person', async () => {
+  const { phone, omar, conversationId } = await openChatOf(1);
+  const photo = await makeClip({ encoding: '-frames:v 1', extension: 'png' });
+  phone.device.photos.pick.mockResolvedValueOnce([phone.device.files.add(photo)]);
+
+  await phone.tap('Choose photos');
+  await phone.screen.findByLabelText(/, Sent$/);
+
+  const { items } = await omar.call(listMessages, { conversationId });
+  expect(items[0]).toMatchObject({ type: 'image', media: expect.anything() });
 });
 
 test('a voice message that was recorded and sent plays with its progress', async () => {

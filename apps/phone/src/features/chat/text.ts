@@ -35,6 +35,7 @@ export const useText = defineText({
   photo: { en: 'Photo', ar: 'صورة' },
   edited: { en: 'edited', ar: 'معدّلة' },
   byEmail: { en: 'by email', ar: 'بالبريد' },
+  byUnverifiedEmail: { en: 'by email, sender unverified', ar: 'بالبريد، المرسل غير موثّق' },
   waiting: { en: 'Waiting to send', ar: 'بانتظار الإرسال' },
   sent: { en: 'Sent', ar: 'أُرسلت' },
   seen: { en: 'Seen', ar: 'شوهدت' },

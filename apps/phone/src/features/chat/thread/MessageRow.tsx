@@ -62,14 +62,14 @@ export const MessageRow = memo(function MessageRow({
   const isMine = message.senderId === useAccount().id;
   const hasOptions = body !== '' || (isMine && !deletedAt);
   const showOptions = hasOptions ? () => onLongPress(message) : undefined;
-  const wasEmailed = emailState === 'received' || emailState === 'sent';
 
   return (
     <Bubble
       isMine={isMine}
       footnote={format.line(
         !deletedAt && editedAt && t('edited'),
-        wasEmailed && t('byEmail'),
+        emailState === 'sent' && t('byEmail'),
+        emailState === 'received' && t('byUnverifiedEmail'),
         format.time(message.createdAt),
       )}
       progress={isMine ? progressOf(message, isSeen) : undefined}
