@@ -54,7 +54,7 @@ export async function startCompany(otherServices: Partial<Services> = {}) {
   await sql`call start_afresh()`.execute(db);
 
   const mediaFolder = await mkdtemp(path.join(tmpdir(), 'studio-test-'));
-  const services = { ...(await testServices(mediaFolder)), ...otherServices };
+  const services = Object.assign(await testServices(mediaFolder), otherServices);
   const queue = await new PgBoss({
     db: fromKysely(db.withoutPlugins()),
     migrate: false,

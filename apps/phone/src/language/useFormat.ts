@@ -55,6 +55,7 @@ export interface Format {
   month(month: Month): string;
   shortMonth(month: Month): string;
   money(money: Money): string;
+  dinars(amount: number): string;
   /** One total for each currency, side by side: "250,000 IQD + $40.00". */
   totals(totals: Money[]): string;
   /** In its largest whole unit: "40 min", "3 hours", "2 days". */
@@ -80,6 +81,7 @@ export function useFormat(): Format {
       month: (month) => formatMonth(month, language),
       shortMonth: (month) => formatShortMonth(month, language),
       money: (money) => formatMoney(money, language),
+      dinars: (amount) => formatMoney({ amount, currency: 'IQD' }, language),
       totals: (totals) =>
         (totals.length > 0 ? totals : [NO_MONEY]).map((total) => formatMoney(total, language)).join(' + '),
       line: (...parts) => parts.flatMap((part) => (part ? isolateIn(language, part) : [])).join(' · '),

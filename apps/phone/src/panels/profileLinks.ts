@@ -1,6 +1,9 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
+import { myAttendanceLink } from '../features/attendance/links.ts';
+import { salaryCardLink } from '../features/payroll/links.ts';
 import { platformAccountsLink } from '../features/platformAccounts/links.ts';
 import { myReceiptsLink } from '../features/receipts/links.ts';
+import { myRequestsLink } from '../features/requests/links.ts';
 import { myContractLink } from '../features/subscribers/links.ts';
 import type { Link } from '../navigation/links.ts';
 
@@ -17,4 +20,4 @@ export const CLIENT_PROFILE_LINKS: Link[] = [
   passwordLink,
 ];
 
-export const STAFF_PROFILE_LINKS: Link[] = [passwordLink];
+export const STAFF_PROFILE_LINKS: Link[] = [salaryCardLink, myAttendanceLink, myRequestsLink, passwordLink];

@@ -9,14 +9,12 @@ import { keepPayment, quoteFor } from '@studio/server/features/payments/startPay
 import { issueReceipt } from '@studio/server/features/receipts/issueReceipt';
 import { trashReceipt } from '@studio/server/features/receipts/trashReceipt';
 import type { Demo } from './demo.ts';
+import { dinars, dollars } from './money.ts';
 
 type DemoClient = keyof Demo['clientIds'];
 
 const TERMS =
   'Filming at the studio or on the client’s premises in Baghdad. Each episode includes two rounds of edits. Promotion is paid separately.';
-
-const dinars = (amount: number): Money => ({ amount, currency: 'IQD' });
-const dollars = (whole: number): Money => ({ amount: whole * 100, currency: 'USD' });
 
 /** Loops and a flourish, which differ with the name. */
 function signatureOf(name: string): string {

@@ -1,6 +1,7 @@
 import { inZone, toInstant } from '@studio/domain/time/calendar';
 import { inTransaction, systemContext, type ChangeContext, type Runtime } from '@studio/server/context';
 import { seedAppointments } from './appointments.ts';
+import { seedAttendance } from './attendance.ts';
 import { seedCampaigns } from './campaigns.ts';
 import { seedClientDetails } from './clientDetails.ts';
 import { seedClientMoney } from './clientMoney.ts';
@@ -8,9 +9,11 @@ import { seedCompany } from './company.ts';
 import type { Demo } from './demo.ts';
 import { seedDesignTasks } from './designTasks.ts';
 import { seedEpisodes } from './episodes.ts';
+import { seedExpenses } from './expenses.ts';
 import { seedFrontOffice } from './frontOffice.ts';
 import { seedLeads } from './leads.ts';
 import { seedMessages } from './messages.ts';
+import { seedPay } from './pay.ts';
 import { seedPeople } from './people.ts';
 import { seedPrograms } from './programs.ts';
 import { seedProtocolTasks } from './protocolTasks.ts';
@@ -23,6 +26,9 @@ const PARTS: ((demo: Demo) => Promise<void>)[] = [
   seedClientDetails,
   seedMessages,
   seedLeads,
+  seedAttendance,
+  seedPay,
+  seedExpenses,
   seedAppointments,
   seedDesignTasks,
   seedPublisherDesk,

@@ -1,8 +1,14 @@
+import { attendanceLink } from '../../features/attendance/links.ts';
 import { clientsLink } from '../../features/clients/links.ts';
 import { dollarRatesLink } from '../../features/dollarRates/links.ts';
 import { TodaysRates } from '../../features/dollarRates/TodaysRates.tsx';
+import { expensesLink } from '../../features/expenses/links.ts';
+import { TotalExpensesCard } from '../../features/expenses/TotalExpensesCard.tsx';
 import { paymentsLink } from '../../features/payments/links.ts';
+import { disputesLink, payrollLink, salariesLink } from '../../features/payroll/links.ts';
+import { PayrollTasksCard } from '../../features/payroll/PayrollTasksCard.tsx';
 import { receiptsLink } from '../../features/receipts/links.ts';
+import { advancesLink, requestsLink } from '../../features/requests/links.ts';
 import { debtsLink, subscribersLink } from '../../features/subscribers/links.ts';
 import { IncomeCard } from '../../features/subscribers/moneyCards.tsx';
 import { accountsTrashLink } from '../../features/trash/links.ts';
@@ -10,15 +16,22 @@ import type { Panel } from '../panel.ts';
 
 export const accountsPanel: Panel = {
   lead: IncomeCard,
-  shortcuts: [receiptsLink, paymentsLink, debtsLink, dollarRatesLink],
-  cards: [TodaysRates],
+  shortcuts: [expensesLink, receiptsLink, debtsLink, dollarRatesLink],
+  cards: [PayrollTasksCard, TotalExpensesCard, TodaysRates],
   tasks: {
     menu: [
+      {
+        title: { en: 'Staff pay', ar: 'رواتب الموظفين' },
+        links: [payrollLink, salariesLink, advancesLink, disputesLink, attendanceLink, requestsLink],
+      },
       {
         title: { en: 'Client money', ar: 'حسابات العملاء' },
         links: [receiptsLink, paymentsLink, debtsLink, subscribersLink, clientsLink],
       },
-      { title: { en: 'The books', ar: 'السجلات' }, links: [dollarRatesLink, accountsTrashLink] },
+      {
+        title: { en: 'The books', ar: 'السجلات' },
+        links: [expensesLink, dollarRatesLink, accountsTrashLink],
+      },
     ],
   },
 };

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { getAttendanceToday, type AttendanceTotals } from '@studio/domain/attendance/endpoints';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactElement } from 'react';
+import { useRead } from '../../api/queries.ts';
+import {
+  Badge,
+  Card,
+  IconTile,
+  Inline,
+  QueryView,
+  Row,
+  RowGroup,
+  Section,
+  Stack,
+  Text,
+} from '../../ui/index.ts';
+import { CountTile } from './CountTile.tsx';
+import { STATUS_TONES } from './DayRow.tsx';
+import { overtimeLink, settleLink } from './links.ts';
+import { useText } from './text.ts';
+
+const COUNTED = ['present', 'late', 'missing', 'leave'] as const;
+const WAITING = [
+  { matter: 'missing', title: 'missingDays', icon: UserX },
+  { matter: 'overtime', title: 'offeredOvertime', icon: overtimeLink.icon },
+] as const;
+
+function Headcount({ totals }: { totals: AttendanceTotals }): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const here = totals.present + totals.late;
+  const expected = here + totals.missing + totals.absent;
+
+  return (
+    <Card>
+      <Stack gap="none">
+        <Text variant="secondary" color="muted">
+          {t('today')}
+        </Text>
+        <Text variant="figure">{expected > 0 ? t('outOf', { here, expected }) : t('off')}</Text>
+      </Stack>
+      <Inline align="stretch">
+        {COUNTED.map((status) => (
+          <CountTile
+            key={status}
+            label={t(status)}
+            count={totals[status]}
+            tone={STATUS_TONES[status]}
+            onPress={() => navigation.navigate('Attendance', { status })}
+          />
+        ))}
+      </Inline>
+    </Card>
+  );
+}
+
+export function AttendanceTodayCard(): ReactElement {
+  return (
+    <QueryView query={useRead(getAttendanceToday, {})}>
+      {({ totals }) => <Headcount totals={totals} />}
+    </QueryView>
+  );
+}
+
+export function ToSettleCard(): ReactElement | null {
+  const t = useText();
+  const navigation = useNavigation();
+  const counts = useRead(getAttendanceToday, {}).data?.toSettle;
+  if (!counts) return null;
+
+  return (
+    <Section title={t(settleLink.label)}>
+      <RowGroup>
+        {WAITING.map(({ matter, title, icon }) => (
+          <Row
+            key={matter}
+            title={t(title)}
+            leading={<IconTile icon={icon} size={36} />}
+            trailing={
+              <Badge label={String(counts[matter])} tone={counts[matter] > 0 ? 'warning' : 'muted'} />
+            }
+            onPress={() => navigation.navigate('Settle', { matter })}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

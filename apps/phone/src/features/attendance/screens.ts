@@ -1,0 +1,11 @@
+import { AttendanceDayScreen } from './AttendanceDayScreen.tsx';
+import { AttendanceMonthScreen } from './AttendanceMonthScreen.tsx';
+import { AttendanceScreen } from './AttendanceScreen.tsx';
+import { SettleScreen } from './SettleScreen.tsx';
+
+export const attendanceScreens = {
+  Attendance: AttendanceScreen,
+  AttendanceDay: AttendanceDayScreen,
+  AttendanceMonth: AttendanceMonthScreen,
+  Settle: SettleScreen,
+};

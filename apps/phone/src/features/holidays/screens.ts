@@ -1,0 +1,3 @@
+import { HolidaysScreen } from './HolidaysScreen.tsx';
+
+export const holidayScreens = { Holidays: HolidaysScreen };
