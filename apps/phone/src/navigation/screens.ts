@@ -1,6 +1,7 @@
 import { ChangePasswordScreen } from '../accounts/ChangePasswordScreen.tsx';
 import { appointmentScreens } from '../features/appointments/screens.ts';
 import { attendanceScreens } from '../features/attendance/screens.ts';
+import { auditLogScreens } from '../features/auditLog/screens.ts';
 import { campaignScreens } from '../features/campaigns/screens.ts';
 import { chatScreens } from '../features/chat/screens.ts';
 import { clientScreens } from '../features/clients/screens.ts';
@@ -15,6 +16,7 @@ import { holidayScreens } from '../features/holidays/screens.ts';
 import { hospitalityScreens } from '../features/hospitality/screens.ts';
 import { noteScreens } from '../features/notes/screens.ts';
 import { notificationScreens } from '../features/notifications/screens.ts';
+import { otherRoleScreens } from '../features/otherRoles/screens.ts';
 import { paymentScreens } from '../features/payments/screens.ts';
 import { payrollScreens } from '../features/payroll/screens.ts';
 import { peopleScreens } from '../features/people/screens.ts';
@@ -23,6 +25,7 @@ import { programScreens } from '../features/programs/screens.ts';
 import { protocolTaskScreens } from '../features/protocolTasks/screens.ts';
 import { quickQuestionScreens } from '../features/quickQuestions/screens.ts';
 import { receiptScreens } from '../features/receipts/screens.ts';
+import { reportScreens } from '../features/reports/screens.ts';
 import { requestScreens } from '../features/requests/screens.ts';
 import { salesInboxScreens } from '../features/salesInbox/screens.ts';
 import { subscriberScreens } from '../features/subscribers/screens.ts';
@@ -40,6 +43,7 @@ export const screens = {
   ChangePassword: ChangePasswordScreen,
   ...appointmentScreens,
   ...attendanceScreens,
+  ...auditLogScreens,
   ...campaignScreens,
   ...chatScreens,
   ...clientScreens,
@@ -54,6 +58,7 @@ export const screens = {
   ...hospitalityScreens,
   ...noteScreens,
   ...notificationScreens,
+  ...otherRoleScreens,
   ...paymentScreens,
   ...payrollScreens,
   ...peopleScreens,
@@ -62,6 +67,7 @@ export const screens = {
   ...protocolTaskScreens,
   ...quickQuestionScreens,
   ...receiptScreens,
+  ...reportScreens,
   ...requestScreens,
   ...salesInboxScreens,
   ...subscriberScreens,

@@ -1,23 +1,23 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAccount } from '../accounts/hooks.ts';
 import { MyProtocolTasks } from '../features/protocolTasks/MyProtocolTasks.tsx';
 import { LinkChips, LinkMenu } from '../navigation/LinkMenu.tsx';
 import { Screen, Section, space } from '../ui/index.ts';
+import { usePanelRole } from './panelRole.ts';
 import { PANELS } from './panels.ts';
 import { useText } from './text.ts';
 
-export function TasksTab(): ReactElement {
+export function PanelTasks({ title, above }: { title?: string; above?: ReactNode }): ReactElement {
   const t = useText();
-  const { tasks } = PANELS[useAccount().role];
+  const { tasks } = PANELS[usePanelRole()];
 
   if ('menu' in tasks) {
     return (
-      <Screen>
-        <MyProtocolTasks />
-        {tasks.menu.map(({ title, links }) => (
-          <Section key={title.en} title={t(title)}>
-            <LinkMenu links={links} />
+      <Screen title={title}>
+        {above}
+        {tasks.menu.map((group) => (
+          <Section key={group.title.en} title={t(group.title)}>
+            <LinkMenu links={group.links} />
           </Section>
         ))}
       </Screen>
@@ -25,10 +25,8 @@ export function TasksTab(): ReactElement {
   }
 
   return (
-    <Screen holdsList>
-      <View style={{ paddingHorizontal: space.lg }}>
-        <MyProtocolTasks />
-      </View>
+    <Screen holdsList title={title}>
+      <View style={{ paddingHorizontal: space.lg }}>{above}</View>
       {tasks.links.length > 0 && (
         <View style={{ paddingHorizontal: space.lg, paddingVertical: space.xs }}>
           <LinkChips links={tasks.links} />
@@ -37,4 +35,8 @@ export function TasksTab(): ReactElement {
       <tasks.list />
     </Screen>
   );
+}
+
+export function TasksTab(): ReactElement {
+  return <PanelTasks above={<MyProtocolTasks />} />;
 }

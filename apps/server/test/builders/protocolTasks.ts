@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import type { StaffRole } from '@studio/domain/people/roles';
 import {
   createProtocolTask,
   getProtocolTask,
   tickProtocolStep,
 } from '@studio/domain/protocolTasks/endpoints';
-import type { StaffRole } from '@studio/domain/people/roles';
 import { addTime } from '@studio/domain/time/calendar';
 import type { Company } from '../startCompany.ts';
 

@@ -1,8 +1,9 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { getClient, updateClient, type Client } from '@studio/domain/clients/endpoints';
+import { getClient, trashClient, updateClient, type Client } from '@studio/domain/clients/endpoints';
 import { formatPhoneNumber } from '@studio/domain/clients/phoneNumber';
 import { createEpisodes } from '@studio/domain/episodes/endpoints';
 import { listPlatformAccounts } from '@studio/domain/platformAccounts/endpoints';
+import { getClientJourney } from '@studio/domain/reports/endpoints';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
@@ -16,7 +17,9 @@ import { ClientEpisodes } from '../episodes/ClientEpisodes.tsx';
 import { NotesSection } from '../notes/NotesSection.tsx';
 import { platformAccountsLink } from '../platformAccounts/links.ts';
 import { receiptsOfClientLink } from '../receipts/links.ts';
+import { journeyOfClientLink } from '../reports/links.ts';
 import { SubscriptionDetails } from '../subscribers/SubscriptionDetails.tsx';
+import { TrashButton } from '../trash/TrashButton.tsx';
 import { useText } from './text.ts';
 
 function ContactCard({ client: { phone, email, salesperson } }: { client: Client }): ReactElement {
@@ -43,10 +46,15 @@ export function ClientScreen({ route }: StaticScreenProps<{ clientId: string }>)
   const mayEdit = useMayCall(updateClient);
   const mayPlanEpisodes = useMayCall(createEpisodes);
   const maySeeAccounts = useMayCall(listPlatformAccounts);
+  const maySeeJourney = useMayCall(getClientJourney);
   const query = useRead(getClient, route.params);
 
   const { clientId } = route.params;
-  const links = [receiptsOfClientLink(clientId), ...(maySeeAccounts ? [platformAccountsLink(clientId)] : [])];
+  const links = [
+    receiptsOfClientLink(clientId),
+    ...(maySeeAccounts ? [platformAccountsLink(clientId)] : []),
+    ...(maySeeJourney ? [journeyOfClientLink(clientId)] : []),
+  ];
 
   return (
     <Screen
@@ -71,6 +79,13 @@ export function ClientScreen({ route }: StaticScreenProps<{ clientId: string }>)
             <ClientChats clientId={clientId} />
             <NotesSection clientId={clientId} />
             {mayPlanEpisodes && <ClientEpisodes client={client} />}
+            <TrashButton
+              endpoint={trashClient}
+              id={clientId}
+              label={t('deleteClient')}
+              consequence={t('deleteClientHint')}
+              onTrashed={navigation.goBack}
+            />
           </>
         )}
       </QueryView>

@@ -8,4 +8,9 @@ export const useText = defineText({
   email: { en: 'Email', ar: 'البريد الإلكتروني' },
   salesperson: { en: 'Salesperson', ar: 'مسؤول المبيعات' },
   call: { en: 'Call', ar: 'اتصال' },
+  deleteClient: { en: 'Delete client', ar: 'حذف العميل' },
+  deleteClientHint: {
+    en: 'Their login stops working. A client who has ever had a contract cannot be deleted.',
+    ar: 'سيتوقف حساب دخوله. لا يمكن حذف عميل سبق أن وقّع عقداً.',
+  },
 });

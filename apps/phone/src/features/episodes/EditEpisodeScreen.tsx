@@ -1,19 +1,23 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { updateEpisode } from '@studio/domain/episodes/endpoints';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { trashEpisode, updateEpisode } from '@studio/domain/episodes/endpoints';
 import type { Episode } from '@studio/domain/episodes/episode';
 import { SEATS, STAGE_NAMES } from '@studio/domain/episodes/stages';
 import { ROLE_NAMES } from '@studio/domain/people/roles';
 import type { ReactElement } from 'react';
 import { useCall } from '../../api/queries.ts';
 import { DateTimeField, FormScreen, TextField, useSavingForm } from '../../forms/index.ts';
+import { useStack } from '../../navigation/useStack.ts';
 import { Section } from '../../ui/index.ts';
 import { ContractField } from '../contracts/ContractField.tsx';
 import { StaffField } from '../people/StaffField.tsx';
+import { TrashButton } from '../trash/TrashButton.tsx';
 import { useText } from './text.ts';
+
+const THE_FORM_AND_ITS_EPISODE = 2;
 
 export function EditEpisodeScreen({ route }: StaticScreenProps<{ episode: Episode }>): ReactElement {
   const t = useText();
-  const navigation = useNavigation();
+  const stack = useStack();
   const update = useCall(updateEpisode);
   const { id, clientId, contractId, title, dueAt, stage, team, completedAt } = route.params.episode;
 
@@ -28,7 +32,7 @@ export function EditEpisodeScreen({ route }: StaticScreenProps<{ episode: Episod
     },
     // An untouched deadline is left out, since the episode may have entered another stage meanwhile.
     save: (values) => update({ ...values, dueAt: values.dueAt === dueAt ? undefined : values.dueAt }),
-    onSaved: navigation.goBack,
+    onSaved: stack.goBack,
   });
   const { control } = form;
 
@@ -56,6 +60,7 @@ export function EditEpisodeScreen({ route }: StaticScreenProps<{ episode: Episod
           />
         ))}
       </Section>
+      <TrashButton endpoint={trashEpisode} id={id} onTrashed={() => stack.pop(THE_FORM_AND_ITS_EPISODE)} />
     </FormScreen>
   );
 }

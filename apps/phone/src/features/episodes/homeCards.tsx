@@ -3,9 +3,9 @@ import { listEpisodes } from '@studio/domain/episodes/endpoints';
 import type { EpisodeSummary } from '@studio/domain/episodes/episode';
 import { STAGE_NAMES } from '@studio/domain/episodes/stages';
 import type { ReactElement } from 'react';
-import { useAccount } from '../../accounts/hooks.ts';
 import { useRead } from '../../api/queries.ts';
 import { useFormat } from '../../language/useFormat.ts';
+import { usePanelRole } from '../../panels/panelRole.ts';
 import { Button, Card, EmptyState, Inline, QueryView, RowGroup, Stack, Text } from '../../ui/index.ts';
 import { SocialLinks } from '../platformAccounts/SocialLinks.tsx';
 import { Deadline } from './Deadline.tsx';
@@ -42,7 +42,7 @@ function UpNext({ episode }: { episode: EpisodeSummary }): ReactElement {
 
 export function NextEpisodeCard(): ReactElement {
   const t = useText();
-  const stage = firstStageOf(useAccount().role);
+  const stage = firstStageOf(usePanelRole());
   const query = useRead(listEpisodes, { stage, limit: 1 });
 
   const allClear = (

@@ -42,13 +42,11 @@ export const useText = defineText({
   reminderNote: { en: 'Note', ar: 'ملاحظة' },
   cancelReminder: { en: 'Cancel the reminder', ar: 'إلغاء التذكير' },
 
-  responseTimes: { en: 'Response times', ar: 'سرعة الرد' },
   waitingNow: { en: 'Waiting now', ar: 'ينتظرون الآن' },
   typicalReply: { en: 'Typical reply', ar: 'مدة الرد المعتادة' },
   slowestReply: { en: 'Slowest', ar: 'أبطأ رد' },
   lastWeek: { en: '7 days', ar: '7 أيام' },
   lastMonth: { en: '30 days', ar: '30 يوماً' },
-  overLastWeek: { en: 'Sales, over the last 7 days', ar: 'المبيعات، خلال آخر 7 أيام' },
   noReplies: { en: 'No replies', ar: 'لا ردود' },
   replies: {
     en: { one: '1 reply', other: '{{count}} replies' },

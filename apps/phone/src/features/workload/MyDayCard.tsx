@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { getWorkload } from '@studio/domain/workload/endpoints';
 import type { ReactElement } from 'react';
 import { useToday } from '../../accounts/clock.ts';
+import { useAccount } from '../../accounts/hooks.ts';
 import { useRead } from '../../api/queries.ts';
 import { Card, Inline, QueryView, Stack, Text } from '../../ui/index.ts';
 import { workloadLink } from './links.ts';
@@ -28,15 +29,17 @@ function Count({
   );
 }
 
-/** For an editor, whose workload holds only themselves. */
+/** It shows nothing to a manager who is looking at the editors' panel. */
 export function MyDayCard(): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const query = useRead(getWorkload, { day: useToday() });
+  const { id } = useAccount();
+  const mine = query.data?.editors.find((editor) => editor.id === id);
 
   return (
     <QueryView query={query} skeletonRows={1}>
-      {({ editors: [mine] }) =>
+      {() =>
         mine && (
           <Card onPress={() => workloadLink.open(navigation)}>
             <Inline align="flex-start">

@@ -8,6 +8,7 @@ import { paymentsLink } from '../../features/payments/links.ts';
 import { disputesLink, payrollLink, salariesLink } from '../../features/payroll/links.ts';
 import { PayrollTasksCard } from '../../features/payroll/PayrollTasksCard.tsx';
 import { receiptsLink } from '../../features/receipts/links.ts';
+import { reportLinks } from '../../features/reports/links.ts';
 import { advancesLink, requestsLink } from '../../features/requests/links.ts';
 import { debtsLink, subscribersLink } from '../../features/subscribers/links.ts';
 import { IncomeCard } from '../../features/subscribers/moneyCards.tsx';
@@ -30,7 +31,7 @@ export const accountsPanel: Panel = {
       },
       {
         title: { en: 'The books', ar: 'السجلات' },
-        links: [expensesLink, dollarRatesLink, accountsTrashLink],
+        links: [expensesLink, dollarRatesLink, reportLinks.money, accountsTrashLink],
       },
     ],
   },

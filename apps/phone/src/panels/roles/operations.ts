@@ -12,8 +12,10 @@ import { OverdueEpisodes } from '../../features/episodes/homeCards.tsx';
 import { episodesLink, newEpisodeLink } from '../../features/episodes/links.ts';
 import { ProductionCard } from '../../features/episodes/ProductionCard.tsx';
 import { hospitalityLink } from '../../features/hospitality/links.ts';
+import { programsLink } from '../../features/programs/links.ts';
 import { openQuestionsLink, questionTemplatesLink } from '../../features/quickQuestions/links.ts';
 import { receiptsLink } from '../../features/receipts/links.ts';
+import { clientJourneysLink, reportLinks, reportsLink } from '../../features/reports/links.ts';
 import { ExpiringSubscribers } from '../../features/subscribers/homeCards.tsx';
 import { subscribersLink } from '../../features/subscribers/links.ts';
 import { targetsLink } from '../../features/targets/links.ts';
@@ -35,9 +37,16 @@ export const operationsPanel: Panel = {
         title: { en: 'Bookings', ar: 'الحجوزات' },
         links: [bookingRequestsLink, postponementBoardLink, agendaLink, appointmentsLink],
       },
-      { title: { en: 'Clients', ar: 'العملاء' }, links: [clientsLink, subscribersLink, receiptsLink] },
+      {
+        title: { en: 'Clients', ar: 'العملاء' },
+        links: [clientsLink, subscribersLink, receiptsLink, programsLink],
+      },
       { title: { en: 'Messages', ar: 'الرسائل' }, links: [openQuestionsLink, questionTemplatesLink] },
       { title: { en: 'Front office', ar: 'الاستقبال' }, links: [visitorsLink, hospitalityLink] },
+      {
+        title: reportsLink.label,
+        links: [reportLinks.production, reportLinks.subscribers, clientJourneysLink],
+      },
     ],
   },
 };

@@ -1,6 +1,8 @@
 import { appointmentsLink } from '../../features/appointments/links.ts';
+import { campaignsLink } from '../../features/campaigns/links.ts';
 import { clientsLink } from '../../features/clients/links.ts';
 import { paymentsLink } from '../../features/payments/links.ts';
+import { programsLink } from '../../features/programs/links.ts';
 import { newReceiptLink, receiptsLink } from '../../features/receipts/links.ts';
 import { UnansweredLeadsCard } from '../../features/salesInbox/homeCards.tsx';
 import { followUpsLink, newLeadLink, salesInboxLink } from '../../features/salesInbox/links.ts';
@@ -17,7 +19,10 @@ export const salesPanel: Panel = {
   cards: [TodaysVisitorsCard, IncomeCard, ExpiringSubscribers],
   tasks: {
     menu: [
-      { title: { en: 'Leads', ar: 'العملاء المحتملون' }, links: [salesInboxLink, followUpsLink] },
+      {
+        title: { en: 'Leads', ar: 'العملاء المحتملون' },
+        links: [salesInboxLink, followUpsLink, programsLink, campaignsLink],
+      },
       {
         title: { en: 'Client money', ar: 'حسابات العملاء' },
         links: [renewalsLink, debtsLink, receiptsLink, paymentsLink, subscribersLink, clientsLink],

@@ -1,0 +1,3 @@
+import { AuditLogScreen } from './AuditLogScreen.tsx';
+
+export const auditLogScreens = { AuditLog: AuditLogScreen };

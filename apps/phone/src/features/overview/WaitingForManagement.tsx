@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { DecisionsWaiting } from '../requests/DecisionsWaiting.tsx';
+import { SetUpChecklist } from '../setUp/SetUpChecklist.tsx';
+
+export function WaitingForManagement(): ReactElement {
+  return (
+    <>
+      <SetUpChecklist />
+      <DecisionsWaiting />
+    </>
+  );
+}
