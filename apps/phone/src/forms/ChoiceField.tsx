@@ -20,7 +20,12 @@ function Chips({
   return (
     <Inline wrap>
       {choices.map(({ value, label }) => (
-        <Chip key={label} label={label} isSelected={chosen.includes(value)} onPress={() => onPress(value)} />
+        <Chip
+          key={String(value)}
+          label={label}
+          isSelected={chosen.includes(value)}
+          onPress={() => onPress(value)}
+        />
       ))}
     </Inline>
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { MAX_PAGE_SIZE } from '@studio/domain/api/paging';
 import type { DesignTaskSummary } from '@studio/domain/designTasks/designTask';
 import { listDesignTasks } from '@studio/domain/designTasks/endpoints';
@@ -7,8 +8,9 @@ import type { ReactElement } from 'react';
 import { useToday } from '../../accounts/clock.ts';
 import { useAccount } from '../../accounts/hooks.ts';
 import { useRead } from '../../api/queries.ts';
-import { IconTile, QueryView, Row, RowGroup, Section } from '../../ui/index.ts';
+import { IconTile, QueryView, Row, RowGroup, Section, useCommonText } from '../../ui/index.ts';
 import { DesignTaskRow } from './DesignTaskRow.tsx';
+import { designTasksLink } from './links.ts';
 import { useText } from './text.ts';
 
 const ROWS_SHOWN = 5;
@@ -21,9 +23,15 @@ interface OpenTasksProps {
 
 /** Every section of the designer's Home is cut from the same read. */
 function OpenTasks({ title, emptyTitle, isShown }: OpenTasksProps): ReactElement {
+  const common = useCommonText();
+  const navigation = useNavigation();
+  const query = useRead(listDesignTasks, { view: 'open', limit: MAX_PAGE_SIZE });
+  const hasMore = (query.data?.items ?? []).filter(isShown).length > ROWS_SHOWN;
+  const seeAll = { label: common('seeAll'), onPress: () => designTasksLink.open(navigation) };
+
   return (
-    <Section title={title}>
-      <QueryView query={useRead(listDesignTasks, { view: 'open', limit: MAX_PAGE_SIZE })} skeletonRows={1}>
+    <Section title={title} action={hasMore ? seeAll : undefined}>
+      <QueryView query={query} skeletonRows={1}>
         {({ items }) => (
           <RowGroup>
             {items
