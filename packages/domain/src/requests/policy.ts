@@ -31,12 +31,12 @@ export interface LeaveInYear {
 
 function explainLeave({ year, asked, balance }: LeaveInYear): Bilingual {
   const en = `${asked} working ${asked === 1 ? 'day' : 'days'} from a ${year} balance of ${balance}`;
-  const ar = `أيام العمل المطلوبة: ${asked}، ورصيد ${year}: ${balance}.`;
+  const ar = `أيام العمل المطلوبة: ${asked}، ورصيد سنة ${year} هو ${balance}.`;
 
   return asked <= balance
     ? { en: `${en} leaves ${balance - asked}.`, ar: `${ar} المتبقي بعدها: ${balance - asked}.` }
     : {
-        en: `${en}: ${asked - balance} would be unpaid.`,
+        en: `${en} would leave ${asked - balance} unpaid.`,
         ar: `${ar} ما سيكون بلا راتب: ${asked - balance}.`,
       };
 }

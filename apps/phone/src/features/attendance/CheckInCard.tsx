@@ -85,7 +85,7 @@ function NotCheckedIn({ shift }: { shift: MyShift }): ReactElement {
         <Lines title={t('myShift')} caption={isOnline ? caption : t('needsNetwork')} />
         {isOnline && (
           <Button
-            look={isFree ? 'secondary' : 'primary'}
+            look="secondary"
             label={hasFailed ? common('retry') : t('checkIn')}
             isBusy={isPending}
             onPress={checkIn}

@@ -32,10 +32,15 @@ export function PayLineRow({
   const [isOpen, setIsOpen] = useState(false);
   const { summary, details } = useExplanation(line, figures);
 
-  const amount = (
+  const color = colorOf(line);
+  const inCurrency = (amount: number): string => format.money({ ...figures.net, amount });
+  // A plus goes where the language and the currency put a minus.
+  const signed = color === 'success' ? inCurrency(-line.amount).replace('−', '+') : inCurrency(line.amount);
+
+  const trailing = (
     <Inline gap="xs">
-      <Text weight="semibold" color={colorOf(line)} maxScale={1.4}>
-        {format.money({ ...figures.net, amount: line.amount })}
+      <Text weight="semibold" color={color} maxScale={1.4}>
+        {signed}
       </Text>
       <Icon icon={isOpen ? ChevronUp : ChevronDown} color="outline" size={18} />
     </Inline>
@@ -43,7 +48,7 @@ export function PayLineRow({
 
   return (
     <>
-      <Row title={t(line.kind)} subtitle={summary} trailing={amount} onPress={() => setIsOpen(!isOpen)} />
+      <Row title={t(line.kind)} subtitle={summary} trailing={trailing} onPress={() => setIsOpen(!isOpen)} />
       {isOpen && (
         <View style={[styles.reason, { backgroundColor: colors.canvas }]}>
           {details.map((detail) => (

@@ -26,8 +26,8 @@ export const useLineText = defineText({
     ar: '{{percent}}% من {{collected}} دفعها العملاء هذا الشهر.',
   },
   enteredBy: { en: 'Entered by {{name}}', ar: 'بواسطة {{name}}' },
-  minutes: { en: '{{minutes}} min', ar: '{{minutes}} دقيقة' },
-  charged: { en: '{{minutes}} min charged', ar: 'المحتسب {{minutes}} دقيقة' },
+  minutes: { en: '{{minutes}} min', ar: '{{minutes}} د' },
+  charged: { en: '{{minutes}} min charged', ar: 'الدقائق المحتسبة: {{minutes}}' },
   warning: { en: 'Warning {{nth}} of {{most}}', ar: 'تنبيه {{nth}} من {{most}}' },
   minuteRate: {
     en: 'A minute is {{base}} ÷ {{workingDays}} working days ÷ {{shiftMinutes}} shift minutes.',
