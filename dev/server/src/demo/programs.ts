@@ -16,7 +16,7 @@ const STORIES: Story[] = [
     description: 'برنامج صباحي أسبوعي يستضيف أصحاب المشاريع.',
     file: {
       fileName: 'أسعار الرعاية.xlsx',
-      daysAgo: 2,
+      daysAgo: 18,
       currency: 'IQD',
       amounts: {
         'رعاية حلقة كاملة': 2_500_000,
@@ -32,7 +32,7 @@ const STORIES: Story[] = [
     description: 'Filming, editing and publishing, by subscription.',
     file: {
       fileName: 'reel-packages.csv',
-      daysAgo: 19,
+      daysAgo: 2,
       currency: 'USD',
       amounts: {
         'Four reels': 650_00,

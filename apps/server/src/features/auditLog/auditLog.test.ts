@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { listAuditLog } from '@studio/domain/auditLog/endpoints';
+import { addExpense, editExpense } from '@studio/domain/expenses/endpoints';
 import { trashProgram } from '@studio/domain/programs/endpoints';
 import { restoreFromTrash } from '@studio/domain/trash/endpoints';
 import { expect } from 'vitest';
-import { addSubscriber, dinars } from '../../../test/builders/clientMoney.ts';
+import { addSubscriber, dinars, openOffice } from '../../../test/builders/clientMoney.ts';
 import { addProgram } from '../../../test/builders/programs.ts';
 import { callerAt } from '../../../test/caller.ts';
 import { test } from '../../../test/companyTest.ts';
@@ -37,6 +39,19 @@ test('the money entries name their document and its amount', async ({ company })
   const { items } = await manager.call(listAuditLog, { area: 'money', limit: 1 });
 
   expect(items).toMatchObject([{ title: 'Receipt issued', subject: 'R-2027-0001', amount: dinars(250_000) }]);
+});
+
+test('a changed expense shows its new amount', async ({ company }) => {
+  const manager = await company.hire('management');
+  const { departmentId } = await openOffice(company);
+  const expense = { id: randomUUID(), departmentId, note: 'Lamps', spentOn: '2027-01-09' };
+  await manager.call(addExpense, { ...expense, spent: dinars(75_000) });
+
+  await manager.call(editExpense, { ...expense, spent: dinars(80_000) });
+
+  expect((await manager.call(listAuditLog, { limit: 1 })).items).toMatchObject([
+    { subject: 'Lamps', amount: dinars(80_000) },
+  ]);
 });
 
 test("the log can be narrowed to one person's actions", async ({ company }) => {

@@ -9,6 +9,11 @@ import type { RequestContext } from '../../context.ts';
 import { fetchPage, mapPage } from '../../database/paging.ts';
 import { subjectName } from './subjectName.ts';
 
+/** The `{ amount, currency }` in a money entry's details, wherever it stands. After a change it is the new one. */
+const amountMoved = sql`case when action = any(${actionsIn('money')}) then
+  jsonb_path_query_first(coalesce(details -> 'to', details), '$.** ? (exists(@.amount) && exists(@.currency))')
+end`;
+
 export async function listAuditLog(
   { db, language, timeZone }: RequestContext,
   input: InputOf<typeof endpoints.listAuditLog>,
@@ -18,8 +23,12 @@ export async function listAuditLog(
   let query = db
     .selectFrom('auditLog')
     .leftJoin('users as actor', 'actor.id', 'auditLog.actorId')
-    .select(['auditLog.id', 'action', 'details', 'at', 'actor.name as actorName'])
-    .select([subjectName.as('subject'), sql<string | null>`details ->> 'reason'`.as('reason')]);
+    .select(['auditLog.id', 'action', 'at', 'actor.name as actorName'])
+    .select([
+      subjectName.as('subject'),
+      amountMoved.as('amount'),
+      sql<string | null>`details ->> 'reason'`.as('reason'),
+    ]);
   if (area) query = query.where('action', 'in', actionsIn(area));
   if (actorId) query = query.where('actorId', '=', actorId);
   if (day) {
@@ -30,6 +39,6 @@ export async function listAuditLog(
   return mapPage(await fetchPage(query, input, ['at', 'auditLog.id'], 'desc'), (row) => ({
     ...row,
     title: wordingOf(row.action)[language],
-    amount: money.safeParse(row.details).data ?? null,
+    amount: money.safeParse(row.amount).data ?? null,
   }));
 }

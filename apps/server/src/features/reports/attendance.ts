@@ -27,6 +27,8 @@ export async function attendanceReport(scope: Scope): Promise<Report> {
       sql<number>`coalesce(sum(overtime_minutes), 0)`.as('overtimeMinutes'),
     ])
     .where('day', '<=', today)
+    // Someone who has not come yet today still may.
+    .where((where) => where('day', '<', today).or('status', '<>', 'missing'))
     .groupBy(['month', 'userId', 'name', 'status'])
     .execute();
 
