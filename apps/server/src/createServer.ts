@@ -4,6 +4,7 @@ import type { Runtime } from './context.ts';
 import { features } from './features/index.ts';
 import { trashRoutes } from './features/trash/routes.ts';
 import { answerErrors } from './http/errors.ts';
+import { finishRequestsOnClose } from './http/finishRequestsOnClose.ts';
 import { serveHealth } from './http/health.ts';
 import { serveOpenApi } from './http/openApi.ts';
 import { logRequests } from './http/requestLog.ts';
@@ -43,6 +44,7 @@ export async function createServer(runtime: Runtime, options: ServerOptions): Pr
   await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   answerErrors(app, runtime.log);
   logRequests(app, runtime.log);
+  finishRequestsOnClose(app);
 
   await serveLiveSockets(app, runtime, options.databaseUrl);
   serveHealth(app, runtime);

@@ -72,11 +72,15 @@ export function receiveUploads(
   });
 
   // Tus takes the upload's id from the end of the whole address, so it is given only the path that was checked.
-  function handOver(request: FastifyRequest, reply: FastifyReply, checkedPath: string): Promise<void> {
+  function handOver(request: FastifyRequest, reply: FastifyReply, checkedPath: string): void {
     request.raw.url = checkedPath;
     request.raw.setTimeout(SILENCE_LIMIT_MS);
     reply.hijack();
-    return tus.handle(request.raw, reply.raw);
+
+    // Not awaited, because it never settles once the phone has hung up.
+    tus
+      .handle(request.raw, reply.raw)
+      .catch((error) => runtime.log.warn({ err: error }, 'upload chunk failed'));
   }
 
   // Tus streams the body to the store itself.
@@ -88,7 +92,7 @@ export function receiveUploads(
     const target = validate(uploadTarget, readMetadata(headers['upload-metadata']), context.language);
 
     await beginUpload(context, purposeNamed(purposes, target.purpose), target, headers['upload-length']);
-    await handOver(request, reply, UPLOADS_PATH);
+    handOver(request, reply, UPLOADS_PATH);
   });
 
   app.route({
@@ -102,7 +106,7 @@ export function receiveUploads(
       if (!media || media.storedAt) throw notFound();
 
       await noteActivity(context, media);
-      await handOver(request, reply, `${UPLOADS_PATH}/${media.id}`);
+      handOver(request, reply, `${UPLOADS_PATH}/${media.id}`);
     },
   });
 }
