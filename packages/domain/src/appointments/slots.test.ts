@@ -11,7 +11,7 @@ const RULES: SlotRules = {
   slotMinutes: 120,
   slotTimes: ['09:00', '11:00', '13:00', '15:00'],
   noticeHours: 24,
-  calendar: { timeZone: 'Asia/Baghdad', weekdaysOff: [5], holidays: new Set() },
+  calendar: { timeZone: 'Asia/Baghdad', weekdaysOff: [5], formerWeeks: [], holidays: new Set() },
 };
 
 test('exactly 24 hours is enough notice', () => {

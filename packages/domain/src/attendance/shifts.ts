@@ -1,5 +1,6 @@
 import {
   addDays,
+  addTime,
   dayOf,
   inZone,
   minutesBetween,
@@ -10,6 +11,7 @@ import {
 import { instantAt, type TimeOfDay } from '../time/timeOfDay.ts';
 
 const EARLY_ARRIVAL_MINUTES = 120;
+export const CHECK_IN_OPENS_HOURS_BEFORE = 8;
 
 export interface ShiftHours {
   shiftStart: TimeOfDay;
@@ -44,6 +46,11 @@ export function shiftAt(now: Instant, hours: ShiftHours, timeZone: string): Shif
   if (minutesBetween(now, tomorrows.shiftStartsAt) <= EARLY_ARRIVAL_MINUTES) return tomorrows;
 
   return shiftOn(today, hours, timeZone);
+}
+
+/** Without this limit, someone leaving a night shift could check in for the next one. */
+export function earliestArrival({ shiftStartsAt }: Shift): Instant {
+  return addTime(shiftStartsAt, { hours: -CHECK_IN_OPENS_HOURS_BEFORE });
 }
 
 export function cutToMinute(instant: Instant): Instant {

@@ -20,3 +20,7 @@ export function isEmployedOn({ countsFrom, leftOn }: Employment, day: Day): bool
 export function isEmployedIn({ countsFrom, leftOn }: Employment, month: Month): boolean {
   return monthOf(countsFrom) <= month && (leftOn === null || month <= monthOf(leftOn));
 }
+
+export function hasLeftBy({ leftOn }: Employment, day: Day): boolean {
+  return leftOn !== null && leftOn < day;
+}

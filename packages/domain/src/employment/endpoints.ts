@@ -5,7 +5,7 @@ import { STAFF_ROLES } from '../people/roles.ts';
 import { HR_ROLES } from './employment.ts';
 
 const staffPolicy = z.object({
-  /** Attendance and pay count from this day. Without one they count from each person's joining. */
+  /** Attendance and pay count from this day. Without one they count from the month of the first login. */
   startDay: day.nullable(),
   /** A day of the next month. It is never the 1st, since payslips are issued the day before. */
   payday: z.int().min(2).max(28),
@@ -40,7 +40,7 @@ export const updateStaffPolicy = endpoint({
 export const getEmployment = endpoint({
   method: 'GET',
   path: '/employments/:userId',
-  summary: "Read a person's zone, and their first and last day",
+  summary: "Read a person's zone, their first day, and any last day that HR entered",
   roles: HR_ROLES,
   topics: ['attendance', 'company', 'people'],
   input: z.object({ userId: id }),

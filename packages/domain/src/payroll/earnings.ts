@@ -77,17 +77,10 @@ function absenceLine(facts: PayFacts, payMonth: PayMonth): PayLine | null {
   };
 }
 
-function unpaidLeaveLine(
-  facts: PayFacts,
-  { month, base, workingDays, weekdaysOff, leaveDays }: PayMonth,
-): PayLine | null {
+function unpaidLeaveLine(facts: PayFacts, { month, base, workingDays, leaveDays }: PayMonth): PayLine | null {
   const year = yearOf(month);
   const allowance = leaveAllowance(facts, leaveDays, year);
-  const unpaidInYear = unpaidLeaveDays(
-    facts.leaveTaken,
-    facts.workingDaysOfYear(year, weekdaysOff),
-    allowance,
-  );
+  const unpaidInYear = unpaidLeaveDays(facts.leaveTaken, facts.workingDaysOfYear(year), allowance);
 
   const days = unpaidInYear.filter((day) => countsIn(month, facts, day));
   if (days.length === 0) return null;

@@ -10,7 +10,6 @@ import type { AdjustmentKind, Figures } from './lines.ts';
 /** The settings that a payslip keeps from its issue, so that changing them later leaves it alone. */
 export const terms = z.object({
   rate: dollarRate.nullable(),
-  weekdaysOff: z.array(z.int()).readonly(),
   overtimePercent: z.int(),
   leaveDays: z.int(),
 });
@@ -66,7 +65,7 @@ export interface PayFacts extends Employment, LeaveRecord {
   issued: IssuedPayslip[];
   /** For a payslip that has not been issued. */
   todaysTerms: Terms;
-  workingDaysOfYear(year: number, weekdaysOff: readonly number[]): Day[];
+  workingDaysOfYear(year: number): Day[];
 }
 
 /** What one month's pay is measured by. */

@@ -27,7 +27,7 @@ const correctableKind = z.enum([
 export type CorrectableKind = z.infer<typeof correctableKind>;
 
 /** Each line holds the facts that explain it. `original` is the amount in the currency in which it arose. */
-const payLine = z.discriminatedUnion('kind', [
+export const payLine = z.discriminatedUnion('kind', [
   line.extend({ kind: z.literal('base'), daysEmployed: z.int() }),
   line.extend({ kind: z.literal('commission'), collected: z.array(money), basisPoints: z.int() }),
   line.extend({ kind: adjustmentKind, adjustmentId: id, reason: z.string(), authorName: z.string() }),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { day, id, instant, month, named } from '../api/fields.ts';
 import type { Bilingual } from '../language/language.ts';
 import type { Day } from '../time/calendar.ts';
-import { figures, type PayLine } from './lines.ts';
+import { figures, payLine, type PayLine } from './lines.ts';
 
 export type PayNoticeKind =
   | 'bonus'
@@ -43,6 +43,7 @@ export const payslip = named.extend({
   status,
   figures: figures.nullable(),
   holdReason: holdReason.nullable(),
+  addedAfterPayment: z.array(payLine),
 });
 export type Payslip = z.infer<typeof payslip>;
 

@@ -11,7 +11,7 @@ import { workOutPay } from './workOutPay.ts';
 const SEEDED = { seed: 2027, numRuns: 200 };
 const MONTHS = monthsFrom('2027-01', '2027-05');
 const WORKING_DAYS = daysIn(yearSpan(2027)).filter((day) => weekdayOf(day) !== 5);
-const TERMS = { rate: 1462_50, weekdaysOff: [5], overtimePercent: 150, leaveDays: 21 };
+const TERMS = { rate: 1462_50, overtimePercent: 150, leaveDays: 21 };
 
 const amount = fc.integer({ min: 1, max: 2_000_000 });
 const anyMonth = fc.record({

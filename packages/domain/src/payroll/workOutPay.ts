@@ -14,13 +14,14 @@ function payMonthOf(facts: PayFacts, month: Month, rateIfNone: DollarRate | null
   if (!salary) return undefined;
 
   const terms = facts.issued.find((payslip) => payslip.month === month)?.terms ?? facts.todaysTerms;
-  const workingDays = facts
-    .workingDaysOfYear(yearOf(month), terms.weekdaysOff)
-    .filter((day) => day.startsWith(month));
+  const workingDays = facts.workingDaysOfYear(yearOf(month)).filter((day) => day.startsWith(month));
   return { ...salary, ...terms, rate: terms.rate ?? rateIfNone, month, workingDays };
 }
 
-function involvesDollars(facts: PayFacts, month: Month): boolean {
+/** Only pay that involves dollars needs one. */
+function lacksRate(facts: PayFacts, { month, rate }: PayMonth): boolean {
+  if (rate !== null) return false;
+
   const salaries = facts.salaries.filter(({ fromMonth }) => fromMonth <= month).map(({ base }) => base);
   const paid = facts.issued.flatMap(({ figures }) => figures?.net ?? []);
 
@@ -70,11 +71,22 @@ export function workOutPay(facts: PayFacts, month: Month): Figures | HoldReason 
 
   const payMonth = payMonthOf(facts, month, facts.todaysTerms.rate);
   if (!payMonth) return 'no_salary';
+  if (lacksRate(facts, payMonth)) return 'no_rate';
 
   const { base, rate, workingDays } = payMonth;
-  if (rate === null && involvesDollars(facts, month)) return 'no_rate';
-
   const lines = linesOf(facts, payMonth, otherPayslips(facts, payMonth));
   const net = { amount: totalOf(lines), currency: base.currency };
   return { base, rate, workingDays: workingDays.length, lines, net, netDinars: amountIn('IQD', net, rate) };
+}
+
+/** The bonuses and deductions that were entered for a month after it was paid. A later payslip corrects for them. */
+export function linesAddedAfterPayment(facts: PayFacts, month: Month): PayLine[] {
+  const paid = facts.issued.find((payslip) => payslip.month === month)?.figures;
+  const payMonth = payMonthOf(facts, month, facts.todaysTerms.rate);
+  if (!paid || !payMonth || lacksRate(facts, payMonth)) return [];
+
+  const paidIds = paid.lines.flatMap((line) => ('adjustmentId' in line ? [line.adjustmentId] : []));
+  return earnedLines(facts, payMonth).filter(
+    (line) => 'adjustmentId' in line && !paidIds.includes(line.adjustmentId),
+  );
 }

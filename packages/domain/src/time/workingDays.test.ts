@@ -3,7 +3,12 @@ import { expect, test } from 'vitest';
 import { dayOf } from './calendar.ts';
 import { addWorkingDays, isWorkingDay } from './workingDays.ts';
 
-const calendar = { timeZone: 'Asia/Baghdad', weekdaysOff: [5], holidays: new Set(['2027-01-06']) };
+const calendar = {
+  timeZone: 'Asia/Baghdad',
+  weekdaysOff: [5],
+  formerWeeks: [],
+  holidays: new Set(['2027-01-06']),
+};
 const instants = fc
   .date({ min: new Date('2026-12-01'), max: new Date('2027-03-01'), noInvalidDate: true })
   .map((date) => date.toISOString());

@@ -4,11 +4,14 @@ export interface WorkCalendar {
   timeZone: string;
   /** Monday is 1 and Sunday is 7. */
   weekdaysOff: readonly number[];
+  /** The weekly days off as they were before each change, in date order. */
+  formerWeeks: { lastDay: Day; weekdaysOff: number[] }[];
   holidays: ReadonlySet<Day>;
 }
 
 export function isWorkingDay(day: Day, calendar: WorkCalendar): boolean {
-  return !calendar.weekdaysOff.includes(weekdayOf(day)) && !calendar.holidays.has(day);
+  const { weekdaysOff } = calendar.formerWeeks.find(({ lastDay }) => day <= lastDay) ?? calendar;
+  return !weekdaysOff.includes(weekdayOf(day)) && !calendar.holidays.has(day);
 }
 
 /** The same time of day, the given number of working days later. */

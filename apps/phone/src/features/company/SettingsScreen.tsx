@@ -64,7 +64,13 @@ function SettingsForm({
         hint={t('directorHint')}
       />
       <ChoiceField control={control} name="timeZone" label={t('timeZone')} choices={zones} />
-      <MultipleChoiceField control={control} name="weekdaysOff" label={t('daysOff')} choices={weekdays} />
+      <MultipleChoiceField
+        control={control}
+        name="weekdaysOff"
+        label={t('daysOff')}
+        hint={t('daysOffHint')}
+        choices={weekdays}
+      />
       <Section title={t('stageDays')}>
         {STAGES.map((stage) => (
           <NumberField

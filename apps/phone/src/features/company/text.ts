@@ -28,5 +28,6 @@ export const useText = defineText({
   },
   timeZone: { en: 'Time zone', ar: 'المنطقة الزمنية' },
   daysOff: { en: 'Weekly days off', ar: 'العطلة الأسبوعية' },
+  daysOffHint: { en: 'A change counts from today.', ar: 'يسري التغيير اعتباراً من اليوم.' },
   stageDays: { en: 'Working days for each stage', ar: 'أيام العمل لكل مرحلة' },
 });

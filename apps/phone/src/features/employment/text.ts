@@ -3,8 +3,8 @@ import { defineText } from '../../language/defineText.ts';
 export const useText = defineText({
   startDay: { en: 'Start date', ar: 'تاريخ بدء الاحتساب' },
   startDayHint: {
-    en: "Attendance and pay count from this day, or else from each person's joining. Choose a 1st to pay that month in full.",
-    ar: 'يُحتسب الحضور والراتب من هذا اليوم، وإلا فمن مباشرة كل موظف. اختر أول الشهر ليُصرف راتبه كاملاً.',
+    en: 'Attendance and pay count from this day, or else from the month the app was set up. Choose a 1st to pay that month in full.',
+    ar: 'يُحتسب الحضور والراتب من هذا اليوم، وإلا فمن شهر إعداد التطبيق. اختر أول الشهر ليُصرف راتبه كاملاً.',
   },
   payday: { en: 'Payday', ar: 'يوم صرف الرواتب' },
   paydayHint: {

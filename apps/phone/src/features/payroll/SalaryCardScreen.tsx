@@ -3,6 +3,7 @@ import type { OutputOf } from '@studio/domain/api/endpoint';
 import type { PersonMonth } from '@studio/domain/employment/endpoints';
 import { formatRate } from '@studio/domain/money/arithmetic';
 import { getSalaryCard } from '@studio/domain/payroll/endpoints';
+import type { Figures, PayLine } from '@studio/domain/payroll/lines';
 import { HOLD_EXPLANATIONS, type Payslip } from '@studio/domain/payroll/payslip';
 import { addAdjustment } from '@studio/domain/payroll/salaryEndpoints';
 import type { Day } from '@studio/domain/time/calendar';
@@ -70,19 +71,36 @@ function SalaryCard({ userId, month: firstMonth }: PersonMonth): ReactElement {
   const card = useRead(getSalaryCard, { userId, month });
   const otherName = isMine ? undefined : card.data?.payslip?.name;
 
+  function renderLines(lines: PayLine[], figures: Figures): ReactElement {
+    return (
+      <RowGroup key={month}>
+        {lines.map((line, position) => (
+          <PayLineRow
+            key={'adjustmentId' in line ? line.adjustmentId : line.kind + position}
+            line={line}
+            figures={figures}
+            mayEdit={mayEdit}
+          />
+        ))}
+      </RowGroup>
+    );
+  }
+
   function renderCard({ payslip, payday, disputes }: OutputOf<typeof getSalaryCard>): ReactElement {
     if (!payslip) return <EmptyState icon={salaryCardLink.icon} title={t('noPayslip')} />;
-    const { figures } = payslip;
+    const { figures, addedAfterPayment } = payslip;
 
     return (
       <>
         <NetCard payslip={payslip} payday={payday} />
-        {figures && (
-          <RowGroup key={month}>
-            {figures.lines.map((line, position) => (
-              <PayLineRow key={line.kind + position} line={line} figures={figures} mayEdit={mayEdit} />
-            ))}
-          </RowGroup>
+        {figures && renderLines(figures.lines, figures)}
+        {figures && addedAfterPayment.length > 0 && (
+          <Section title={t('addedAfterPayment')}>
+            <Text variant="secondary" color="muted">
+              {t('countedAsCorrection')}
+            </Text>
+            {renderLines(addedAfterPayment, figures)}
+          </Section>
         )}
         {mayEdit && <AccountsActions payslip={payslip} month={month} />}
         {disputes.length > 0 && (

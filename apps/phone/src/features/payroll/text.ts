@@ -13,6 +13,11 @@ export const useText = defineText({
     en: 'This month is paid, so it will be on the next payslip.',
     ar: 'صُرف هذا الشهر، فسيظهر في القسيمة التالية.',
   },
+  addedAfterPayment: { en: 'Added after payment', ar: 'أُضيف بعد الصرف' },
+  countedAsCorrection: {
+    en: 'These count on a later payslip, as a correction.',
+    ar: 'تُحتسب هذه البنود تسويةً في قسيمة لاحقة.',
+  },
   amount: { en: 'Amount', ar: 'المبلغ' },
   reason: { en: 'Reason', ar: 'السبب' },
   salary: { en: 'Salary', ar: 'الراتب الأساسي' },

@@ -22,12 +22,22 @@ function LoginFacts({ login }: { login: Login }): ReactElement {
   );
 }
 
-function AccessButtons({ login: { id: userId, name, active } }: { login: Login }): ReactElement {
+function AccessButtons({ login: { id: userId, name, role, active } }: { login: Login }): ReactElement {
   const t = useText();
   const navigation = useNavigation();
 
   if (!active)
-    return <WriteButton label={t('reactivate')} endpoint={setLoginActive} input={{ userId, active: true }} />;
+    return (
+      <WriteButton
+        label={t('reactivate')}
+        endpoint={setLoginActive}
+        input={{ userId, active: true }}
+        question={{
+          title: t('reactivateQuestion'),
+          message: role === 'client' ? undefined : t('reactivateConsequence'),
+        }}
+      />
+    );
 
   return (
     <>

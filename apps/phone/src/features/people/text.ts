@@ -29,6 +29,11 @@ export const useText = defineText({
     ar: 'سيُسجَّل الخروج فوراً، وتظهر الأعمال المفتوحة بلا مسؤول.',
   },
   reactivate: { en: 'Reactivate', ar: 'إعادة التفعيل' },
+  reactivateQuestion: { en: 'Reactivate this login?', ar: 'هل تعيد تفعيل هذا الحساب؟' },
+  reactivateConsequence: {
+    en: 'Their pay counts as if they had never left. For someone who is hired again, add a new login.',
+    ar: 'سيُحتسب الراتب كأن الموظف لم يترك العمل. من يُعيَّن من جديد يُضاف له حساب جديد.',
+  },
   oneUsePassword: { en: 'One-use password', ar: 'كلمة مرور مؤقتة' },
   handOver: {
     en: 'Pass this on now: it is not shown again. It works until {{time}}, and the app then asks them to choose their own.',

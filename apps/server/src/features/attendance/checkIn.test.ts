@@ -130,3 +130,11 @@ test('the assistant counts three warnings, then tells of the deduction', async (
     'These late minutes will be deducted',
   ]);
 });
+
+test('someone leaving a night shift cannot check in for the next', async ({ company }) => {
+  const { worker, changeZone, setClock } = await openStudio(company);
+  await changeZone(NIGHT_SHIFT);
+  setClock('2027-01-11', '06:05');
+
+  await expect(worker.call(checkIn, AT_THE_STUDIO)).rejects.toMatchObject({ code: 'too_early' });
+});

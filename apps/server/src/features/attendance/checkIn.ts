@@ -11,7 +11,7 @@ import { lockEmployee, readEmployee, type Employee } from '../employment/employe
 import { recordArrival } from './recordArrival.ts';
 import { refusal } from './refusals.ts';
 import { rollEntryOf } from './roll.ts';
-import { shiftHoursOf, workplacesFor } from './workplaces.ts';
+import { shiftHoursOf, shiftToCheckInFor, workplacesFor } from './workplaces.ts';
 
 const CHECK_OUT_WINDOW = { hours: 8 };
 
@@ -58,8 +58,7 @@ export async function getMyShift({
 
 export async function checkIn(context: WriteContext, position: Position): Promise<Judgement> {
   const { tx, actor, now, timeZone } = context;
-  const employee = await lockEmployee(tx, actor.id);
-  const shift = shiftAt(now, await shiftHoursOf(tx, employee), timeZone);
+  const shift = await shiftToCheckInFor(context, await lockEmployee(tx, actor.id));
 
   const workplaces = await workplacesFor(tx, actor.id, dayPeriod(shift.day, timeZone));
   if (workplaces.length === 0) throw refusal('no_zone');

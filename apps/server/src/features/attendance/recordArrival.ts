@@ -9,6 +9,8 @@ import { announceAbout } from '../employment/access.ts';
 import { dayText, tellAsAssistant } from '../employment/assistant.ts';
 import { roll } from './roll.ts';
 
+const WITHOUT_ABSENCE = sql<'excused' | null>`nullif(attendance.ruling, 'absent')`;
+
 interface Arrival {
   userId: string;
   at: Instant;
@@ -50,7 +52,7 @@ export async function tellOfLateness(
   });
 }
 
-/** One arrival counts a day: the first. It also lifts an absence that HR had confirmed. */
+/** One arrival counts a day: the first. One from before the shift's end also lifts an absence that HR had confirmed. */
 export async function recordArrival(
   context: ChangeContext,
   { userId, at, shift, ...whence }: Arrival,
@@ -58,6 +60,7 @@ export async function recordArrival(
   const { tx } = context;
   const checkedInAt = cutToMinute(at);
   const arrival = { ...shift, ...whence, checkedInAt, lateMinutes: minutesLate(checkedInAt, shift) };
+  const ruling = checkedInAt < shift.shiftEndsAt ? WITHOUT_ABSENCE : undefined;
 
   const recorded = await tx
     .insertInto('attendance')
@@ -65,7 +68,7 @@ export async function recordArrival(
     .onConflict((conflict) =>
       conflict
         .columns(['userId', 'day'])
-        .doUpdateSet({ ...arrival, ruling: sql`nullif(attendance.ruling, 'absent')` })
+        .doUpdateSet({ ...arrival, ruling })
         .where(sql<boolean>`attendance.checked_in_at is null or attendance.checked_in_at > ${checkedInAt}`),
     )
     .returning('id')

@@ -38,7 +38,10 @@ export function roll(span: Span): AliasedRawBuilder<RollEntry, 'roll'> {
     join (
       select day,
         day in (select day from holidays)
-          or extract(isodow from day) in (select unnest(weekdays_off) from company) as is_day_off
+          or extract(isodow from day) = any(coalesce(
+            (select weekdays_off from former_weeks where day <= last_day order by last_day limit 1),
+            (select weekdays_off from company)
+          )) as is_day_off
       from unnest(${daysIn(span)}::date[]) as day
     ) as days on days.day between counts_from and coalesce(left_on, 'infinity')
     left join attendance on attendance.user_id = employees.id and attendance.day = days.day

@@ -1,9 +1,15 @@
 import type { InputOf } from '@studio/domain/api/endpoint';
 import type * as endpoints from '@studio/domain/attendance/endpoints';
-import { minutesLate, nextTimeAt, shiftOn, type Shift } from '@studio/domain/attendance/shifts';
+import {
+  earliestArrival,
+  minutesLate,
+  nextTimeAt,
+  shiftOn,
+  type Shift,
+} from '@studio/domain/attendance/shifts';
 import { isEmployedOn } from '@studio/domain/employment/employment';
 import type { Bilingual } from '@studio/domain/language/language';
-import { addTime, dayOf, type Day } from '@studio/domain/time/calendar';
+import { dayOf, type Day } from '@studio/domain/time/calendar';
 import { sql } from 'kysely';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
@@ -15,9 +21,6 @@ import { tellOfLateness } from './recordArrival.ts';
 import { refusal } from './refusals.ts';
 import { rollEntryOf } from './roll.ts';
 import { shiftHoursOf } from './workplaces.ts';
-
-/** An arrival that HR enters is the first at that time of day from this long before the shift. */
-const EARLIEST_ARRIVAL = { hours: -8 };
 
 const CORRECTED = { en: 'Your attendance was corrected', ar: 'صُحّح سجلّ حضورك' };
 const RULING_TITLES: Record<endpoints.Ruling, Bilingual> = {
@@ -88,7 +91,7 @@ export async function enterTimes(
   const { userId, arrival, departure, reason } = input;
   const day = await openDay(context, userId, input.day);
 
-  const checkedInAt = nextTimeAt(arrival, addTime(day.shiftStartsAt, EARLIEST_ARRIVAL), timeZone);
+  const checkedInAt = nextTimeAt(arrival, earliestArrival(day), timeZone);
   const checkedOutAt = departure ? nextTimeAt(departure, checkedInAt, timeZone) : null;
   if ((checkedOutAt ?? checkedInAt) > now) throw refusal('day_not_reached');
 

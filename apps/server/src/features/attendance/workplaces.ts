@@ -1,6 +1,13 @@
 import type { Workplace } from '@studio/domain/attendance/judgePosition';
-import type { ShiftHours } from '@studio/domain/attendance/shifts';
+import {
+  CHECK_IN_OPENS_HOURS_BEFORE,
+  earliestArrival,
+  shiftAt,
+  type Shift,
+  type ShiftHours,
+} from '@studio/domain/attendance/shifts';
 import type { Period } from '@studio/domain/time/calendar';
+import type { WriteContext } from '../../context.ts';
 import type { Database } from '../../database/connect.ts';
 import { placesOfShoots } from '../appointments/places.ts';
 import type { Employee } from '../employment/employees.ts';
@@ -27,4 +34,14 @@ export function shiftHoursOf(db: Database, { zoneId }: Employee): Promise<ShiftH
     .select(['shiftStart', 'shiftEnd'])
     .where('id', '=', zoneId)
     .executeTakeFirstOrThrow(() => refusal('no_zone'));
+}
+
+export async function shiftToCheckInFor(
+  { tx, now, timeZone }: WriteContext,
+  employee: Employee,
+): Promise<Shift> {
+  const shift = shiftAt(now, await shiftHoursOf(tx, employee), timeZone);
+  if (now < earliestArrival(shift)) throw refusal('too_early', { hours: CHECK_IN_OPENS_HOURS_BEFORE });
+
+  return shift;
 }

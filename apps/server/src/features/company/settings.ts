@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { InputOf } from '@studio/domain/api/endpoint';
 import * as endpoints from '@studio/domain/company/endpoints';
 import { ALL_ROLES } from '@studio/domain/people/roles';
@@ -7,6 +8,7 @@ import { announce } from '../../live/announce.ts';
 import { linkToMedia } from '../../media/links.ts';
 import { requireOwnUpload } from '../../media/ownMedia.ts';
 import { holderOfRole, requireRole } from '../people/directory.ts';
+import { keepFormerWeek } from './workCalendar.ts';
 
 export async function getSettings(context: RequestContext): Promise<endpoints.CompanySettings> {
   const { stampId, stageDays, ...company } = await context.db
@@ -37,6 +39,8 @@ export async function updateSettings(
   if (input.stampId && input.stampId !== before.stampId)
     await requireOwnUpload(context, input.stampId, endpoints.STAMP_UPLOAD);
 
+  if (!isDeepStrictEqual(input.weekdaysOff, before.weekdaysOff))
+    await keepFormerWeek(context, before.weekdaysOff);
   await tx
     .updateTable('company')
     .set({ ...input, stageDays: JSON.stringify(input.stageDays) })

@@ -14,9 +14,15 @@ export interface Employee extends Employment {
   zoneId: string | null;
 }
 
+/** Without a start date it is the 1st of the first login's month, so that a long-serving person brings no back pay. */
+const startDay = sql`(
+  select coalesce(start_day, date_trunc('month', (select min(created_at) from users) at time zone time_zone)::date)
+  from staff_policy, company
+)`;
+
 /** Every member of staff, past or present, with the defaults for what HR has not entered. */
 export const employees: AliasedRawBuilder<Employee, 'employees'> = sql<Employee>`(
-  select *, greatest(joined_on, (select start_day from staff_policy)) as counts_from
+  select *, greatest(joined_on, ${startDay}) as counts_from
   from (
     select users.id, users.name, users.search_text, users.role, users.department_id,
       coalesce(joined_on, (created_at at time zone (select time_zone from company))::date) as joined_on,

@@ -13,14 +13,20 @@ export async function getEmployment(
   { db }: RequestContext,
   { userId }: { userId: string },
 ): Promise<OutputOf<typeof endpoints.getEmployment>> {
-  const { zoneId, joinedOn, leftOn } = await readEmployee(db, userId);
+  const { zoneId, joinedOn } = await readEmployee(db, userId);
+  // Not the day of deactivation: saved with the form, that would outlast a reactivation.
+  const entered = await db
+    .selectFrom('employments')
+    .select('leftOn')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
   const zone = await db
     .selectFrom('zones')
     .select(['id', 'name'])
     .where('id', '=', zoneId)
     .executeTakeFirst();
 
-  return { zone: zone ?? null, joinedOn, leftOn };
+  return { zone: zone ?? null, joinedOn, leftOn: entered?.leftOn ?? null };
 }
 
 export async function setEmployment(
@@ -34,7 +40,14 @@ export async function setEmployment(
   if (input.zoneId) await lockZone(tx, input.zoneId);
 
   await requireSomeoneElse(context, userId);
-  const after = { ...employment, countsFrom: employment.joinedOn };
+
+  await tx
+    .insertInto('employments')
+    .values(input)
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(employment))
+    .execute();
+
+  const after = await readEmployee(tx, userId);
   const paid = await tx
     .selectFrom('payslips')
     .select('month')
@@ -43,12 +56,6 @@ export async function setEmployment(
     .execute();
   if (paid.some(({ month }) => isEmployedIn(before, month) && !isEmployedIn(after, month)))
     throw refusal('paid_month_left_out');
-
-  await tx
-    .insertInto('employments')
-    .values(input)
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet(employment))
-    .execute();
 
   await recordAudit(context, 'employment_set', userId, employment);
   await announceAbout(tx, 'attendance', userId);

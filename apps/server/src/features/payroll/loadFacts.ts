@@ -15,7 +15,6 @@ export type Payee = Employee & PayFacts;
 
 /** Today's settings, with each department's rate on that day. */
 export async function termsOn(db: Database, day: Day): Promise<(departmentId: string | null) => Terms> {
-  const { weekdaysOff } = await db.selectFrom('company').select('weekdaysOff').executeTakeFirstOrThrow();
   const { overtimePercent, leaveDays } = await readStaffPolicy(db);
   const departments = await db
     .selectFrom('departments')
@@ -24,20 +23,17 @@ export async function termsOn(db: Database, day: Day): Promise<(departmentId: st
 
   return (departmentId) => {
     const rate = departments.find(({ id }) => id === departmentId)?.rate ?? null;
-    return { rate, weekdaysOff, overtimePercent, leaveDays };
+    return { rate, overtimePercent, leaveDays };
   };
 }
 
 /** Everybody shares the same few years, so each is counted once. */
 function workingDaysBy(calendar: WorkCalendar): PayFacts['workingDaysOfYear'] {
-  const counted = new Map<string, Day[]>();
+  const counted = new Map<number, Day[]>();
 
-  return (year, weekdaysOff) => {
-    const key = [year, ...weekdaysOff].join();
-    const days =
-      counted.get(key) ??
-      daysIn(yearSpan(year)).filter((day) => isWorkingDay(day, { ...calendar, weekdaysOff }));
-    counted.set(key, days);
+  return (year) => {
+    const days = counted.get(year) ?? daysIn(yearSpan(year)).filter((day) => isWorkingDay(day, calendar));
+    counted.set(year, days);
     return days;
   };
 }

@@ -5,6 +5,7 @@ import { amountIn } from '@studio/domain/payroll/rules';
 import { dayOf, type Month } from '@studio/domain/time/calendar';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
+import { requireSomeoneElse } from '../employment/access.ts';
 import { monthText, tellAsAssistant } from '../employment/assistant.ts';
 import { lockPayroll } from '../employment/policy.ts';
 import { announcePay } from './announcePay.ts';
@@ -44,6 +45,8 @@ export async function markPaid(
 ): Promise<void> {
   const { tx, now, timeZone } = context;
   await lockPayroll(tx);
+  if (input.userId) await requireSomeoneElse(context, input.userId);
+
   const due = (await payslipsOf(tx, dayOf(now, timeZone), input)).filter(({ status }) => status === 'issued');
 
   if (due.length === 0) throw refusal('nothing_to_pay');

@@ -4,7 +4,7 @@ import { sum } from '@studio/domain/money/sum';
 import type * as endpoints from '@studio/domain/payroll/endpoints';
 import { nextPayday, paydayOf } from '@studio/domain/payroll/payday';
 import type { Payslip, PayslipStatus } from '@studio/domain/payroll/payslip';
-import { workOutPay } from '@studio/domain/payroll/workOutPay';
+import { linesAddedAfterPayment, workOutPay } from '@studio/domain/payroll/workOutPay';
 import { dayOf, type Day, type Month } from '@studio/domain/time/calendar';
 import { monthSpan } from '@studio/domain/time/spans';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
@@ -35,11 +35,11 @@ function statusOf(payee: Payee, month: Month): PayslipStatus {
 }
 
 function payslipOf(payee: Payee, month: Month): Payslip {
-  const { id, name } = payee;
+  const payslip = { id: payee.id, name: payee.name, addedAfterPayment: linesAddedAfterPayment(payee, month) };
   const pay = workOutPay(payee, month);
 
-  if (typeof pay === 'string') return { id, name, status: 'held', figures: null, holdReason: pay };
-  return { id, name, status: statusOf(payee, month), figures: pay, holdReason: null };
+  if (typeof pay === 'string') return { ...payslip, status: 'held', figures: null, holdReason: pay };
+  return { ...payslip, status: statusOf(payee, month), figures: pay, holdReason: null };
 }
 
 /** Everybody's by name, or one person's. */

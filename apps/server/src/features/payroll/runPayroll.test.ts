@@ -110,6 +110,15 @@ test('accounts pays only the total that it saw', async ({ company }) => {
   });
 });
 
+test('an accountant cannot pay their own payslip alone', async ({ company }) => {
+  const { accounts, issue } = await openStudio(company);
+  await issue(JANUARY);
+
+  const attempt = accounts.call(markPaid, { month: JANUARY, userId: accounts.id, dinars: 900_000 });
+
+  await expect(attempt).rejects.toMatchObject({ code: 'own_record' });
+});
+
 test('a month is paid once', async ({ company }) => {
   const { pay } = await openStudio(company);
   await pay(JANUARY);
@@ -117,16 +126,12 @@ test('a month is paid once', async ({ company }) => {
   await expect(pay(JANUARY)).rejects.toMatchObject({ code: 'nothing_to_pay' });
 });
 
-test('new settings bring no correction to a paid month', async ({ company }) => {
+test('a new overtime factor brings no correction to a paid month', async ({ company }) => {
   const { manager, grantOvertime, pay, payslip } = await openStudio(company);
   await grantOvertime('2027-01-02', 300);
   await pay(JANUARY);
 
   await manager.call(updateStaffPolicy, { ...USUAL_POLICY, overtimePercent: 200 });
-  await company.db
-    .updateTable('company')
-    .set({ weekdaysOff: [5, 6] })
-    .execute();
 
   expect(await payslip(FEBRUARY)).toMatchObject({ net: 900_000 });
 });

@@ -1,4 +1,5 @@
 import type { InputOf } from '@studio/domain/api/endpoint';
+import { hasLeftBy } from '@studio/domain/employment/employment';
 import type * as endpoints from '@studio/domain/requests/endpoints';
 import type { StaffRequest, Verdict } from '@studio/domain/requests/request';
 import { dayOf } from '@studio/domain/time/calendar';
@@ -6,7 +7,7 @@ import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
 import { announceAbout, requireSomeoneElse } from '../employment/access.ts';
 import { tellAsAssistant } from '../employment/assistant.ts';
-import { lockEmployee } from '../employment/employees.ts';
+import { lockEmployee, readEmployee } from '../employment/employees.ts';
 import { lockPayroll } from '../employment/policy.ts';
 import { actOnVerdict } from './actOnVerdict.ts';
 import { awaitsPayingOut } from './advances.ts';
@@ -67,12 +68,15 @@ export async function payOutAdvance(
   { requestId }: { requestId: string },
 ): Promise<void> {
   const { tx, now, timeZone } = context;
+  const today = dayOf(now, timeZone);
   const { person } = await lockRequest(context, requestId);
+
   await requireSomeoneElse(context, person.id);
+  if (hasLeftBy(await readEmployee(tx, person.id), today)) throw refusal('has_left');
 
   await tx
     .updateTable('requests')
-    .set({ paidOutOn: dayOf(now, timeZone) })
+    .set({ paidOutOn: today })
     .where('id', '=', requestId)
     .where(awaitsPayingOut)
     .returning('id')

@@ -65,3 +65,24 @@ test('someone who has checked in needs no exception', async ({ company }) => {
 
   await expect(askException('2027-01-12')).rejects.toMatchObject({ code: 'already_checked_in' });
 });
+
+test('approving an exception from during the shift lifts a confirmed absence', async ({ company }) => {
+  const studio = await openStudio(company);
+  const requestId = await referredException(studio);
+  studio.setClock('2027-01-13');
+  await studio.rule('2027-01-12', 'absent');
+
+  await studio.manager.call(decideRequest, { requestId, verdict: 'approved' });
+
+  expect(await studio.dayOfWork('2027-01-12')).toMatchObject({ status: 'late' });
+});
+
+test('an exception from after the shift leaves a confirmed absence standing', async ({ company }) => {
+  const { setClock, rule, askException, dayOfWork } = await openStudio(company);
+  setClock('2027-01-12', '17:05');
+  await rule('2027-01-12', 'absent');
+
+  await askException('2027-01-12', '20:00');
+
+  expect(await dayOfWork('2027-01-12')).toMatchObject({ status: 'absent' });
+});

@@ -23,6 +23,10 @@ export const refusal = defineRefusals({
   },
   already_decided: { en: 'This request has already been decided.', ar: 'سبق البتّ في هذا الطلب.' },
   cannot_cancel: { en: 'You cannot cancel this request now.', ar: 'لا يمكنك إلغاء هذا الطلب الآن.' },
+  has_left: {
+    en: 'The last day of work has passed, so there is no salary to recover an advance from.',
+    ar: 'مضى آخر يوم عمل، فلا يوجد راتب تُستقطع منه السلفة.',
+  },
   nothing_to_pay_out: {
     en: 'This is not an approved advance that waits to be paid out.',
     ar: 'هذه ليست سلفة معتمدة تنتظر الصرف.',

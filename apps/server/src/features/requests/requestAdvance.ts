@@ -1,4 +1,5 @@
 import type { InputOf, OutputOf } from '@studio/domain/api/endpoint';
+import { hasLeftBy } from '@studio/domain/employment/employment';
 import type * as endpoints from '@studio/domain/requests/endpoints';
 import { advanceLimit, reviewAdvance } from '@studio/domain/requests/policy';
 import type { StaffRequest } from '@studio/domain/requests/request';
@@ -9,6 +10,7 @@ import { lockEmployee } from '../employment/employees.ts';
 import { baseSalaryOf, requireSalaryCurrency } from '../payroll/salaries.ts';
 import { hasOpenAdvance } from './advances.ts';
 import { readRequest } from './readRequests.ts';
+import { refusal } from './refusals.ts';
 import { submitRequest } from './submitRequest.ts';
 
 export async function getAdvanceLimit({
@@ -28,9 +30,10 @@ export async function requestAdvance(
   const { tx, actor, now, timeZone } = context;
   const { id, advance, note } = input;
   const today = dayOf(now, timeZone);
-  await lockEmployee(tx, actor.id);
+  const employee = await lockEmployee(tx, actor.id);
   if (await isRetry(context, input)) return readRequest(tx, context, id);
 
+  if (hasLeftBy(employee, today)) throw refusal('has_left');
   const base = await baseSalaryOf(tx, actor.id, monthOf(today));
   requireSalaryCurrency(advance, base);
 
