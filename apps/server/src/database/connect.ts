@@ -1,4 +1,4 @@
-import { CamelCasePlugin, CompiledQuery, Kysely, PostgresDialect, type Transaction } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { preparingPool } from './preparingPool.ts';
@@ -10,7 +10,7 @@ export type Tx = Transaction<DB>;
 const POOL_SIZE = 10;
 
 // Compiling a query to machine code takes far longer than running any of ours.
-const SESSION_SETTINGS = CompiledQuery.raw(`set time zone 'UTC'; set datestyle = iso; set jit = off`);
+const SESSION_SETTINGS = `set time zone 'UTC'; set datestyle = iso; set jit = off`;
 
 /** From "2027-01-10 07:00:00.5+00", which is how the session's settings make PostgreSQL write a time. */
 function toInstant(text: string): string {
@@ -26,18 +26,19 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 export function connect(databaseUrl: string, log: Logger): Database {
-  const pool = new pg.Pool({ connectionString: databaseUrl, max: POOL_SIZE, types });
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    types,
+    // Not Kysely's hook, which never gives back a connection that is lost while it runs.
+    onConnect: (client) => client.query(SESSION_SETTINGS),
+  });
 
   // Without listeners a dropped connection would end the process. The pool opens another by itself.
   const logLoss = (error: Error): void => log.warn({ err: error }, 'database connection lost');
   pool.on('error', logLoss);
   pool.on('connect', (client) => client.on('error', logLoss));
 
-  const dialect = new PostgresDialect({
-    pool: preparingPool(pool),
-    async onCreateConnection(connection) {
-      await connection.executeQuery(SESSION_SETTINGS);
-    },
-  });
+  const dialect = new PostgresDialect({ pool: preparingPool(pool) });
   return new Kysely<DB>({ dialect, plugins: [new CamelCasePlugin()] });
 }
