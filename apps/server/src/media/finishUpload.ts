@@ -2,12 +2,12 @@ import { finishUpload } from '@studio/domain/media/endpoints';
 import { inTransaction, type RequestContext, type WriteContext } from '../context.ts';
 import { notFound, Refusal } from '../http/refusals.ts';
 import { route, type Route } from '../http/route.ts';
-import { bytesReceived, findOwnMedia } from './ownMedia.ts';
+import { bytesReceived, findOwnMedia, removeUpload } from './ownMedia.ts';
 import { purposeNamed, type Media, type MediaPurpose } from './purpose.ts';
 import { refusal } from './refusals.ts';
 
-/** False when another request got there first. */
-async function markStored(context: WriteContext, purpose: MediaPurpose, mediaId: string): Promise<boolean> {
+/** Does nothing when another request got there first. */
+async function markStored(context: WriteContext, purpose: MediaPurpose, mediaId: string): Promise<void> {
   const media = await context.tx
     .updateTable('media')
     .set({ storedAt: context.now })
@@ -17,10 +17,8 @@ async function markStored(context: WriteContext, purpose: MediaPurpose, mediaId:
     .executeTakeFirst();
 
   if (media) await purpose.onStored?.(context, media);
-  return media !== undefined;
 }
 
-/** The upload is removed last, so that after a crash at any step the same request finishes the job. */
 async function keepUpload(context: RequestContext, purpose: MediaPurpose, media: Media): Promise<void> {
   const store = context.services.media;
   if ((await bytesReceived(store, media.id)) !== media.size) throw refusal('upload_incomplete');
@@ -32,12 +30,11 @@ async function keepUpload(context: RequestContext, purpose: MediaPurpose, media:
     const current = await findOwnMedia(context.db, context.actor, media.id);
     if (current?.storedAt) return;
 
-    if (error instanceof Refusal) await store.uploads.remove(media.id);
+    if (error instanceof Refusal) await removeUpload(store, media.id);
     throw error;
   }
 
-  const isFirst = await inTransaction(context, (writing) => markStored(writing, purpose, media.id));
-  if (isFirst) await store.uploads.remove(media.id);
+  await inTransaction(context, (writing) => markStored(writing, purpose, media.id));
 }
 
 export function finishUploadRoute(purposes: MediaPurpose[]): Route {
@@ -46,5 +43,7 @@ export function finishUploadRoute(purposes: MediaPurpose[]): Route {
     if (!media) throw notFound();
 
     if (!media.storedAt) await keepUpload(context, purposeNamed(purposes, media.purpose), media);
+    // Last, so that after a crash at any step the same request finishes the job.
+    await removeUpload(context.services.media, media.id);
   });
 }

@@ -24,11 +24,17 @@ export async function requireOwnUpload(
   if (!media?.storedAt || media.purpose !== purpose || media.refId !== refId) throw refusal('upload_missing');
 }
 
+function ifGone(error: { status_code?: number }): undefined {
+  if (error.status_code === 404 || error.status_code === 410) return undefined;
+  throw error;
+}
+
 /** Undefined when tus holds no such upload. */
 export function bytesReceived(store: MediaStore, mediaId: string): Promise<number | undefined> {
-  return store.uploads.getUpload(mediaId).then(
-    (upload) => upload.offset,
-    (error: { status_code?: number }) =>
-      error.status_code === 404 || error.status_code === 410 ? undefined : Promise.reject(error),
-  );
+  return store.uploads.getUpload(mediaId).then((upload) => upload.offset, ifGone);
+}
+
+/** Safe to repeat. */
+export function removeUpload(store: MediaStore, mediaId: string): Promise<void> {
+  return store.uploads.remove(mediaId).catch(ifGone);
 }

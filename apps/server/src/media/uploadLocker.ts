@@ -38,6 +38,10 @@ export function openUploadLocker(databaseUrl: string, log: Logger): Locker & { c
           const client = await pool.connect();
           taken.defer(() => client.release());
 
+          // The lock ends with its connection, so the chunk must end too.
+          client.on('error', askToRelease);
+          taken.defer(() => void client.off('error', askToRelease));
+
           await client.query('select pg_advisory_lock(hashtextextended($1, 0))', [uploadId]);
           taken.defer(async () => void (await client.query('select pg_advisory_unlock_all()')));
 

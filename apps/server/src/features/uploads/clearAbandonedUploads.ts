@@ -1,6 +1,6 @@
 import { addTime } from '@studio/domain/time/calendar';
 import { EVERY_HOUR, type Job } from '../../jobs/job.ts';
-import { bytesReceived } from '../../media/ownMedia.ts';
+import { removeUpload } from '../../media/ownMedia.ts';
 
 const DAYS_OF_SILENCE = 7;
 
@@ -23,7 +23,7 @@ export const clearAbandonedUploads: Job = {
 
     // The row goes last, so that the next run finds whatever a crash left.
     for (const { id } of abandoned) {
-      if ((await bytesReceived(store, id)) !== undefined) await store.uploads.remove(id);
+      await removeUpload(store, id);
       await store.removeAll(id);
       await db.deleteFrom('media').where('id', '=', id).execute();
     }

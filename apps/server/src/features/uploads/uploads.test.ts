@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { STAMP_UPLOAD } from '@studio/domain/company/endpoints';
+import { finishUpload } from '@studio/domain/media/endpoints';
 import { createUploadRequest, uploadChunkRequest, uploadOffsetRequest } from '@studio/domain/media/tus';
 import { ERRORS } from '@tus/server';
+import { sql } from 'kysely';
 import { expect, vi } from 'vitest';
 import { test } from '../../../test/companyTest.ts';
 import { picture } from '../../../test/pictures.ts';
 import type { Company } from '../../../test/startCompany.ts';
+import { bytesReceived } from '../../media/ownMedia.ts';
 import { openUploadLocker } from '../../media/uploadLocker.ts';
 
 const TEN_BYTES = Buffer.alloc(10);
@@ -97,4 +100,31 @@ test("a second server process waits for an upload's lock", async ({ company }) =
   await secondTurn;
   await second.unlock();
   await Promise.all(lockers.map((locker) => locker.close()));
+});
+
+test("a chunk is told to stop when its lock's connection is cut", async ({ company }) => {
+  const locker = openUploadLocker(company.databaseUrl, company.runtime.log);
+  const lock = locker.newLock('one-upload');
+  const stopChunk = vi.fn();
+  await lock.lock(new AbortController().signal, stopChunk);
+
+  await sql`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and query like 'select pg_advisory_lock%'
+  `.execute(company.db);
+
+  await expect.poll(() => stopChunk).toHaveBeenCalled();
+  await expect(lock.unlock()).rejects.toThrow();
+  await locker.close();
+});
+
+test('finishing again removes the bytes that an interrupted finish left behind', async ({ company }) => {
+  const { media: store } = company.services;
+  const manager = await company.hire('management');
+  vi.spyOn(store.uploads, 'remove').mockResolvedValueOnce();
+  const mediaId = await manager.upload(STAMP_UPLOAD, undefined, await picture().jpeg().toBuffer());
+
+  await manager.call(finishUpload, { mediaId });
+
+  expect(await bytesReceived(store, mediaId)).toBeUndefined();
 });
