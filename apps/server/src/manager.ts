@@ -2,10 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { createLogin } from '@studio/domain/people/endpoints';
 import { inTransaction, systemContext } from './context.ts';
 import { appointManager } from './features/people/appointManager.ts';
-import { createLog } from './startup/createLog.ts';
-import { closeRuntime, openRuntime } from './startup/openRuntime.ts';
-import { realServices } from './startup/realServices.ts';
-import { requirePostgres } from './startup/requirePostgres.ts';
+import { openProductionRuntime } from './startup/openProductionRuntime.ts';
+import { closeRuntime } from './startup/openRuntime.ts';
 import { readSettings } from './startup/settings.ts';
 import { runCommand, StartupProblem } from './startup/StartupProblem.ts';
 
@@ -16,14 +14,7 @@ await runCommand(async () => {
   const manager = createLogin.input.safeParse({ id: randomUUID(), username, name, role: 'management' });
   if (!manager.success) throw new StartupProblem(USAGE);
 
-  const settings = readSettings(process.env);
-  await requirePostgres(settings.DATABASE_URL);
-  const runtime = await openRuntime({
-    databaseUrl: settings.DATABASE_URL,
-    secretKey: settings.SECRET_KEY,
-    services: await realServices(settings),
-    log: createLog('error'),
-  });
+  const runtime = await openProductionRuntime({ ...readSettings(process.env), LOG_LEVEL: 'error' });
 
   const issued = await inTransaction(await systemContext(runtime), (context) =>
     appointManager(context, manager.data),

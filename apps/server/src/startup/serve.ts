@@ -3,6 +3,7 @@ import type { Runtime } from '../context.ts';
 import { startWorkers } from '../jobs/queue.ts';
 import { allJobs, closeRuntime } from './openRuntime.ts';
 import { StartupProblem } from './StartupProblem.ts';
+import { stopOnSignal } from './stopOnSignal.ts';
 
 const SHUTDOWN_GRACE_MS = 10_000;
 
@@ -10,29 +11,20 @@ const SHUTDOWN_GRACE_MS = 10_000;
 export async function serve(
   app: FastifyInstance,
   runtime: Runtime,
-  { host, port }: { host: string; port: number },
+  { host, port, runsJobs = true }: { host: string; port: number; runsJobs?: boolean },
 ): Promise<void> {
   const address = await app.listen({ host, port }).catch((error: Error) => {
     throw new StartupProblem(
       `Cannot listen on ${host}:${port} (${error.message}): free that port or set PORT to another.`,
     );
   });
-  await startWorkers(runtime, allJobs);
+  if (runsJobs) await startWorkers(runtime, allJobs);
 
-  async function stop(): Promise<void> {
+  stopOnSignal(runtime.log, async () => {
     // An upload or a download can last for hours, and both resume.
     setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
     await app.close();
     await closeRuntime(runtime);
-    runtime.log.info('stopped');
-  }
-
-  // Under npm, one Ctrl-C arrives twice: from the terminal and from npm.
-  let stopping: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => {
-      stopping ??= stop();
-    });
-  }
+  });
   runtime.log.info({ address }, 'listening');
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { gatewaySettings } from './gatewaySettings.ts';
 import { mailSettings } from './mailSettings.ts';
+import { mediaSettings } from './mediaSettings.ts';
 import { StartupProblem } from './StartupProblem.ts';
 
 const MIN_SECRET_LENGTH = 32;
@@ -17,9 +18,10 @@ const productionSettings = z.object({
   SECRET_KEY: z
     .string({ error: `${MIN_SECRET_LENGTH} or more random characters (openssl rand -hex 32)` })
     .min(MIN_SECRET_LENGTH),
-  MEDIA_DIR: z.string({ error: 'the folder that keeps uploaded files' }).min(1),
+  ...mediaSettings.shape,
   HOST: z.string().default('127.0.0.1'),
   PORT: portSetting,
+  RUN_JOBS: z.stringbool({ error: 'true or false' }).default(true),
   EXPO_ACCESS_TOKEN: z.string().optional(),
   TRUSTED_PROXIES: z.string().optional(),
   ...mailSettings.shape,
