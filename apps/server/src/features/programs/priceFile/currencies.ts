@@ -3,17 +3,19 @@ import { wordsOf } from './sheet.ts';
 
 export type NamedCurrency = Currency | 'other' | 'both';
 
-const DINAR_WORDS = 'iqd id dinar dinars iraqi دع د ع دينار دنانير عراقي'.split(' ');
-const DOLLAR_WORDS = '$ usd us dollar dollars دولار دولارات امريكي اميركي'.split(' ');
+const DINAR_WORDS = 'iqd id dinar dinars iraqi دع د ع دينار دينارا دنانير عراقي عراقيا'.split(' ');
+const DOLLAR_WORDS = '$ usd us dollar dollars دولار دولارا دولارات امريكي امريكيا اميركي'.split(' ');
 
 // ALL and TOP are left out, since in a heading they are English words.
 const OTHER_CODES = Intl.supportedValuesOf('currency').filter((code) => !/IQD|USD|ALL|TOP/.test(code));
 const OTHER_WORDS = new Set([
   ...OTHER_CODES.map((code) => code.toLowerCase()),
   ...'euro euros pound pounds lira liras riyal riyals rial rials dirham dirhams toman yen yuan'.split(' '),
-  ...'rupee rupees franc francs tl jd kd le'.split(' '),
+  ...'rupee rupees franc francs tl jd kd le sr rs dhs rmb'.split(' '),
   ...'jordanian kuwaiti bahraini libyan tunisian algerian canadian australian'.split(' '),
   ...'يورو جنيه ليره ريال درهم تومان يوان روبيه اردني كويتي بحريني ليبي تونسي جزايري كندي استرالي'.split(' '),
+  // The neighbours' abbreviations, such as ر.س and د.إ, without their dots.
+  ...'رس رق رع دا دك دب جم لل لس'.split(' '),
 ]);
 const OTHER_DOLLAR_SIGN = /\b(?:a|au|c|ca|hk|nz|r|s)\$/i;
 

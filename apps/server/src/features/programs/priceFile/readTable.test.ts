@@ -43,12 +43,36 @@ describe('a CSV file', () => {
     ['a row under the headings', 'name,price\n,$\nReel,400'],
     ['a currency column', 'name,price,currency\nReel,400,usd'],
     ['a note above the table', 'All prices in USD\nname,price\nReel,400'],
+    ["a title's brackets", 'Sumer Studio packages (USD)\nname,price\nReel,400'],
+    ['an Arabic title', 'قائمة الأسعار 2027 - دولار\nname,price\nReel,400'],
+    ['a note under the table', 'name,price\nReel,400\n* All prices are in US dollars'],
+    ['the cell after the price', 'name,price,unit\nReel,400,USD'],
   ])('takes the currency from %s', (_place, text) => {
     expect(tableOf(text).rows).toEqual([{ name: 'Reel', price: dollars(400) }]);
   });
 
   test.each([
+    ['an exchange rate', 'سعر الدولار 1480\nname,price\nReel,400'],
+    ['"call us"', 'For prices in bulk call us\nname,price\nReel,400'],
+    ['an item that is spelled like a currency code', 'name,price\nPen,\nReel,400'],
+    ['a way to pay', 'name,price\nReel,400\nPrices can be paid in dollars'],
+  ])('does not take %s for its currency', (_words, text) => {
+    expect(tableOf(text).rows).toEqual([{ name: 'Reel', price: dinars(400) }]);
+  });
+
+  test.each([
+    ['a note', 'name,price\nReel,250000\nPrices in USD\nStory,50'],
+    ['new headings', 'name,price\nReel,250000\nname,price (USD)\nStory,50'],
+  ])('goes on in another currency under %s', (_place, text) => {
+    expect(tableOf(text).rows.map(({ price }) => price)).toEqual([dinars(250_000), dollars(50)]);
+  });
+
+  test.each([
     ['other_currency', 'name,price_egp\nReel,400'],
+    ['other_currency', 'الاسم,السعر (ر.س)\nReel,400'],
+    ['other_currency', 'name,price,ccy\nReel,400,EUR'],
+    ['split_cells', 'name,price,note\nReel,12,500,'],
+    ['split_cells', 'name,price,note,code\nReel,1,250,000'],
     ['split_cells', 'name,price\nReel,1,250,000'],
     ['split_cells', 'name,price,note\nReel,250,000'],
     ['no_name', 'name,price\n,400'],

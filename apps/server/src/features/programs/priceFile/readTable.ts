@@ -5,18 +5,19 @@ import {
   type PriceRow,
   type ProblemCause,
 } from '@studio/domain/programs/prices';
-import { currencyIn, type NamedCurrency } from './currencies.ts';
+import { currencyIn, isOnlyCurrency, type NamedCurrency } from './currencies.ts';
 import { MAX_NAME_LENGTH, UnreadableFile } from './faults.ts';
 import { columnsHeaded, findHeadingRow, rowsWithPriceHeading } from './headings.ts';
+import { currencyDeclaredBy, currencyOfTitle, unitNotedIn } from './notes.ts';
 import { readPrice } from './readPrice.ts';
-import { textOf, wordsOf, type Cell, type Sheet, type SheetRow } from './sheet.ts';
+import { lineOf, textOf, wordsOf, type Cell, type Sheet, type SheetRow } from './sheet.ts';
 
 const QUOTED_LENGTH = 80;
 const ABSENT = -1;
 const TOTAL = /^(?:(?:grand |sub ?)?total|(?:مجموع|اجمالي)(?: كلي)?)$/;
 const SHORTENED = /(?:^| )(?:thousands?|millions?|000|k|الف|الاف|مليون|ملايين)(?: |$)/;
-/** As in "All prices in USD", "Currency: USD" or "الأسعار بالدولار". */
-const NOTE_OF_UNIT = /(?:\bprices?\b.*\bin |\bcurrency\b|العمل[ةه]|(?:سعر|سعار).* (?=بال))(.+)/i;
+/** Of a grouped number, as in "$1,250". */
+const FIRST_TWO_GROUPS = /^\D*\d{1,3},\d{3}\D*$/;
 
 export interface PriceTable {
   rows: PriceRow[];
@@ -32,10 +33,6 @@ interface Layout {
   currency: NamedCurrency | undefined;
 }
 
-function lineOf({ cells }: SheetRow): string {
-  return cells.map(textOf).join(' ').trim();
-}
-
 function quoted(cell: Cell | undefined): string {
   return textOf(cell).slice(0, QUOTED_LENGTH);
 }
@@ -46,7 +43,11 @@ function unitIn(row: SheetRow | undefined, nameColumn: number, priceColumn: numb
   return textOf(row?.cells[nameColumn]) === '' && !/\p{N}/u.test(text) ? text : '';
 }
 
-function layoutOf(headingRow: SheetRow, rowsAbove: SheetRow[], rowBelow?: SheetRow): Layout {
+function footnotesOf(body: SheetRow[], priceColumn: number): SheetRow[] {
+  return body.slice(body.findLastIndex(({ cells }) => /\p{N}/u.test(textOf(cells[priceColumn]))) + 1);
+}
+
+function layoutOf(headingRow: SheetRow, titles: SheetRow[], body: SheetRow[]): Layout {
   const { cells } = headingRow;
   const priceColumns = columnsHeaded('price', headingRow);
   if (priceColumns.length > 1) {
@@ -58,17 +59,32 @@ function layoutOf(headingRow: SheetRow, rowsAbove: SheetRow[], rowBelow?: SheetR
   const [nameColumn = ABSENT] = columnsHeaded('name', headingRow);
   const [currencyColumn = ABSENT] = columnsHeaded('currency', headingRow);
 
-  const heading = `${textOf(cells[priceColumn])} ${unitIn(rowBelow, nameColumn, priceColumn)}`;
-  const notes = rowsAbove.map((row) => NOTE_OF_UNIT.exec(lineOf(row))?.[1] ?? '').join(' ');
+  const heading = `${textOf(cells[priceColumn])} ${unitIn(body[0], nameColumn, priceColumn)}`;
+  const footnotes = footnotesOf(body, priceColumn);
+  const notes = [...titles, ...footnotes].map(unitNotedIn).join(' ');
   if (SHORTENED.test(wordsOf(`${heading} ${notes}`).join(' '))) throw new UnreadableFile('shortened_prices');
 
-  const currency = currencyIn(heading) ?? currencyIn(notes);
+  const currency =
+    currencyIn(heading) ??
+    titles.map(currencyOfTitle).findLast(Boolean) ??
+    footnotes.map(currencyDeclaredBy).find(Boolean);
   return { width: cells.length, nameColumn, priceColumn, currencyColumn, currency };
 }
 
 /** In a CSV file, an unquoted 250,000 falls into two cells and would be read as 250. */
 function isSplit(cells: Cell[], { width, priceColumn }: Layout): boolean {
-  return cells[priceColumn + 1] === '000' || cells.slice(width).some((cell) => textOf(cell) !== '');
+  const [price, next, afterNext] = cells.slice(priceColumn).map(textOf);
+  if (next === '000' || cells.slice(width).some((cell) => textOf(cell) !== '')) return true;
+
+  return FIRST_TWO_GROUPS.test(`${price},${next}`) && (afterNext === '000' || cells.length > width);
+}
+
+/** Without a currency column, the cell after the price counts when it holds a currency and nothing else. */
+function currencyCellOf(cells: Cell[], { nameColumn, priceColumn, currencyColumn }: Layout): string {
+  if (currencyColumn !== ABSENT) return textOf(cells[currencyColumn]);
+
+  const next = textOf(cells[priceColumn + 1]);
+  return nameColumn !== priceColumn + 1 && isOnlyCurrency(next) ? next : '';
 }
 
 function priceOfRow(name: string, cells: Cell[], layout: Layout): Money | ProblemCause {
@@ -77,7 +93,7 @@ function priceOfRow(name: string, cells: Cell[], layout: Layout): Money | Proble
   if (TOTAL.test(wordsOf(name).join(' '))) return 'total';
   if (isSplit(cells, layout)) return 'split_cells';
 
-  return readPrice(cells[layout.priceColumn] ?? '', textOf(cells[layout.currencyColumn]), layout.currency);
+  return readPrice(cells[layout.priceColumn] ?? '', currencyCellOf(cells, layout), layout.currency);
 }
 
 function whyNoTable(sheets: Sheet[]): UnreadableFile {
@@ -96,28 +112,34 @@ export function readTable(sheets: Sheet[]): PriceTable {
   const headingRow = sheet && findHeadingRow(sheet.rows);
   if (!sheet || !headingRow) throw whyNoTable(sheets);
 
-  const start = sheet.rows.indexOf(headingRow);
-  const layout = layoutOf(headingRow, sheet.rows.slice(0, start), sheet.rows[start + 1]);
-
   // A list that was laid out for printing repeats its headings on every page.
+  const start = sheet.rows.indexOf(headingRow);
   const headingLine = lineOf(headingRow);
   const body = sheet.rows.slice(start).filter((row) => lineOf(row) !== headingLine);
   if (body.length === 0) throw new UnreadableFile('empty_file');
   if (body.length > MAX_PRICE_ROWS) throw new UnreadableFile('too_many_rows');
 
   const table: PriceTable = { rows: [], problems: [], unreadSheets: others.map(({ name }) => name) };
-  for (const { number, cells } of body) {
+  let layout = layoutOf(headingRow, sheet.rows.slice(0, start), body);
+
+  for (const row of body) {
+    const { number, cells } = row;
     const name = textOf(cells[layout.nameColumn]);
     const price = priceOfRow(name, cells, layout);
 
-    if (typeof price !== 'string') table.rows.push({ name, price });
-    else
-      table.problems.push({
-        row: number,
-        cause: price,
-        name: quoted(name),
-        value: quoted(cells[layout.priceColumn]),
-      });
+    if (typeof price !== 'string') {
+      table.rows.push({ name, price });
+      continue;
+    }
+
+    table.problems.push({
+      row: number,
+      cause: price,
+      name: quoted(name),
+      value: quoted(cells[layout.priceColumn]),
+    });
+    // A list may go on in another currency, under a note or under new headings.
+    layout = { ...layout, currency: currencyDeclaredBy(row) ?? layout.currency };
   }
   return table;
 }

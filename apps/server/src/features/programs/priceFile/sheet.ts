@@ -25,6 +25,10 @@ export function textOf(cell: Cell | undefined = ''): string {
   return text.replace(/\s+/g, ' ').trim();
 }
 
+export function lineOf({ cells }: SheetRow): string {
+  return cells.map(textOf).join(' ').trim();
+}
+
 export function hasContent({ cells }: SheetRow): boolean {
   return cells.some((cell) => textOf(cell) !== '');
 }
