@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useRead } from '../../api/queries.ts';
 import type { Link } from '../../navigation/links.ts';
 import { IconTile, Row, RowGroup, Section } from '../../ui/index.ts';
+import { bookingSettingsLink } from '../appointments/links.ts';
 import { settingsLink } from '../company/links.ts';
 import { dollarRatesLink } from '../dollarRates/links.ts';
 import { salariesLink } from '../payroll/links.ts';
@@ -17,6 +18,7 @@ const LINKS: Record<SetUpStep, Link> = {
   dollarRates: dollarRatesLink,
   staff: peopleLink,
   salaries: salariesLink,
+  studioPlace: bookingSettingsLink,
 };
 
 /** It shows nothing once the company is set up. */

@@ -21,4 +21,9 @@ export const useText = defineText({
     en: 'A payslip is held without one. Accounts can enter them too.',
     ar: 'يُعلّق كشف الراتب من دونه، ويمكن للحسابات إدخاله.',
   },
+  studioPlace: { en: "The studio's location", ar: 'موقع الاستوديو' },
+  studioPlaceHint: {
+    en: 'Clients need it for directions to their shoot.',
+    ar: 'يحتاجه العملاء للوصول إلى موعد التصوير.',
+  },
 });

@@ -1,3 +1,4 @@
+import { getBookingSettings, updateBookingSettings } from '@studio/domain/appointments/settings';
 import { getSetUp, SET_UP_STEPS } from '@studio/domain/setUp/endpoints';
 import { expect } from 'vitest';
 import { dinars, openOffice } from '../../../test/builders/clientMoney.ts';
@@ -14,7 +15,16 @@ test('what has been set up leaves the list', async ({ company }) => {
 
   await openOffice(company);
 
-  expect((await manager.call(getSetUp)).missing).toEqual(['zone', 'salaries']);
+  expect((await manager.call(getSetUp)).missing).toEqual(['zone', 'salaries', 'studioPlace']);
+});
+
+test("the studio's location leaves the list once the booking settings have it", async ({ company }) => {
+  const manager = await company.hire('management');
+  const settings = await manager.call(getBookingSettings);
+
+  await manager.call(updateBookingSettings, { ...settings, studioPlace: { lat: 33.3152, lng: 44.3661 } });
+
+  expect((await manager.call(getSetUp)).missing).not.toContain('studioPlace');
 });
 
 test('salaries come back on the list when someone joins without one', async ({ company }) => {
