@@ -8,15 +8,18 @@ import type { Database } from '../../database/connect.ts';
 import { matchesSearch } from '../../database/expressions.ts';
 import { fetchPage } from '../../database/paging.ts';
 import type { DB } from '../../database/tables.ts';
+import { visibleEpisodes } from '../episodes/access.ts';
 import { clientsWorkedFor } from './assigned.ts';
 
-/** `clientsWorkedFor`, except that marketing sees every client's name, though none of their other details. */
+/** `clientsWorkedFor`, except that marketing reads every episode, and so knows the clients who have one. */
 export function clientsKnownTo(
   db: Database,
   actor: Actor,
 ): SelectQueryBuilder<DB, 'clients', { id: string }> {
   if (actor.role !== 'marketing') return clientsWorkedFor(db, actor);
-  return db.selectFrom('clients').select('clients.id').where('clients.deletedAt', 'is', null);
+
+  const withEpisodes = visibleEpisodes(db, actor).select('episodes.clientId');
+  return db.selectFrom('clients').select('clients.id').where('clients.id', 'in', withEpisodes);
 }
 
 export function listClientNames(

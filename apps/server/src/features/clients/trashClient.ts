@@ -4,6 +4,7 @@ import type { WriteContext } from '../../context.ts';
 import type { Tx } from '../../database/connect.ts';
 import { defineRefusals } from '../../http/refusals.ts';
 import { announce } from '../../live/announce.ts';
+import { lockMoneyOf } from '../contracts/access.ts';
 import { setLoginActive } from '../people/changeLogin.ts';
 import { loginsOfClient } from '../people/directory.ts';
 import { moveToTrash, type TrashKind } from '../trash/moveToTrash.ts';
@@ -26,7 +27,16 @@ const refusal = defineRefusals({
     en: 'This client has a login, so only management can delete them.',
     ar: 'لهذا العميل حساب دخول، فلا يحذفه إلا الإدارة.',
   },
+  client_in_trash: {
+    en: 'Its client is in the trash too. Restore the client first.',
+    ar: 'عميلها في سلة المحذوفات أيضاً. استعد العميل أولاً.',
+  },
 });
+
+export async function refuseIfClientInTrash(tx: Tx, clientId: string): Promise<void> {
+  const { deletedAt } = await lockMoneyOf(tx, clientId);
+  if (deletedAt) throw refusal('client_in_trash');
+}
 
 async function refuseIfInUse({ tx, now }: WriteContext, clientId: string): Promise<void> {
   const theirs = sql`where client_id = ${clientId}`;

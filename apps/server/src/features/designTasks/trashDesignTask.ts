@@ -1,6 +1,7 @@
 import { WITH_DESIGNER } from '@studio/domain/designTasks/designTask';
 import type { Deletion } from '@studio/domain/trash/endpoints';
 import type { WriteContext } from '../../context.ts';
+import { refuseIfClientInTrash } from '../clients/trashClient.ts';
 import { notify } from '../notifications/notify.ts';
 import { moveToTrash, type TrashKind } from '../trash/moveToTrash.ts';
 import { announceTask, changeTask, lockTask } from './access.ts';
@@ -12,7 +13,10 @@ export const trashedDesignTask: TrashKind = {
   bin: 'management',
 
   async restore({ tx }, id) {
-    await announceTask(tx, await changeTask(tx, id, { deletedAt: null }));
+    const task = await changeTask(tx, id, { deletedAt: null });
+
+    await refuseIfClientInTrash(tx, task.clientId);
+    await announceTask(tx, task);
   },
 };
 

@@ -2,7 +2,8 @@ import { inBothLanguages, isolateIn } from '@studio/domain/language/language';
 import type { Deletion } from '@studio/domain/trash/endpoints';
 import type { WriteContext } from '../../context.ts';
 import { defineRefusals } from '../../http/refusals.ts';
-import { announceMoney, lockMoneyOf } from '../contracts/access.ts';
+import { refuseIfClientInTrash } from '../clients/trashClient.ts';
+import { announceMoney } from '../contracts/access.ts';
 import { moveToTrash, type TrashKind } from '../trash/moveToTrash.ts';
 import { announceEpisode, lockVisibleEpisode } from './access.ts';
 import { changeEpisode } from './timeline.ts';
@@ -11,10 +12,6 @@ const refusal = defineRefusals({
   still_promoted: {
     en: 'Its promotion is running. Stop it first.',
     ar: 'ترويج الحلقة ما زال جارياً. أوقفه أولاً.',
-  },
-  client_in_trash: {
-    en: 'Its client is in the trash too. Restore the client first.',
-    ar: 'عميلها في سلة المحذوفات أيضاً. استعد العميل أولاً.',
   },
 });
 
@@ -29,7 +26,7 @@ export const trashedEpisode: TrashKind = {
       .select('clientId')
       .where('id', '=', id)
       .executeTakeFirstOrThrow();
-    if ((await lockMoneyOf(tx, clientId)).deletedAt) throw refusal('client_in_trash');
+    await refuseIfClientInTrash(tx, clientId);
 
     await announceEpisode(tx, await changeEpisode(tx, id, { deletedAt: null }));
     await announceMoney(tx, clientId);

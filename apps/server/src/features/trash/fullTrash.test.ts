@@ -1,9 +1,11 @@
 import { getClient, listClients, trashClient } from '@studio/domain/clients/endpoints';
+import { trashDesignTask } from '@studio/domain/designTasks/endpoints';
 import { getEpisode, trashEpisode } from '@studio/domain/episodes/endpoints';
 import { listTrash, restoreFromTrash } from '@studio/domain/trash/endpoints';
 import { describe, expect } from 'vitest';
 import { addSubscriber } from '../../../test/builders/clientMoney.ts';
 import { addClient } from '../../../test/builders/clients.ts';
+import { addDesignTask } from '../../../test/builders/designTasks.ts';
 import { addEpisode } from '../../../test/builders/episodes.ts';
 import { test } from '../../../test/companyTest.ts';
 
@@ -118,4 +120,14 @@ describe('an episode', () => {
 
     await expect(accounts.call(restoreFromTrash, { id })).rejects.toMatchObject({ code: 'not_found' });
   });
+});
+
+test('a design task is not restored while its client is in the trash', async ({ company }) => {
+  const manager = await company.hire('management');
+  const { id, details } = await addDesignTask(company);
+  await manager.call(trashDesignTask, { id, reason });
+  await manager.call(trashEpisode, { id: details.episodeId, reason });
+  await manager.call(trashClient, { id: details.clientId, reason });
+
+  await expect(manager.call(restoreFromTrash, { id })).rejects.toMatchObject({ code: 'client_in_trash' });
 });
