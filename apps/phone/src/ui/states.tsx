@@ -12,7 +12,7 @@ import { Inline, Stack } from './layout.tsx';
 import { Text } from './Text.tsx';
 import { radius, space, useColors } from './theme.ts';
 
-export function useErrorMessage(): (error: unknown) => string {
+function useErrorMessage(): (error: unknown) => string {
   const t = useCommonText();
 
   return (error) => {
