@@ -15,11 +15,13 @@ const HEADING_WORDS = {
   currency: ['currency عمله'],
 };
 
-const CODE_WORDS = ['id', 'code', 'no', 'number', 'رمز', 'كود', 'رقم'];
+const OTHER_SUBJECTS = 'id code no number client customer supplier vendor رمز كود رقم عميل زبون مورد'.split(
+  ' ',
+);
 
-/** Such as "Item code", under which there are no names. */
-function headsCodes(words: string[]): boolean {
-  return words.some((word) => CODE_WORDS.includes(word));
+/** Such as "Item code" or "Client name", under which there are no items' names. */
+function headsSomethingElse(words: string[]): boolean {
+  return words.some((word) => OTHER_SUBJECTS.includes(word));
 }
 
 /** The columns that fit best. A heading that is the word alone beats one that only has the word in it. */
@@ -27,7 +29,9 @@ export function columnsHeaded(kind: keyof typeof HEADING_WORDS, row: SheetRow): 
   const taken = kind === 'price' ? [] : columnsHeaded('price', row);
   const headings = row.cells
     .map((cell, column) => ({ column, words: wordsOf(textOf(cell)) }))
-    .filter(({ column, words }) => !taken.includes(column) && !(kind === 'name' && headsCodes(words)));
+    .filter(
+      ({ column, words }) => !taken.includes(column) && !(kind === 'name' && headsSomethingElse(words)),
+    );
 
   for (const list of HEADING_WORDS[kind]) {
     const wanted = list.split(' ');

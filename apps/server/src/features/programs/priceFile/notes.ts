@@ -28,10 +28,19 @@ export function currencyDeclaredBy(row: SheetRow): NamedCurrency | undefined {
   return isOnlyCurrency(rest.join(' ')) ? currencyIn(lineOf(row)) : undefined;
 }
 
-/** A title may say more than a note, as in "Sumer Studio packages (USD)". */
-export function currencyOfTitle(row: SheetRow): NamedCurrency | undefined {
-  const [, bracketed = ''] = IN_BRACKETS.exec(lineOf(row)) ?? [];
-  const unit = `${unitNotedIn(row)} ${isOnlyCurrency(bracketed) ? bracketed : ''}`;
+/** From "Sumer Studio packages (USD)" or "Reel ($)". Empty when the brackets hold anything else. */
+export function unitInBrackets(text: string): string {
+  const [, bracketed = ''] = IN_BRACKETS.exec(text) ?? [];
+  return isOnlyCurrency(bracketed) ? bracketed : '';
+}
 
-  return currencyDeclaredBy(row) ?? currencyIn(unit);
+/** A title may say more than a note. */
+export function currencyOfTitle(row: SheetRow): NamedCurrency | undefined {
+  return currencyDeclaredBy(row) ?? currencyIn(`${unitNotedIn(row)} ${unitInBrackets(lineOf(row))}`);
+}
+
+/** A heading that quotes a rate, as in "Price (1 USD = 1480)", does not say which side the prices are on. */
+export function currencyOfHeading(heading: string): NamedCurrency | undefined {
+  const currency = currencyIn(heading);
+  return currency && heading.includes('=') ? 'both' : currency;
 }

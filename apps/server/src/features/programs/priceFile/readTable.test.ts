@@ -139,3 +139,19 @@ describe('a workbook', () => {
     expect(readTable(await readWorkbook(file)).problems).toMatchObject([{ row: 7, cause: 'no_price' }]);
   });
 });
+
+test("a currency in brackets after an item's name is its price's", () => {
+  expect(tableOf('name,price\nReel (USD),400').rows).toEqual([
+    { name: 'Reel (USD)', price: { amount: 40_000, currency: 'USD' } },
+  ]);
+});
+
+test('a price under a heading that quotes a rate is not guessed at', () => {
+  expect(tableOf('name,price (1 USD = 1480)\nReel,400').problems).toMatchObject([
+    { cause: 'two_currencies' },
+  ]);
+});
+
+test("the client's name is not taken for the item's", () => {
+  expect(tableOf('Client name,Program,Price\nDijla,Reel,250000').rows).toEqual([CLEAN_ROWS[0]]);
+});

@@ -8,7 +8,13 @@ import {
 import { currencyIn, isOnlyCurrency, type NamedCurrency } from './currencies.ts';
 import { MAX_NAME_LENGTH, UnreadableFile } from './faults.ts';
 import { columnsHeaded, findHeadingRow, rowsWithPriceHeading } from './headings.ts';
-import { currencyDeclaredBy, currencyOfTitle, unitNotedIn } from './notes.ts';
+import {
+  currencyDeclaredBy,
+  currencyOfHeading,
+  currencyOfTitle,
+  unitInBrackets,
+  unitNotedIn,
+} from './notes.ts';
 import { readPrice } from './readPrice.ts';
 import { lineOf, textOf, wordsOf, type Cell, type Sheet, type SheetRow } from './sheet.ts';
 
@@ -65,7 +71,7 @@ function layoutOf(headingRow: SheetRow, titles: SheetRow[], body: SheetRow[]): L
   if (SHORTENED.test(wordsOf(`${heading} ${notes}`).join(' '))) throw new UnreadableFile('shortened_prices');
 
   const currency =
-    currencyIn(heading) ??
+    currencyOfHeading(heading) ??
     titles.map(currencyOfTitle).findLast(Boolean) ??
     footnotes.map(currencyDeclaredBy).find(Boolean);
   return { width: cells.length, nameColumn, priceColumn, currencyColumn, currency };
@@ -93,7 +99,8 @@ function priceOfRow(name: string, cells: Cell[], layout: Layout): Money | Proble
   if (TOTAL.test(wordsOf(name).join(' '))) return 'total';
   if (isSplit(cells, layout)) return 'split_cells';
 
-  return readPrice(cells[layout.priceColumn] ?? '', currencyCellOf(cells, layout), layout.currency);
+  const currencyOfRow = `${currencyCellOf(cells, layout)} ${unitInBrackets(name)}`;
+  return readPrice(cells[layout.priceColumn] ?? '', currencyOfRow, layout.currency);
 }
 
 function whyNoTable(sheets: Sheet[]): UnreadableFile {
