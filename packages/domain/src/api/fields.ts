@@ -22,11 +22,14 @@ function toUtc(time: string): string {
 }
 
 export const id = z.uuid().toLowerCase();
-export const instant = z.iso
-  .datetime({ offset: true, abort: true })
-  .overwrite(toUtc)
-  .refine(isInThisCentury, OUT_OF_RANGE);
-export const day = z.iso.date().refine(isInThisCentury, OUT_OF_RANGE);
+
+/** For a time in a reply that is worked out from another, such as an end, and so may fall outside the century. */
+export const derivedInstant = z.iso.datetime({ offset: true, abort: true }).overwrite(toUtc);
+export const derivedDay = z.iso.date();
+export const derivedMonth = z.string().regex(/^\d{4}-\d\d$/);
+
+export const instant = derivedInstant.refine(isInThisCentury, OUT_OF_RANGE);
+export const day = derivedDay.refine(isInThisCentury, OUT_OF_RANGE);
 export const month = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/);
 
 /** A name or a title. */

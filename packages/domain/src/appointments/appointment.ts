@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant, named } from '../api/fields.ts';
+import { derivedInstant, id, instant, named } from '../api/fields.ts';
 import { stage } from '../episodes/episode.ts';
 import type { Stage } from '../episodes/stages.ts';
 import type { Bilingual } from '../language/language.ts';
@@ -41,7 +41,7 @@ export const appointment = z.object({
   clientName: z.string(),
   status,
   startsAt: instant,
-  endsAt: instant,
+  endsAt: derivedInstant,
   note: z.string(),
   /** Why it is being postponed, why that was rejected, or why it was cancelled. */
   reason: z.string(),

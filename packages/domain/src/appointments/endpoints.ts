@@ -1,6 +1,17 @@
 import { z } from 'zod';
 import { endpoint } from '../api/endpoint.ts';
-import { created, day, id, instant, longText, noInput, noOutput, shortText } from '../api/fields.ts';
+import {
+  created,
+  day,
+  derivedDay,
+  derivedInstant,
+  id,
+  instant,
+  longText,
+  noInput,
+  noOutput,
+  shortText,
+} from '../api/fields.ts';
 import { pageOf, pageRequest } from '../api/paging.ts';
 import { MAX_EPISODES_AT_ONCE } from '../episodes/endpoints.ts';
 import { place } from '../places/place.ts';
@@ -54,7 +65,7 @@ export const listFreeSlots = endpoint({
   roles: BOOKERS,
   topics: ['appointments', 'company'],
   input: z.object({ after: instant.optional() }),
-  output: z.array(z.object({ day, starts: z.array(instant) })),
+  output: z.array(z.object({ day: derivedDay, starts: z.array(derivedInstant) })),
 });
 
 export const listUnpreparedEpisodes = endpoint({

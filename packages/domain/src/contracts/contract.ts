@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { day, id, instant } from '../api/fields.ts';
+import { day, derivedDay, id, instant } from '../api/fields.ts';
 import { mediaLink } from '../media/endpoints.ts';
 import { dollarRate } from '../money/arithmetic.ts';
 import { currency, money } from '../money/money.ts';
@@ -23,7 +23,7 @@ export const contractSummary = z.object({
   startDay: day,
   months: z.int(),
   /** With its renewals. */
-  endsOn: day,
+  endsOn: derivedDay,
   currency,
   /** For one term. */
   amount: z.int(),

@@ -1,6 +1,17 @@
 import { z } from 'zod';
 import { endpoint } from '../api/endpoint.ts';
-import { created, day, flag, id, longText, month, noInput, noOutput, searchText } from '../api/fields.ts';
+import {
+  created,
+  day,
+  derivedDay,
+  flag,
+  id,
+  longText,
+  month,
+  noInput,
+  noOutput,
+  searchText,
+} from '../api/fields.ts';
 import { pageOf, pageRequest } from '../api/paging.ts';
 import { PAY_ROLES } from '../employment/employment.ts';
 import { personMonth } from '../employment/endpoints.ts';
@@ -29,7 +40,7 @@ export const getSalaryCard = endpoint({
   roles: STAFF_ROLES,
   topics: PAY_TOPICS,
   input: personMonth,
-  output: z.object({ payslip: payslip.nullable(), payday: day, disputes: z.array(dispute) }),
+  output: z.object({ payslip: payslip.nullable(), payday: derivedDay, disputes: z.array(dispute) }),
 });
 
 export const listPayslips = endpoint({
@@ -50,7 +61,7 @@ export const getPayroll = endpoint({
   topics: PAY_TOPICS,
   input: oneMonth,
   output: z.object({
-    payday: day,
+    payday: derivedDay,
     totalDinars: z.int(),
     /** Of the payslips that are issued and not yet paid. */
     dueDinars: z.int(),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint, type Endpoint } from '../api/endpoint.ts';
-import { day, id, month, named } from '../api/fields.ts';
+import { day, derivedDay, id, month, named } from '../api/fields.ts';
 import type { Topic } from '../api/topics.ts';
 import type { Bilingual } from '../language/language.ts';
 import { money } from '../money/money.ts';
@@ -63,7 +63,7 @@ const clientJourney = named.extend({
   promotionSpent: z.array(money),
   renewals: z.int(),
   lastRenewedOn: day.nullable(),
-  endsOn: day.nullable(),
+  endsOn: derivedDay.nullable(),
   status: z.enum(SUBSCRIBER_STATUSES),
 });
 export type ClientJourney = z.infer<typeof clientJourney>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { month } from '../api/fields.ts';
+import { derivedMonth } from '../api/fields.ts';
 import { CURRENCIES } from '../money/money.ts';
 
 const wording = z.object({ en: z.string(), ar: z.string() });
@@ -21,7 +21,7 @@ export type Breakdown = z.infer<typeof breakdown>;
 const trend = z.object({
   title: wording,
   unit: measure.shape.unit,
-  months: z.array(z.object({ month, amount: z.int() })),
+  months: z.array(z.object({ month: derivedMonth, amount: z.int() })),
 });
 export type Trend = z.infer<typeof trend>;
 

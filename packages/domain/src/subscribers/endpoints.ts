@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from '../api/endpoint.ts';
-import { day, id, named, noInput, searchText } from '../api/fields.ts';
+import { derivedDay, id, named, noInput, searchText } from '../api/fields.ts';
 import { pageOf, pageRequest } from '../api/paging.ts';
 import { contractSummary } from '../contracts/contract.ts';
 import { MONEY_READERS } from '../contracts/endpoints.ts';
@@ -18,7 +18,7 @@ const totals = z.array(money);
 
 const subscriber = named.extend({
   status: z.enum(SUBSCRIBER_STATUSES),
-  endsOn: day.nullable(),
+  endsOn: derivedDay.nullable(),
   debts: totals,
   postsBehind: z.int(),
 });

@@ -209,3 +209,9 @@ describe('voiding', () => {
     });
   });
 });
+
+test('a contract that ends after the last day that can be typed can still be read', async ({ company }) => {
+  const { contract } = await addSubscriber(company, { startDay: '2099-12-31' });
+
+  expect(await contract()).toMatchObject({ endsOn: '2100-01-30' });
+});
