@@ -1,4 +1,4 @@
-import { sql, type Compilable, type CompiledQuery, type RawBuilder } from 'kysely';
+import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
 import type { Database } from './connect.ts';
 
 /** Marks the place of a value that differs from call to call. */
@@ -6,7 +6,7 @@ export type Given<Values> = <Name extends keyof Values>(name: Name) => RawBuilde
 
 /** For the few queries that run so often that building their SQL costs more than running it. */
 export function compileOnce<Values, Row>(
-  build: (db: Database, given: Given<Values>) => Compilable<Row>,
+  build: (db: Database, given: Given<Values>) => { compile(db: Database): CompiledQuery<Row> },
 ): (db: Database, values: Values) => Promise<Row[]> {
   const places = new Map<unknown, keyof Values>();
   let compiled: CompiledQuery<Row> | undefined;
@@ -18,7 +18,7 @@ export function compileOnce<Values, Row>(
   };
 
   return async (db, values) => {
-    compiled ??= build(db, given).compile();
+    compiled ??= build(db, given).compile(db);
 
     const parameters = compiled.parameters.map((parameter) => {
       const name = places.get(parameter);

@@ -9,8 +9,9 @@ export type Tx = Transaction<DB>;
 
 const POOL_SIZE = 10;
 
-// Compiling a query to machine code takes far longer than running any of ours.
-const SESSION_SETTINGS = `set time zone 'UTC'; set datestyle = iso; set jit = off`;
+// Compiling a query to machine code takes far longer than running any of ours. The default page cost is a
+// spinning disk's, and makes PostgreSQL read whole tables to fill one page of a list.
+const SESSION_SETTINGS = `set time zone 'UTC'; set datestyle = iso; set jit = off; set random_page_cost = 1.1`;
 
 /** From "2027-01-10 07:00:00.5+00", which is how the session's settings make PostgreSQL write a time. */
 function toInstant(text: string): string {

@@ -10,6 +10,11 @@ export function matchesSearch(column: string, search: string | undefined): RawBu
   return search ? sql`strpos(${sql.ref(column)}, ${foldForSearch(search)}) > 0` : EVERY_ROW;
 }
 
+/** Writes the code's own constants into the statement, where PostgreSQL can match them to a partial index. */
+export function isOneOf(column: string, constants: readonly string[]): RawBuilder<SqlBool> {
+  return sql`${sql.ref(column)} in (${sql.join(constants.map((constant) => sql.lit(constant)))})`;
+}
+
 /** The `{ id, name }` of the row that a nullable column points to. */
 export function namedBy(
   table: 'users' | 'clients' | 'departments',

@@ -1,5 +1,6 @@
 import type { Endpoint, InputOf, OutputOf } from '@studio/domain/api/endpoint';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import {
   inTransaction,
   systemContext,
@@ -68,13 +69,18 @@ export function publicRoute<Declared extends Endpoint>(
 
 export function serveRoutes(app: FastifyInstance, runtime: Runtime, routes: Route[]): void {
   for (const { endpoint, handle } of routes) {
+    // Compiled on first use, so that an endpoint costs no memory until it is called.
+    let outputSchema: z.ZodType | undefined;
+
     app.route({
       method: endpoint.method,
       url: endpoint.path,
       bodyLimit: endpoint.maxFileBytes,
       async handler(request, reply) {
+        outputSchema ??= z.compile(endpoint.output);
+
         // Parsing drops every field that the endpoint does not declare.
-        const output = endpoint.output.parse(await handle(runtime, request));
+        const output = outputSchema.parse(await handle(runtime, request));
         return reply
           .status(output === undefined ? 204 : 200)
           .header('cache-control', 'no-store')

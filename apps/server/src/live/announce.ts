@@ -1,6 +1,6 @@
 import type { LiveEvent } from '@studio/domain/api/topics';
 import type { Role } from '@studio/domain/people/roles';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/connect.ts';
 
 export const LIVE_CHANNEL = 'live';
@@ -18,24 +18,28 @@ export interface Audience {
 
 export type Broadcast = { event: LiveEvent; audience: Audience } | { disconnectUserId: string };
 
-async function broadcast(db: Database, message: Broadcast): Promise<void> {
-  await sql`select pg_notify(${LIVE_CHANNEL}, ${JSON.stringify(message)})`.execute(db);
+/** The payloads that together reach the whole audience. */
+export function announcementOf(event: LiveEvent, { userIds = [], ...groups }: Audience): string[] {
+  const audiences: Audience[] = [{ ...groups, userIds: userIds.slice(0, IDS_PER_NOTIFY) }];
+
+  for (let start = IDS_PER_NOTIFY; start < userIds.length; start += IDS_PER_NOTIFY) {
+    audiences.push({ userIds: userIds.slice(start, start + IDS_PER_NOTIFY) });
+  }
+  return audiences.map((audience) => JSON.stringify({ event, audience } satisfies Broadcast));
+}
+
+/** A statement that selects this sends the payloads too, which saves it a round trip. */
+export function broadcasting(payloads: string[] | RawBuilder<string[]>): RawBuilder<number> {
+  return sql`(select count(pg_notify(${LIVE_CHANNEL}, payload)) from unnest(${payloads}::text[]) as payload)`;
 }
 
 /** Tells open phones, on every server process, to refetch. PostgreSQL holds it back until the commit. */
-export async function announce(
-  db: Database,
-  event: LiveEvent,
-  { userIds = [], ...groups }: Audience,
-): Promise<void> {
-  await broadcast(db, { event, audience: { ...groups, userIds: userIds.slice(0, IDS_PER_NOTIFY) } });
-
-  for (let start = IDS_PER_NOTIFY; start < userIds.length; start += IDS_PER_NOTIFY) {
-    await broadcast(db, { event, audience: { userIds: userIds.slice(start, start + IDS_PER_NOTIFY) } });
-  }
+export async function announce(db: Database, event: LiveEvent, audience: Audience): Promise<void> {
+  await sql`select ${broadcasting(announcementOf(event, audience))}`.execute(db);
 }
 
 /** Closes a person's sockets. Those whose sign-in still holds come back, with the person's present role. */
 export async function disconnect(db: Database, userId: string): Promise<void> {
-  await broadcast(db, { disconnectUserId: userId });
+  const payload = JSON.stringify({ disconnectUserId: userId } satisfies Broadcast);
+  await sql`select ${broadcasting([payload])}`.execute(db);
 }

@@ -1,7 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { IMAGE_FILES } from '@studio/domain/media/endpoints';
-import sharp from 'sharp';
 import type { MediaKind } from './purpose.ts';
 import { refusal } from './refusals.ts';
 import { withScratchFolder } from './scratchFolder.ts';
@@ -15,11 +14,13 @@ const SIZES = [
 ];
 const FORMATS = ['jpeg', 'png', 'webp'];
 
-// Sharp's cache goes by file name, and a failed upload's name is used again by its retry.
-sharp.cache(false);
-
 /** Encodes the pixels afresh, which leaves the location and all other metadata behind. */
 async function resized(file: string, longSide: number): Promise<Buffer> {
+  // Loaded on first use, to keep the server small until then.
+  const { default: sharp } = await import('sharp');
+  // Its cache goes by file name, and a failed upload's name is used again by its retry.
+  sharp.cache(false);
+
   const source = sharp(file, { limitInputPixels: MAX_PIXELS, failOn: 'truncated' });
 
   const { format } = await source.metadata();

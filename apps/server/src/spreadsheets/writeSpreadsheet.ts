@@ -1,7 +1,7 @@
 import type { Bilingual, Language } from '@studio/domain/language/language';
 import { CURRENCY_DECIMALS, type Money } from '@studio/domain/money/money';
 import type { Spreadsheet } from '@studio/domain/spreadsheets/spreadsheet';
-import writeXlsxFile, { type Cell } from 'write-excel-file/node';
+import type { Cell } from 'write-excel-file/node';
 
 const COLUMN_WIDTH = 18;
 const MONEY_FORMATS = { IQD: '#,##0', USD: '$#,##0.00' };
@@ -39,6 +39,8 @@ export async function writeSpreadsheet<Row>(
   }));
   const cells = rows.map((row) => columns.map((column) => cellOf(column.value(row))));
 
+  // Loaded on first use, to keep the server small until then.
+  const { default: writeXlsxFile } = await import('write-excel-file/node');
   const file = await writeXlsxFile([titles, ...cells], {
     columns: columns.map(({ width = COLUMN_WIDTH }) => ({ width })),
     stickyRowsCount: 1,

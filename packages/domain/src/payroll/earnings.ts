@@ -78,6 +78,8 @@ function absenceLine(facts: PayFacts, payMonth: PayMonth): PayLine | null {
 }
 
 function unpaidLeaveLine(facts: PayFacts, { month, base, workingDays, leaveDays }: PayMonth): PayLine | null {
+  if (daysOnLeave(facts.leaveTaken, workingDays).length === 0) return null;
+
   const year = yearOf(month);
   const allowance = leaveAllowance(facts, leaveDays, year);
   const unpaidInYear = unpaidLeaveDays(facts.leaveTaken, facts.workingDaysOfYear(year), allowance);

@@ -1,7 +1,7 @@
 import { isEmployedIn } from '../employment/employment.ts';
 import type { DollarRate } from '../money/arithmetic.ts';
 import { monthOf, type Month } from '../time/calendar.ts';
-import { monthsFrom, yearOf } from '../time/spans.ts';
+import { monthsFrom, yearOf, yearSpan } from '../time/spans.ts';
 import { advanceLines, correctionLines, type OtherPayslip } from './carryOver.ts';
 import { earnedLines } from './earnings.ts';
 import type { PayFacts, PayMonth } from './facts.ts';
@@ -43,16 +43,36 @@ function awaitsPayment(facts: PayFacts, month: Month): boolean {
   return issued ? issued.figures === null : isEmployedIn(facts, month);
 }
 
+/** Sorts the long lists once, so that each of many months does not search them from the start. */
+function factsByMonth(facts: PayFacts): (month: Month) => PayFacts {
+  const attendance = Map.groupBy(facts.attendance, ({ day }) => monthOf(day));
+  const collections = Map.groupBy(facts.collections, ({ paidOn }) => monthOf(paidOn));
+
+  return (month) => {
+    const year = yearSpan(yearOf(month));
+    return {
+      ...facts,
+      attendance: attendance.get(month) ?? [],
+      collections: collections.get(month) ?? [],
+      leaveTaken: facts.leaveTaken.filter(
+        (leave) => leave.firstDay <= year.lastDay && leave.lastDay >= year.firstDay,
+      ),
+    };
+  };
+}
+
 /** The paid payslips, and the earlier unpaid ones as they stand, so that nothing is carried over twice. */
 function otherPayslips(facts: PayFacts, current: PayMonth): OtherPayslip[] {
   const others: OtherPayslip[] = [];
+  const factsOf = factsByMonth(facts);
 
   function add(month: Month, paidLines?: PayLine[]): void {
     const payMonth = payMonthOf(facts, month, current.rate);
     if (!payMonth) return;
 
     const lines = paidLines ?? linesOf(facts, payMonth, others);
-    others.push({ month, currency: payMonth.base.currency, lines, earned: earnedLines(facts, payMonth) });
+    const earned = earnedLines(factsOf(month), payMonth);
+    others.push({ month, currency: payMonth.base.currency, lines, earned });
   }
 
   for (const { month, figures } of facts.issued) {

@@ -1,6 +1,7 @@
 import { DateTime, type DurationLike } from 'luxon';
 
 const MS_PER_MINUTE = 60_000;
+const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
 
 /** UTC with milliseconds, as `toISOString` writes it. Instants therefore compare with `<` and `>`. */
 export type Instant = string;
@@ -40,7 +41,8 @@ export function monthOf(day: Day): Month {
 }
 
 export function addDays(day: Day, days: number): Day {
-  return inZone(day, 'utc').plus({ days }).toFormat('yyyy-MM-dd');
+  const midnight = Date.parse(day) + days * MS_PER_DAY;
+  return DateTime.fromMillis(midnight, { zone: 'utc', locale: 'en-US' }).toFormat('yyyy-MM-dd');
 }
 
 export function addMonths(month: Month, months: number): Month {

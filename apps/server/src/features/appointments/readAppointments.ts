@@ -2,10 +2,11 @@ import type { InputOf, OutputOf } from '@studio/domain/api/endpoint';
 import type { Page, PageRequest } from '@studio/domain/api/paging';
 import { AWAITS_CONFIRMATION, HOLDS_SLOT, type Appointment } from '@studio/domain/appointments/appointment';
 import type * as endpoints from '@studio/domain/appointments/endpoints';
-import { dayPeriod, type Instant } from '@studio/domain/time/calendar';
+import { addTime, dayPeriod, type Instant } from '@studio/domain/time/calendar';
 import { expressionBuilder, sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { RequestContext } from '../../context.ts';
+import { isOneOf } from '../../database/expressions.ts';
 import { fetchPage } from '../../database/paging.ts';
 import type { DB } from '../../database/tables.ts';
 import { notFound } from '../../http/refusals.ts';
@@ -39,9 +40,12 @@ function isInView(view: endpoints.AppointmentView, now: Instant): Expression<Sql
   const where = expressionBuilder<DB, 'appointments'>();
 
   return {
-    upcoming: where('appointments.endsAt', '>', now).and('appointments.status', '!=', 'cancelled'),
+    // No shoot lasts longer than a day, and saying so spares PostgreSQL all the earlier ones.
+    upcoming: where('appointments.startsAt', '>', addTime(now, { days: -1 }))
+      .and('appointments.endsAt', '>', now)
+      .and('appointments.status', '!=', 'cancelled'),
     past: where('appointments.endsAt', '<=', now).or('appointments.status', '=', 'cancelled'),
-    to_confirm: where('appointments.status', 'in', AWAITS_CONFIRMATION),
+    to_confirm: isOneOf('appointments.status', AWAITS_CONFIRMATION),
     postponements: where('appointments.status', '=', 'postpone_requested'),
   }[view];
 }
@@ -108,7 +112,8 @@ export function listUnpreparedEpisodes(
       'clients.name as clientName',
       'appointments.startsAt as shootAt',
     ])
-    .where('episodes.stage', '=', 'prep');
+    .where('episodes.stage', '=', 'prep')
+    .where('episodes.completedAt', 'is', null);
 
   return fetchPage(query, page, ['appointments.startsAt', 'episodes.position']);
 }

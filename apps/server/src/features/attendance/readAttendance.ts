@@ -78,14 +78,24 @@ export function listAttendanceTotals(
   context: RequestContext,
   input: InputOf<typeof endpoints.listAttendanceTotals>,
 ): Promise<OutputOf<typeof endpoints.listAttendanceTotals>> {
-  const query = context.db
-    .selectFrom(roll(upToToday(context, monthSpan(input.month))))
-    .select(['userId as id', 'name'])
-    .select(TOTALS)
-    .where(matchesSearch('searchText', input.search))
-    .groupBy(['searchText', 'userId', 'name']);
+  const { db } = context;
 
-  return fetchPage(query, input, ['searchText', 'userId']);
+  // Counted person by person, so that only those on the page are counted.
+  const totals = db
+    .selectFrom(roll(upToToday(context, monthSpan(input.month))))
+    .select(TOTALS)
+    .where('userId', '=', sql.ref<string>('person.id'))
+    .having(({ fn }) => fn.countAll(), '>', 0);
+
+  const query = db
+    .selectFrom('users as person')
+    .crossJoinLateral(totals.as('totals'))
+    .select(['id', 'name'])
+    .selectAll('totals')
+    .where('role', '<>', sql.lit('client'))
+    .where(matchesSearch('searchText', input.search));
+
+  return fetchPage(query, input, ['searchText', 'id']);
 }
 
 export function listDaysToSettle(

@@ -1,5 +1,12 @@
 import type { Role } from '@studio/domain/people/roles';
-import { sql, type Nullable, type Selectable, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import {
+  sql,
+  type Expression,
+  type Nullable,
+  type Selectable,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Actor } from '../../context.ts';
 import { compileOnce, type Given } from '../../database/compileOnce.ts';
@@ -35,10 +42,9 @@ const MAY_READ = sql<SqlBool>`case conversations.kind
   when 'client' then reader.role in ('client', 'operations', 'management')
   when 'sales' then reader.role in ('client', 'sales', 'management')
   when 'publisher' then reader.role in ('client', 'operations', 'management') or (
-    reader.role = 'publisher' and exists (
-      select from episodes as assigned
-      where assigned.client_id = conversations.client_id
-        and assigned.publisher_id = reader.id and assigned.deleted_at is null
+    reader.role = 'publisher' and reader.id in (
+      select assigned.publisher_id from episodes as assigned
+      where assigned.client_id = conversations.client_id and assigned.deleted_at is null
     )
   )
   when 'preparation' then reader.role in ('client', 'operations', 'management') or reader.id = (
@@ -71,7 +77,7 @@ function readings(db: Database): Readings {
     .where(MAY_READ);
 }
 
-export function visibleConversations(db: Database, actor: Pick<Actor, 'id'>): Readings {
+export function visibleConversations(db: Database, actor: { id: string | Expression<string> }): Readings {
   return readings(db).where('reader.id', '=', actor.id);
 }
 

@@ -3,34 +3,36 @@ import type { Page } from '@studio/domain/api/paging';
 import type { Conversation, ConversationSummary } from '@studio/domain/chat/conversation';
 import type * as endpoints from '@studio/domain/chat/endpoints';
 import type { Role } from '@studio/domain/people/roles';
-import { sql, type NotNull, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Actor, RequestContext } from '../../context.ts';
-import type { Database } from '../../database/connect.ts';
-import { matchesSearch } from '../../database/expressions.ts';
+import { EVERY_ROW, isOneOf, matchesSearch } from '../../database/expressions.ts';
 import { fetchPage } from '../../database/paging.ts';
 import { notFound } from '../../http/refusals.ts';
-import { visibleConversation, visibleConversations, type Readings } from './access.ts';
+import { visibleConversation, visibleConversations } from './access.ts';
 import { lastMessageOfConversation } from './readMessages.ts';
 
 const MOST_UNREAD_COUNTED = 100;
 
+type Listed = Pick<ConversationSummary, 'id' | 'activeAt'>;
+
 /** The conversations that are in a person's inbox because of their job, even before they have written there. */
-const OWN_BY_ROLE: Partial<Record<Role, (actor: Actor) => RawBuilder<unknown>>> = {
-  client: ({ clientId }) => sql`select id from conversations where client_id = ${clientId}`,
-  operations: () => sql`select id from conversations where kind = 'client'`,
-  publisher: ({ id }) => sql`
-    select id from conversations
-    where kind = 'publisher' and client_id in (select client_id from episodes where publisher_id = ${id})`,
-  preparer: ({ id }) => sql`
-    select id from conversations
-    where kind = 'preparation' and episode_id in (select id from episodes where preparer_id = ${id})`,
-  sales: ({ id }) => sql`
+const OWN_BY_ROLE: Partial<Record<Role, (actor: Actor) => RawBuilder<SqlBool>>> = {
+  client: ({ clientId }) => sql`client_id = ${clientId}`,
+  operations: () => sql`kind = 'client'`,
+  publisher: ({ id }) => sql`kind = 'publisher' and client_id = any(array(
+    select distinct client_id from episodes where publisher_id = ${id} and deleted_at is null
+  ))`,
+  preparer: ({ id }) => sql`kind = 'preparation' and episode_id in (
+    select id from episodes where preparer_id = ${id}
+  )`,
+  sales: ({ id }) => sql`kind = 'sales' and id in (
     select leads.id from leads
     left join clients on clients.id = leads.client_id
     left join users as owner on owner.id = coalesce(clients.salesperson_id, leads.owner_id)
       and owner.active and owner.role = 'sales'
-    where leads.dismissed_at is null and (owner.id is null or owner.id = ${id})`,
+    where leads.dismissed_at is null and (owner.id is null or owner.id = ${id})
+  )`,
 };
 
 const colleagueName = sql`
@@ -75,53 +77,80 @@ const isUnanswered = sql<boolean>`reader.role <> 'client' and (
 )`;
 
 function isNamedLike(search: string, actor: Actor): RawBuilder<SqlBool> {
+  const isAbout = (
+    table: 'clients' | 'episodes' | 'leads',
+    column: string,
+  ): RawBuilder<SqlBool> => sql`exists (
+    select from ${sql.table(table)} as topic
+    where topic.id = ${sql.ref(column)} and ${matchesSearch('topic.searchText', search)}
+  )`;
   const withSuchAColleague = sql`
     select conversation_id from participants join users on users.id = participants.user_id
     where users.id <> ${actor.id} and users.client_id is null and ${matchesSearch('users.searchText', search)}`;
 
   return sql`(
     ${matchesSearch('conversations.searchText', search)}
-    or ${matchesSearch('clients.searchText', search)}
-    or ${matchesSearch('episodes.searchText', search)}
+    or ${isAbout('clients', 'conversations.clientId')}
+    or ${isAbout('episodes', 'conversations.episodeId')}
     or (conversations.kind = 'direct' and conversations.id in (${withSuchAColleague}))
-    or conversations.id in (select id from leads where ${matchesSearch('leads.searchText', search)})
+    or ${isAbout('leads', 'conversations.id')}
   )`;
 }
 
-function inboxOf(db: Database, actor: Actor): Readings {
-  const joined = sql`select conversation_id from participants where user_id = ${actor.id} and is_member`;
-  const ownByRole = OWN_BY_ROLE[actor.role]?.(actor);
-  const own = ownByRole ? sql`${joined} union ${ownByRole}` : joined;
+/** In the list's own order, so that PostgreSQL checks and reads only as many as fill a page. */
+function newestFirst(condition: RawBuilder<unknown>): RawBuilder<Listed> {
+  return sql`(
+    select id, active_at from conversations
+    where active_at is not null and ${condition} order by active_at desc, id desc
+  )`;
+}
 
-  return visibleConversations(db, actor).where(sql<SqlBool>`conversations.id in (${own})`);
+function inboxOf(actor: Actor, isWanted: RawBuilder<unknown>): RawBuilder<Listed> {
+  const joined = sql`select conversation_id from participants where user_id = ${actor.id} and is_member`;
+  // Given an array, PostgreSQL looks these up. Given a subquery, it walks everyone's chats to find them.
+  const asMember = newestFirst(sql`id = any(array(${joined})) and ${isWanted}`);
+
+  const isOwnByRole = OWN_BY_ROLE[actor.role]?.(actor);
+  if (!isOwnByRole) return asMember;
+
+  const byRole = newestFirst(sql`${isOwnByRole} and id not in (${joined}) and ${isWanted}`);
+  return sql`(${asMember} union all ${byRole})`;
 }
 
 export function listConversations(
   { db, actor }: RequestContext,
   { filter, search, kind, episodeId, ...page }: InputOf<typeof endpoints.listConversations>,
 ): Promise<Page<ConversationSummary>> {
-  let conversations = filter === 'readable' ? visibleConversations(db, actor) : inboxOf(db, actor);
+  const conditions = [EVERY_ROW];
+  if (search) conditions.push(isNamedLike(search, actor));
+  if (kind) conditions.push(isOneOf('kind', [kind]));
+  if (episodeId) conditions.push(sql`episode_id = ${episodeId}`);
+  const isWanted = sql.join(conditions, sql` and `);
+
+  // All that a client may read is in their inbox.
+  const listed = filter === 'readable' && !actor.clientId ? newestFirst(isWanted) : inboxOf(actor, isWanted);
+  let conversations = visibleConversations(db, actor).innerJoin(
+    listed.as('listed'),
+    'listed.id',
+    'conversations.id',
+  );
 
   if (filter === 'unread') conversations = conversations.where(unreadCount, '>', 0);
-  if (search) conversations = conversations.where(isNamedLike(search, actor));
-  if (kind) conversations = conversations.where('conversations.kind', '=', kind);
-  if (episodeId) conversations = conversations.where('conversations.episodeId', '=', episodeId);
 
   const summaries = conversations
     .select(HEADING)
     .select([
-      'conversations.activeAt',
+      'listed.activeAt',
       lastMessageOfConversation.as('lastMessage'),
       unreadCount.as('unreadCount'),
       isUnanswered.as('isUnanswered'),
-    ])
-    .where('conversations.activeAt', 'is not', null)
-    .$narrowType<{ activeAt: NotNull }>();
-  return fetchPage(summaries, page, ['conversations.activeAt', 'conversations.id'], 'desc');
+    ]);
+  return fetchPage(summaries, page, ['listed.activeAt', 'listed.id'], 'desc');
 }
 
 export function countUnreadConversations({ db, actor }: RequestContext): Promise<{ count: number }> {
-  return inboxOf(db, actor)
+  return visibleConversations(db, actor)
+    .innerJoin(inboxOf(actor, EVERY_ROW).as('listed'), 'listed.id', 'conversations.id')
     .select(({ fn }) => fn.countAll<number>().as('count'))
     .where(unreadCount, '>', 0)
     .executeTakeFirstOrThrow();

@@ -5,14 +5,19 @@ import type * as endpoints from '@studio/domain/chat/messageEndpoints';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { RequestContext, WriteContext } from '../../context.ts';
+import { compileOnce, type Given } from '../../database/compileOnce.ts';
 import type { Database } from '../../database/connect.ts';
 import { notFound } from '../../http/refusals.ts';
 import { linkToMedia } from '../../media/links.ts';
-import { visibleConversation } from './access.ts';
+import { visibleConversations } from './access.ts';
 import type { MessageRow } from './writeMessage.ts';
 
 // A little more than a preview shows.
 const LAST_MESSAGE_LENGTH = 200;
+
+const PAST_EVERY_POSITION = 2 ** 31 - 1;
+
+type StoredMessage = Omit<Message, 'media'> & { mediaId: string | null };
 
 const senderName = sql<string>`coalesce(
   messages.outside_sender, (select name from users where users.id = messages.sender_id)
@@ -36,10 +41,7 @@ export const lastMessageOfConversation = sql<ConversationSummary['lastMessage']>
   where messages.conversation_id = conversations.id and messages.position = conversations.last_position
 )`;
 
-export function withMediaLink(
-  context: RequestContext | WriteContext,
-  row: Omit<Message, 'media'> & { mediaId: string | null },
-): Message {
+export function withMediaLink(context: RequestContext | WriteContext, row: StoredMessage): Message {
   return { ...row, media: row.mediaId ? linkToMedia(context, row.mediaId) : null };
 }
 
@@ -47,28 +49,57 @@ export function findMessage(db: Database, messageId: string): Promise<MessageRow
   return db.selectFrom('messages').selectAll().where('id', '=', messageId).executeTakeFirstOrThrow(notFound);
 }
 
+interface Wanted {
+  conversationId: string;
+  readerId: string;
+  before: number;
+  changedAfter: number;
+  limit: number;
+}
+
+interface Found extends Pick<endpoints.MessagePage, 'revision' | 'seenPosition'> {
+  readPosition: number | null;
+  rows: StoredMessage[];
+}
+
+/** In JSON PostgreSQL writes a time in a form of its own, which would have to be parsed and written again. */
+const createdAt = sql<string>`to_char(messages.created_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
 /** One statement, so the messages and the revision come from the same moment. */
+function newestBy(column: 'position' | 'revision'): (db: Database, wanted: Wanted) => Promise<Found[]> {
+  return compileOnce((db, given: Given<Wanted>) => {
+    const messages = db
+      .selectFrom('messages')
+      .select(['id', 'position', 'senderId', senderName.as('senderName'), 'type', 'body', 'quote'])
+      .select(['mediaId', 'voiceSeconds', 'emailState', createdAt.as('createdAt'), 'editedAt', 'deletedAt'])
+      .where('conversationId', '=', given('conversationId'))
+      .where('position', '<', given('before'))
+      .$if(column === 'revision', (all) => all.where('revision', '>', given('changedAfter')))
+      .orderBy(column, 'desc')
+      .limit(given('limit'));
+
+    return visibleConversations(db, { id: given('readerId') })
+      .select(['conversations.revision', 'participants.readPosition', seenPosition.as('seenPosition')])
+      .select(jsonArrayFrom(messages).as('rows'))
+      .where('conversations.id', '=', given('conversationId'));
+  });
+}
+
+const findHistory = newestBy('position');
+const findChanges = newestBy('revision');
+
 export async function listMessages(
   context: RequestContext,
   { conversationId, limit, before, changedAfter }: InputOf<typeof endpoints.listMessages>,
 ): Promise<endpoints.MessagePage> {
   const { db, actor } = context;
+  const find = changedAfter === undefined ? findHistory : findChanges;
+  const range = { before: before ?? PAST_EVERY_POSITION, changedAfter: changedAfter ?? 0 };
 
-  let wanted = db
-    .selectFrom('messages')
-    .select(['id', 'position', 'senderId', senderName.as('senderName'), 'type', 'body', 'quote'])
-    .select(['mediaId', 'voiceSeconds', 'emailState', 'createdAt', 'editedAt', 'deletedAt'])
-    .where('conversationId', '=', conversationId)
-    .orderBy(changedAfter === undefined ? 'position' : 'revision', 'desc')
-    .limit(sql.lit(limit + 1));
-  if (before !== undefined) wanted = wanted.where('position', '<', before);
-  if (changedAfter !== undefined) wanted = wanted.where('revision', '>', changedAfter);
+  const [found] = await find(db, { conversationId, readerId: actor.id, ...range, limit: limit + 1 });
+  if (!found) throw notFound();
 
-  const { rows, readPosition, ...marks } = await visibleConversation(db, actor, conversationId)
-    .select(['conversations.revision', 'participants.readPosition', seenPosition.as('seenPosition')])
-    .select(jsonArrayFrom(wanted).as('rows'))
-    .executeTakeFirstOrThrow(notFound);
-
+  const { rows, readPosition, ...marks } = found;
   return {
     ...marks,
     readPosition: readPosition ?? 0,

@@ -1,39 +1,45 @@
+import type { LiveEvent } from '@studio/domain/api/topics';
 import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import type { ChangeContext } from '../../context.ts';
+import { compileOnce, type Given } from '../../database/compileOnce.ts';
 import type { Tx } from '../../database/connect.ts';
 import type { DB } from '../../database/tables.ts';
-import { announce } from '../../live/announce.ts';
+import { announce, announcementOf, broadcasting } from '../../live/announce.ts';
 import { idsOf, type LockedConversation } from './access.ts';
 
 export type MessageRow = Selectable<DB['messages']>;
 
-type NewMessage = Omit<Insertable<DB['messages']>, 'conversationId' | 'position' | 'revision' | 'createdAt'>;
+type NewMessage = Omit<
+  Insertable<DB['messages']>,
+  'conversationId' | 'position' | 'revision' | 'createdAt' | 'editedAt' | 'deletedAt'
+>;
 
-function announceMessages(tx: Tx, { id, readers }: LockedConversation): Promise<void> {
-  return announce(tx, { topic: 'messages', about: { conversationId: id } }, { userIds: idsOf(readers) });
+interface Addition extends NewMessage, Pick<MessageRow, 'conversationId' | 'position' | 'createdAt'> {
+  previousPosition: number;
+  announcement: string[];
 }
 
-/**
- * Adds the message, moves its conversation on and makes its sender a member, in one statement. Gives
- * undefined, and changes nothing, when the id is taken. Lock the conversation afresh for each message.
- */
-export async function addMessage(
-  { tx, now }: ChangeContext,
-  conversation: LockedConversation,
-  message: NewMessage,
-): Promise<MessageRow | undefined> {
-  const position = conversation.revision + 1;
-  const insertion = tx
-    .insertInto('messages')
-    .values({ ...message, conversationId: conversation.id, position, revision: position, createdAt: now })
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returningAll();
+function changeIn({ id }: LockedConversation): LiveEvent {
+  return { topic: 'messages', about: { conversationId: id } };
+}
 
-  // A message that was queued offline must not mark as read what its sender has not seen yet.
-  const { rows } = await sql<MessageRow>`
-    with added as (${insertion}),
+// A message that was queued offline must not mark as read what its sender has not seen yet.
+const add = compileOnce(
+  (_tx, given: Given<Addition>) => sql<MessageRow>`
+    with added as (
+      insert into messages (
+        id, conversation_id, position, revision, created_at, sender_id, outside_sender, type, body, quote,
+        media_id, voice_seconds, email_state, original_id
+      ) values (
+        ${given('id')}, ${given('conversationId')}, ${given('position')}, ${given('position')},
+        ${given('createdAt')}, ${given('senderId')}, ${given('outsideSender')},
+        ${given('type')}, ${given('body')}, ${given('quote')},
+        ${given('mediaId')}, ${given('voiceSeconds')}, ${given('emailState')}, ${given('originalId')}
+      )
+      on conflict (id) do nothing returning *
+    ),
     moved_on as (
-      update conversations set revision = added.position, last_position = added.position, active_at = ${now}
+      update conversations set revision = added.position, last_position = added.position, active_at = added.created_at
       from added where conversations.id = added.conversation_id
     ),
     joined as (
@@ -42,14 +48,30 @@ export async function addMessage(
       on conflict (conversation_id, user_id) do update set
         is_member = true,
         read_position = case participants.read_position
-          when ${conversation.lastPosition} then ${position} else participants.read_position
+          when ${given('previousPosition')} then ${given('position')} else participants.read_position
         end
     )
-    select * from added
-  `.execute(tx);
+    select added.*, ${broadcasting(given('announcement'))} from added
+  `,
+);
 
-  const [added] = rows;
-  if (added) await announceMessages(tx, conversation);
+/**
+ * Adds and announces the message, moves its conversation on and makes its sender a member, in one statement.
+ * Gives undefined, and changes nothing, when the id is taken. Lock the conversation afresh for each message.
+ */
+export async function addMessage(
+  { tx, now }: ChangeContext,
+  conversation: LockedConversation,
+  message: NewMessage,
+): Promise<MessageRow | undefined> {
+  const [added] = await add(tx, {
+    ...message,
+    conversationId: conversation.id,
+    position: conversation.revision + 1,
+    previousPosition: conversation.lastPosition,
+    createdAt: now,
+    announcement: announcementOf(changeIn(conversation), { userIds: idsOf(conversation.readers) }),
+  });
   return added;
 }
 
@@ -74,6 +96,6 @@ export async function reviseMessage(
     .returningAll()
     .executeTakeFirstOrThrow();
 
-  await announceMessages(tx, conversation);
+  await announce(tx, changeIn(conversation), { userIds: idsOf(conversation.readers) });
   return revised;
 }

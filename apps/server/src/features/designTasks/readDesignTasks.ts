@@ -9,6 +9,7 @@ import type * as endpoints from '@studio/domain/designTasks/endpoints';
 import type { MediaLink } from '@studio/domain/media/endpoints';
 import { sql } from 'kysely';
 import type { RequestContext } from '../../context.ts';
+import { isOneOf } from '../../database/expressions.ts';
 import { fetchPage, mapPage } from '../../database/paging.ts';
 import { notFound } from '../../http/refusals.ts';
 import { linkToMedia } from '../../media/links.ts';
@@ -47,7 +48,7 @@ export async function listDesignTasks(
     .selectAll('designTasks')
     .select(SUMMARY_COLUMNS);
 
-  if (view) query = query.where('status', 'in', view === 'open' ? WITH_DESIGNER : [view]);
+  if (view) query = query.where(isOneOf('status', view === 'open' ? WITH_DESIGNER : [view]));
   if (episodeId) query = query.where('episodeId', '=', episodeId);
 
   const page = await fetchPage(

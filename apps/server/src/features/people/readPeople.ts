@@ -33,7 +33,7 @@ export function listLogins(
   let query = logins(db).where((where) =>
     where.or([matchesSearch('searchText', search), matchesSearch('username', search)]),
   );
-  if (accountType) query = query.where('role', accountType === 'client' ? '=' : '<>', 'client');
+  if (accountType) query = query.where('role', accountType === 'client' ? '=' : '<>', sql.lit('client'));
 
   return fetchPage(query, input, ['searchText', 'id']);
 }
@@ -49,7 +49,7 @@ export function listStaff(
   let query = db
     .selectFrom('users')
     .select(['id', 'name', 'role'])
-    .where('role', '<>', 'client')
+    .where('role', '<>', sql.lit('client'))
     .where('active', 'is', true)
     .where(matchesSearch('searchText', input.search));
   if (input.role) query = query.where('role', '=', input.role);

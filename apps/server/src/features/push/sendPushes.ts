@@ -82,22 +82,8 @@ export const sendPushes: Job<{ pushIds: number[] }> = {
 };
 
 /** Queues a push for each phone on which the notifications' recipients are signed in. */
-export async function queuePushes(context: ChangeContext, notificationIds: string[]): Promise<void> {
-  const { tx, now } = context;
-
-  const phones = liveTokens(tx)
-    .innerJoin('notifications', 'notifications.userId', 'pushTokens.userId')
-    .select(['notifications.id', 'pushTokens.token', sql.val(now).as('queuedAt')])
-    .where('notifications.id', 'in', notificationIds);
-  const pushes = await tx
-    .insertInto('pushes')
-    .columns(['notificationId', 'token', 'queuedAt'])
-    .expression(phones)
-    .returning('id')
-    .execute();
-
-  for (let start = 0; start < pushes.length; start += MAX_PUSHES_AT_ONCE) {
-    const batch = pushes.slice(start, start + MAX_PUSHES_AT_ONCE);
-    await enqueue(context, sendPushes, { pushIds: batch.map((push) => push.id) });
+export async function enqueuePushes(context: ChangeContext, pushIds: number[]): Promise<void> {
+  for (let start = 0; start < pushIds.length; start += MAX_PUSHES_AT_ONCE) {
+    await enqueue(context, sendPushes, { pushIds: pushIds.slice(start, start + MAX_PUSHES_AT_ONCE) });
   }
 }

@@ -64,6 +64,10 @@ function isFoundBy(search: string): RawBuilder<SqlBool> {
   )`;
 }
 
+function isOwnedBy(userId: string): RawBuilder<SqlBool> {
+  return sql`(clients.salesperson_id = ${userId} or (clients.salesperson_id is null and leads.owner_id = ${userId}))`;
+}
+
 export function listLeads(
   { db, actor, now }: RequestContext,
   { filter, search, ...page }: InputOf<typeof endpoints.listLeads>,
@@ -81,10 +85,11 @@ export function listLeads(
   if (filter === 'followUps') {
     return fetchPage(leads.where('leads.remindAt', 'is not', null), page, ['leads.remindAt', 'leads.id']);
   }
-  if (filter === 'mine')
-    leads = leads.where(sql`coalesce(clients.salesperson_id, leads.owner_id)`, '=', actor.id);
+  if (filter === 'mine') leads = leads.where(isOwnedBy(actor.id));
 
-  const started = leads.where('conversations.activeAt', 'is not', null);
+  const started = leads
+    .where('conversations.kind', '=', sql.lit('sales'))
+    .where('conversations.activeAt', 'is not', null);
   return fetchPage(started, page, ['conversations.activeAt', 'conversations.id'], 'desc');
 }
 

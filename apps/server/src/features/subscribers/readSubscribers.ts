@@ -26,6 +26,16 @@ const balances = sql<Money[]>`(
   from ${standingContracts}
 )`;
 
+/** The contract with which each client's subscription ends. Unlike `subscriptionEnd`, an index holds it in order. */
+const lastContracts = sql<{ clientId: string; lastDay: Day }>`(
+  select client_id, ends_on as last_day from contracts
+  where voided_at is null and not exists (
+    select from contracts as later
+    where later.client_id = contracts.client_id and later.voided_at is null
+      and (later.ends_on, later.position) > (contracts.ends_on, contracts.position)
+  )
+)`.as('lastContracts');
+
 function postsBehind(today: Day): RawBuilder<number> {
   return sql`(select coalesce(sum(${postsBehindOn(today)}), 0) from ${standingContracts})`;
 }
@@ -46,8 +56,8 @@ function toSubscriber(row: SubscriberRow, today: Day): endpoints.Subscriber {
 
 function filtersOn(today: Day): Record<endpoints.SubscriberFilter, Expression<SqlBool>> {
   return {
-    expiring: sql`${subscriptionEnd} between ${today} and ${addDays(today, EXPIRING_DAYS)}`,
-    expired: sql`${subscriptionEnd} < ${today}`,
+    expiring: sql`last_day between ${today} and ${addDays(today, EXPIRING_DAYS)}`,
+    expired: sql`last_day < ${today}`,
     no_contract: sql`not exists (select from ${standingContracts})`,
     in_debt: sql`exists (select from ${standingContracts} and ${remaining} > 0)`,
     behind: sql`${postsBehind(today)} > 0`,
@@ -64,10 +74,16 @@ export async function listSubscribers(
   let matching = subscribers(context, today).where(matchesSearch('searchText', search));
   if (filter) matching = matching.where(filtersOn(today)[filter]);
 
-  const query = context.db.selectFrom(matching.as('subscribers')).selectAll('subscribers');
-  const sortBy = filter === 'expiring' || filter === 'expired' ? 'endsOn' : 'searchText';
-  const page = await fetchPage(query, input, [sortBy, 'id'], filter === 'expired' ? 'desc' : 'asc');
-  return mapPage(page, (row) => toSubscriber(row, today));
+  const listed = (page: Page<SubscriberRow>): Page<endpoints.Subscriber> =>
+    mapPage(page, (row) => toSubscriber(row, today));
+
+  if (filter === 'expiring' || filter === 'expired') {
+    const ending = matching.innerJoin(lastContracts, 'lastContracts.clientId', 'clients.id');
+    return listed(
+      await fetchPage(ending, input, ['lastDay', 'clientId'], filter === 'expired' ? 'desc' : 'asc'),
+    );
+  }
+  return listed(await fetchPage(matching, input, ['searchText', 'id']));
 }
 
 export async function getSubscription(

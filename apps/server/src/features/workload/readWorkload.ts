@@ -1,6 +1,6 @@
 import type { InputOf, OutputOf } from '@studio/domain/api/endpoint';
 import type { Page } from '@studio/domain/api/paging';
-import { dayPeriod, type Instant, type Period } from '@studio/domain/time/calendar';
+import { dayPeriod, type Day, type Instant } from '@studio/domain/time/calendar';
 import type * as endpoints from '@studio/domain/workload/endpoints';
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import type { Actor, RequestContext } from '../../context.ts';
@@ -30,8 +30,12 @@ function uploadsBetween(
     .where('episodes.deletedAt', 'is', null);
 }
 
-const countPerEditor = compileOnce((db, given: Given<Period & { now: Instant }>) => {
-  const uploads = uploadsBetween(db, given('from'), given('until'))
+const countPerEditor = compileOnce((db, given: Given<{ day: Day; timeZone: string; now: Instant }>) => {
+  // As subqueries these are worked out once, and not for each row.
+  const from = sql<Instant>`(select ${given('day')}::timestamp at time zone ${given('timeZone')})`;
+  const until = sql<Instant>`(select (${given('day')}::timestamp + '1 day') at time zone ${given('timeZone')})`;
+
+  const uploads = uploadsBetween(db, from, until)
     .select(({ fn }) => ['videos.editorId', fn.countAll().as('count')])
     .groupBy('videos.editorId');
 
@@ -39,11 +43,7 @@ const countPerEditor = compileOnce((db, given: Given<Period & { now: Instant }>)
     .selectFrom('episodes')
     .select(({ fn }) => [
       'editorId',
-      fn
-        .countAll()
-        .filterWhere('dueAt', '>=', given('from'))
-        .filterWhere('dueAt', '<', given('until'))
-        .as('due'),
+      fn.countAll().filterWhere('dueAt', '>=', from).filterWhere('dueAt', '<', until).as('due'),
       fn.countAll().filterWhere('dueAt', '<', given('now')).as('overdue'),
     ])
     .where('stage', '=', sql.lit('editing'))
@@ -70,7 +70,7 @@ export async function getWorkload(
   { db, actor, now, timeZone }: RequestContext,
   { day }: InputOf<typeof endpoints.getWorkload>,
 ): Promise<OutputOf<typeof endpoints.getWorkload>> {
-  const editors = await countPerEditor(db, { ...dayPeriod(day, timeZone), now });
+  const editors = await countPerEditor(db, { day, timeZone, now });
   return { editors: editors.filter((editor) => maySeeWorkOf(actor, editor.id)) };
 }
 

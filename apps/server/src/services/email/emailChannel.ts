@@ -1,7 +1,4 @@
-import { createTransport } from 'nodemailer';
 import { MessageRejected, type MessageChannel } from '../MessageChannel.ts';
-import { parseEmail } from './parseEmail.ts';
-import { readMailbox } from './readMailbox.ts';
 
 const TIMEOUT_MS = 30_000;
 const FIRST_PERMANENT_FAILURE_CODE = 500;
@@ -20,16 +17,17 @@ interface EmailOptions {
   imap: MailServer;
 }
 
-/** Sends by SMTP and receives by IMAP. */
+/** Sends by SMTP and receives by IMAP. Its libraries are large, so they load on first use. */
 export function emailChannel({ address, smtp, imap }: EmailOptions): MessageChannel {
   const timeouts = { connectionTimeout: TIMEOUT_MS, socketTimeout: TIMEOUT_MS };
-  const transport = createTransport({ ...smtp, ...timeouts });
 
   return {
     messageIdFor: (recordId) => `<${recordId}${address.slice(address.lastIndexOf('@'))}>`,
 
     async send({ messageId, to, senderName, subject, text, attachments, references, isAutomatic }) {
-      await transport
+      const { createTransport } = await import('nodemailer');
+
+      await createTransport({ ...smtp, ...timeouts })
         .sendMail({
           messageId,
           from: { name: senderName, address },
@@ -48,6 +46,9 @@ export function emailChannel({ address, smtp, imap }: EmailOptions): MessageChan
     },
 
     async *receive(after, since) {
+      const { readMailbox } = await import('./readMailbox.ts');
+      const { parseEmail } = await import('./parseEmail.ts');
+
       for await (const { source, cursor } of readMailbox({ ...imap, ...timeouts }, after, new Date(since))) {
         yield { message: await parseEmail(source, address), cursor };
       }
