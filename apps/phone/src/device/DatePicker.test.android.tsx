@@ -29,3 +29,20 @@ test("Android asks for the day and then for that day's time, in the company's zo
   });
   expect(onPick.mock.calls).toEqual([['2027-01-13T15:30:00.000Z']]);
 });
+
+test('a dialog that fails to open counts as cancelled, so that it can be opened again', async () => {
+  const onCancel = jest.fn();
+  await render(
+    <DatePicker
+      title="Day"
+      mode="date"
+      value="2027-01-10T07:00:00.000Z"
+      timeZone="Asia/Baghdad"
+      onCancel={onCancel}
+    />,
+  );
+
+  jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0].onError(new Error('No activity'));
+
+  expect(onCancel).toHaveBeenCalledTimes(1);
+});

@@ -31,6 +31,7 @@ function AndroidPicker({ mode, value, timeZone, onPick, onCancel }: DatePickerPr
       is24Hour: false,
       onValueChange: (_event, picked) => then(picked),
       onDismiss: onCancel,
+      onError: onCancel,
     });
   }
 

@@ -1,4 +1,5 @@
-import { setAudioModeAsync } from 'expo-audio';
+import { AudioModule, setAudioModeAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 import { audio } from './audio.ts';
 
 const mockRecorder = {
@@ -13,7 +14,7 @@ const mockPlayer = { addListener: jest.fn(), play: jest.fn() };
 
 jest.mock('expo-audio', () => ({
   AudioModule: { AudioRecorder: jest.fn(() => mockRecorder) },
-  RecordingPresets: {},
+  RecordingPresets: { HIGH_QUALITY: { ios: { outputFormat: 'aac ' }, android: { outputFormat: 'mpeg4' } } },
   createAudioPlayer: () => mockPlayer,
   setAudioModeAsync: jest.fn(async () => undefined),
 }));
@@ -33,6 +34,33 @@ test('the microphone is freed even when stopping fails', async () => {
 
   expect(mockRecorder.release).toHaveBeenCalled();
   expect(setAudioModeAsync).toHaveBeenLastCalledWith({ allowsRecording: false, playsInSilentMode: true });
+});
+
+test("the recorder is made with this platform's own format", async () => {
+  const recording = await audio.record();
+  await recording.stop();
+
+  expect(AudioModule.AudioRecorder).toHaveBeenCalledWith(
+    expect.objectContaining({ outputFormat: Platform.select({ ios: 'aac ', android: 'mpeg4' }) }),
+  );
+});
+
+test('the microphone is freed when a recording cannot start', async () => {
+  mockRecorder.prepareToRecordAsync.mockRejectedValueOnce(new Error('In a call'));
+
+  await expect(audio.record()).rejects.toThrow('In a call');
+
+  expect(mockRecorder.release).toHaveBeenCalled();
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith({ allowsRecording: false, playsInSilentMode: true });
+});
+
+test('playing a voice note does not end a recording that is under way', async () => {
+  const recording = await audio.record();
+
+  audio.play(mockRecorder.uri, { onProgress: jest.fn(), onFinished: jest.fn(), onFailed: jest.fn() });
+
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith({ allowsRecording: true, playsInSilentMode: true });
+  await recording.stop();
 });
 
 test.each([

@@ -1,7 +1,10 @@
 import { AudioModule, createAudioPlayer, RecordingPresets, setAudioModeAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 import { localFileAt, type LocalFile } from './files.ts';
 
 const SPEECH = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, bitRate: 64_000 };
+// The native constructor reads the format from the top level, where the library's own hook puts it.
+const NATIVE_SPEECH = { ...SPEECH, ...(Platform.OS === 'ios' ? SPEECH.ios : SPEECH.android) };
 const PROGRESS_EVERY_MS = 200;
 
 export interface RecordedVoice {
@@ -34,8 +37,11 @@ export interface Audio {
   play(uri: string, listener: PlaybackListener): Playback;
 }
 
-/** While recording is allowed, an iPhone plays through its earpiece. */
+let isRecordingAllowed = false;
+
+/** On an iPhone, taking this away stops any recording that is under way. */
 function allowRecording(allowsRecording: boolean): Promise<void> {
+  isRecordingAllowed = allowsRecording;
   return setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
 }
 
@@ -43,11 +49,21 @@ export const audio: Audio = {
   async record() {
     await allowRecording(true);
 
-    const recorder = new AudioModule.AudioRecorder(SPEECH);
-    await recorder.prepareToRecordAsync(SPEECH);
-    recorder.record();
-
+    const recorder = new AudioModule.AudioRecorder(NATIVE_SPEECH);
     const secondsSoFar = (): number => recorder.getStatus().durationMillis / 1000;
+
+    function freeMicrophone(): Promise<void> {
+      recorder.release();
+      return allowRecording(false);
+    }
+
+    try {
+      await recorder.prepareToRecordAsync(SPEECH);
+      recorder.record();
+    } catch (error) {
+      await freeMicrophone();
+      throw error;
+    }
 
     return {
       secondsSoFar,
@@ -58,8 +74,7 @@ export const audio: Audio = {
           if (!recorder.uri) throw new Error('The recorder made no file.');
           return { file: localFileAt(recorder.uri), seconds };
         } finally {
-          recorder.release();
-          await allowRecording(false);
+          await freeMicrophone();
         }
       },
     };
@@ -76,7 +91,8 @@ export const audio: Audio = {
       listener.onProgress({ position: status.currentTime, duration: status.duration, isPlaying });
     });
 
-    allowRecording(false).catch(listener.onFailed);
+    // Setting the mode is what lets a voice note be heard on a silenced phone.
+    if (!isRecordingAllowed) allowRecording(false).catch(listener.onFailed);
     player.play();
 
     return {

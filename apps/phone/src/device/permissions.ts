@@ -17,7 +17,8 @@ function permission(check: Ask, request: Ask): Permission {
   return {
     // Android reports a lapsed "only this time" as a denial that may be asked again.
     isDenied: () => check().then(({ granted, canAskAgain }) => !granted && !canAskAgain),
-    request: () => request().then(({ granted }) => granted),
+    // On Android even a needless request pauses the app, which drops the socket and refetches everything.
+    request: async () => (await check()).granted || (await request()).granted,
   };
 }
 

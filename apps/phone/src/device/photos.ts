@@ -1,6 +1,7 @@
 import { launchCameraAsync, launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 import { Image } from 'react-native-compressor';
 import { localFileAt, type LocalFile } from './files.ts';
+import { onceClosed } from './onceClosed.ts';
 
 const LONG_SIDE = 2560;
 
@@ -34,7 +35,7 @@ export const photos: Photos = {
   },
 
   async take() {
-    const { assets } = await launchCameraAsync({ mediaTypes: 'images' });
+    const { assets } = await onceClosed(launchCameraAsync({ mediaTypes: 'images' }));
     const [photo] = assets ?? [];
     return photo && compress(photo);
   },

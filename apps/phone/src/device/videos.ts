@@ -4,6 +4,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { getVideoMetaData, Video } from 'react-native-compressor';
 import { localFileAt, type LocalFile } from './files.ts';
+import { onceClosed } from './onceClosed.ts';
 
 const COMPRESSED_BITS_PER_SECOND = 12_000_000;
 const KEPT_FILE_NAME = 'video.mp4';
@@ -38,7 +39,7 @@ export const videos: Videos = {
   async pick(origin) {
     const picked =
       origin === 'gallery'
-        ? (await launchImageLibraryAsync({ mediaTypes: 'videos' })).assets?.[0]
+        ? (await onceClosed(launchImageLibraryAsync({ mediaTypes: 'videos' }))).assets?.[0]
         : (await File.pickFileAsync({ mimeTypes: 'video/*' })).result;
     return picked ? localFileAt(picked.uri) : undefined;
   },
