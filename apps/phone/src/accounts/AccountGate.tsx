@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTappedPush } from '../features/push/useTappedPush.ts';
 import { LanguageContext } from '../language/language.ts';
+import { ErrorBoundary } from '../ui/ErrorBoundary.tsx';
 import { AccountScope } from './AccountScope.tsx';
 import { useSavedAccounts } from './hooks.ts';
 import { SignInScreen } from './SignInScreen.tsx';
@@ -15,11 +16,13 @@ export function AccountGate(): ReactElement {
 
   return (
     <LanguageContext value={language}>
-      {active ? (
-        <AccountScope key={`${active.id} ${active.role}`} account={active} tappedPush={tappedPush} />
-      ) : (
-        <SignInScreen />
-      )}
+      <ErrorBoundary key={activeId}>
+        {active ? (
+          <AccountScope key={`${active.id} ${active.role}`} account={active} tappedPush={tappedPush} />
+        ) : (
+          <SignInScreen />
+        )}
+      </ErrorBoundary>
     </LanguageContext>
   );
 }

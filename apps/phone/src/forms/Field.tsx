@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import {
+  AlertText,
   Icon,
   Inline,
   radius,
@@ -50,11 +51,7 @@ export function Field({
         )}
       </Inline>
       {children}
-      {error ? (
-        <Text role="alert" variant="secondary" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <AlertText>{error}</AlertText> : null}
       {hint && !error ? (
         <Text variant="caption" color="muted">
           {hint}

@@ -1,7 +1,16 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Unreachable } from '../api/http.ts';
-import { Button, ErrorText, Screen, Sheet, Stack, Text, useCommonText, useConfirm } from '../ui/index.ts';
+import {
+  AlertText,
+  Button,
+  ErrorText,
+  Screen,
+  Sheet,
+  Stack,
+  useCommonText,
+  useConfirm,
+} from '../ui/index.ts';
 import type { Submission } from './useWriteForm.ts';
 
 interface SubmitProps {
@@ -34,13 +43,7 @@ export function SubmitButton({ form, submitLabel }: SubmitProps): ReactElement {
 
   return (
     <Stack gap="sm">
-      {form.hasFieldErrors ? (
-        <Text role="alert" variant="secondary" color="danger">
-          {t('checkFields')}
-        </Text>
-      ) : (
-        <ErrorText error={form.error} />
-      )}
+      {form.hasFieldErrors ? <AlertText>{t('checkFields')}</AlertText> : <ErrorText error={form.error} />}
       <Button label={label} isBusy={form.isSaving} onPress={form.submit} />
     </Stack>
   );

@@ -9,7 +9,7 @@ import { useDevice } from '../device/device.ts';
 import { PermissionNotice } from '../features/attachments/PermissionNotice.tsx';
 import { usePermission } from '../features/attachments/usePermission.ts';
 import { defineText } from '../language/defineText.ts';
-import { Button, IconButton, Stack, Text } from '../ui/index.ts';
+import { AlertText, Button, IconButton, Stack } from '../ui/index.ts';
 import { Input } from '../ui/Input.tsx';
 import { Field, FieldBox, type FieldProps } from './Field.tsx';
 
@@ -96,11 +96,7 @@ export function PlaceField<Values extends FieldValues>({
           onPress={() => void locate()}
         />
       )}
-      {locating.isSuccess && !locating.data && (
-        <Text role="alert" variant="secondary" color="danger">
-          {t('noPosition')}
-        </Text>
-      )}
+      {locating.isSuccess && !locating.data && <AlertText>{t('noPosition')}</AlertText>}
       <PermissionNotice permission={permission} />
     </Stack>
   );

@@ -12,10 +12,12 @@ import type { TappedPush } from '../features/push/useTappedPush.ts';
 import { useDirection } from '../language/language.ts';
 import { fontFamily, typography, useColors, useScheme } from '../ui/theme.ts';
 import { openNotification } from './openNotification.ts';
+import { screenLayout } from './screenLayout.tsx';
 import { screens } from './screens.ts';
 
 const rootStack = createNativeStackNavigator({
   screens,
+  screenLayout,
   screenOptions: ({ route }) => ({
     title: '',
     headerShown: route.name !== 'Shell',

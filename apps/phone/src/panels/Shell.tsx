@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { InboxTab } from '../features/chat/InboxTab.tsx';
+import { screenLayout } from '../navigation/screenLayout.tsx';
 import { FloatingBarClearance } from '../ui/Page.tsx';
 import { FLOATING_BAR_CLEARANCE, FloatingBar } from './FloatingBar.tsx';
 import { HomeTab } from './HomeTab.tsx';
@@ -14,7 +15,11 @@ export function Shell(): ReactElement {
   return (
     <FloatingBarClearance value={FLOATING_BAR_CLEARANCE}>
       <ShellHeader />
-      <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <FloatingBar {...bar} />}>
+      <Tabs.Navigator
+        screenLayout={screenLayout}
+        screenOptions={{ headerShown: false }}
+        tabBar={(bar) => <FloatingBar {...bar} />}
+      >
         <Tabs.Screen name="home" component={HomeTab} />
         <Tabs.Screen name="tasks" component={TasksTab} />
         <Tabs.Screen name="inbox" component={InboxTab} />

@@ -34,6 +34,7 @@ export function MediaImage({
       recyclingKey={link.id}
       cachePolicy="memory-disk"
       contentFit={fit}
+      accessible={label !== undefined}
       accessibilityLabel={label}
       style={style}
     />

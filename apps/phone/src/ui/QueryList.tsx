@@ -11,6 +11,7 @@ import { usePullToRefresh } from './usePullToRefresh.tsx';
 
 interface QueryListProps<Item> {
   query: ListQuery<Item>;
+  /** The list reuses a row for other items. Give a `key` to one with state, such as a write or a sheet. */
   renderRow(item: Item): ReactElement;
   /** Search, filters or a summary, which scroll with the rows. */
   header?: ReactNode;

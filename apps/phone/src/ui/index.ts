@@ -1,3 +1,4 @@
+export { AlertText } from './AlertText.tsx';
 export { Avatar } from './Avatar.tsx';
 export { Badge, CountBadge } from './Badge.tsx';
 export { BarChart, BarList } from './BarChart.tsx';

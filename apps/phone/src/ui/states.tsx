@@ -4,6 +4,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ApiError, isRefusal, Unreachable } from '../api/http.ts';
+import { AlertText } from './AlertText.tsx';
 import { Button } from './Button.tsx';
 import { Card } from './Card.tsx';
 import { useCommonText } from './commonText.ts';
@@ -26,11 +27,7 @@ export function ErrorText({ error }: { error: unknown }): ReactElement | null {
   const messageOf = useErrorMessage();
   if (!error) return null;
 
-  return (
-    <Text role="alert" variant="secondary" color="danger">
-      {messageOf(error)}
-    </Text>
-  );
+  return <AlertText>{messageOf(error)}</AlertText>;
 }
 
 interface EmptyStateProps {

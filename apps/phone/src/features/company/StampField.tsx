@@ -38,7 +38,13 @@ export function StampField({
     <Field label={t('stamp')} hint={t('stampHint')}>
       <Inline gap="lg">
         {chosenUri ? (
-          <Image source={chosenUri} contentFit="contain" accessibilityLabel={t('stamp')} style={ON_PAPER} />
+          <Image
+            source={chosenUri}
+            contentFit="contain"
+            accessible
+            accessibilityLabel={t('stamp')}
+            style={ON_PAPER}
+          />
         ) : null}
         {!chosenUri && saved && <MediaImage link={saved} fit="contain" label={t('stamp')} style={ON_PAPER} />}
         <Stack grow>

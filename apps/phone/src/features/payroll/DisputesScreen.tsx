@@ -25,7 +25,7 @@ export function DisputesScreen(): ReactElement {
           />
         }
         empty={<EmptyState icon={disputesLink.icon} />}
-        renderRow={(dispute) => <DisputeCard dispute={dispute} standsAlone />}
+        renderRow={(dispute) => <DisputeCard key={dispute.id} dispute={dispute} standsAlone />}
       />
     </Screen>
   );

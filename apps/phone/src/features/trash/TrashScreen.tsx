@@ -58,7 +58,7 @@ export function TrashScreen({ route }: StaticScreenProps<{ bin: Bin }>): ReactEl
         asCards
         query={useList(listTrash, route.params)}
         empty={<EmptyState icon={trashLink.icon} hint={t('emptyHint')} />}
-        renderRow={(record) => <TrashedCard record={record} />}
+        renderRow={(record) => <TrashedCard key={record.id} record={record} />}
       />
     </Screen>
   );

@@ -2,6 +2,7 @@ import Cross from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../language/useFormat.ts';
 import {
+  AlertText,
   Button,
   IconButton,
   Inline,
@@ -64,11 +65,7 @@ function Failure({ upload: { id, failure } }: { upload: VideoUpload }): ReactEle
 
   return (
     <>
-      {failure ? (
-        <Text role="alert" variant="secondary" color="danger">
-          {failure === 'fileMissing' ? t(failure) : failure.message}
-        </Text>
-      ) : null}
+      {failure ? <AlertText>{failure === 'fileMissing' ? t(failure) : failure.message}</AlertText> : null}
       <Button look="secondary" label={t('retry')} onPress={() => queue.change(id, { state: 'queued' })} />
     </>
   );

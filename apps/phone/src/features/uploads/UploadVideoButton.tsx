@@ -5,7 +5,7 @@ import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 import { useDevice } from '../../device/device.ts';
 import type { VideoOrigin } from '../../device/videos.ts';
-import { Button, Sheet, SheetButton, Text } from '../../ui/index.ts';
+import { AlertText, Button, Sheet, SheetButton, Text } from '../../ui/index.ts';
 import { useText } from './text.ts';
 import { UploadProgress } from './UploadProgress.tsx';
 import { useUploadQueue, useVideoUploads } from './uploadQueue.ts';
@@ -48,11 +48,7 @@ function OriginSheet({ episode, label, onClose }: UploadProps & { onClose(): voi
           onPress={() => picking.mutate(origin)}
         />
       ))}
-      {picking.isError && (
-        <Text role="alert" variant="secondary" color="danger">
-          {t('cannotKeep')}
-        </Text>
-      )}
+      {picking.isError && <AlertText>{t('cannotKeep')}</AlertText>}
     </Sheet>
   );
 }

@@ -4,7 +4,7 @@ import Cross from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { useDevice } from '../../device/device.ts';
-import { Button, IconButton, Inline, ProgressBar, Stack, Text, useToast } from '../../ui/index.ts';
+import { AlertText, Button, IconButton, Inline, ProgressBar, Stack, Text, useToast } from '../../ui/index.ts';
 import { useText } from './text.ts';
 
 /** The download goes on, and reports how it ended, after the person has left the screen. */
@@ -50,9 +50,7 @@ export function DownloadButton({ url, fileName }: { url: string; fileName: strin
       />
       {download.data === 'denied' && (
         <>
-          <Text role="alert" variant="secondary" color="danger">
-            {t('galleryDenied')}
-          </Text>
+          <AlertText>{t('galleryDenied')}</AlertText>
           <Button look="plain" label={t('openSettings')} onPress={() => void Linking.openSettings()} />
         </>
       )}

@@ -3,7 +3,7 @@ import { listEditRequests } from '@studio/domain/videos/editRequests';
 import { approveVideo, getReview, sendReadyMessage } from '@studio/domain/videos/endpoints';
 import { isOpenToEdits, leadVersion } from '@studio/domain/videos/video';
 import Film from 'lucide-react-native/icons/film';
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useMayCall } from '../../accounts/hooks.ts';
 import { isRefusal } from '../../api/http.ts';
 import { useList, useRead } from '../../api/queries.ts';
@@ -69,11 +69,15 @@ function Verdicts({ review, video, pause }: VersionProps & { pause(): number }):
 }
 
 function VersionReview({ review, video, cue }: VersionProps & Pick<ReviewPlace, 'cue'>): ReactElement {
+  const navigation = useNavigation();
   const player = useRef<PlayerControls>(null);
   const requests = useList(listEditRequests, { episodeId: review.episodeId });
   const isOpen = isOpenToEdits(review.stage);
   const mayRelease = useMayCall(sendReadyMessage) && isOpen && video.state === 'draft';
   const mayJudge = useMayCall(approveVideo) && isOpen && video.releasedAt !== null;
+
+  // A screen that opens over this one leaves it mounted, and the video would play on unseen.
+  useEffect(() => navigation.addListener('blur', () => player.current?.pause()), [navigation]);
 
   const footer = mayRelease ? (
     <ReadyMessageButton review={review} video={video} />

@@ -39,7 +39,12 @@ export function NewVisitorSheet({ photo, onRetake, onClose }: NewVisitorSheetPro
     <FormSheet title={t('newVisitor')} form={form} submitLabel={t('send')} onClose={onClose}>
       {photo && (
         <Inline>
-          <Image source={{ uri: photo.file.uri }} accessibilityLabel={t('photo')} style={styles.photo} />
+          <Image
+            source={{ uri: photo.file.uri }}
+            accessible
+            accessibilityLabel={t('photo')}
+            style={styles.photo}
+          />
           <Stack grow>
             <Button look="plain" icon={Camera} label={t('retake')} onPress={onRetake} />
           </Stack>

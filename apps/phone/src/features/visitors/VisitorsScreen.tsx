@@ -27,7 +27,7 @@ export function VisitorList(): ReactElement {
         </>
       }
       empty={<EmptyState icon={visitorsLink.icon} hint={t('emptyHint')} />}
-      renderRow={(visitor) => <VisitorRow visitor={visitor} />}
+      renderRow={(visitor) => <VisitorRow key={visitor.id} visitor={visitor} />}
     />
   );
 }

@@ -4,7 +4,15 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount, useMayCall } from '../../../accounts/hooks.ts';
 import { useFormat } from '../../../language/useFormat.ts';
-import { space, Text, useColors, useCommonText, ViewableImage, WriteButton } from '../../../ui/index.ts';
+import {
+  AlertText,
+  space,
+  Text,
+  useColors,
+  useCommonText,
+  ViewableImage,
+  WriteButton,
+} from '../../../ui/index.ts';
 import { VoicePlayer } from '../../attachments/VoicePlayer.tsx';
 import { useText } from '../text.ts';
 import { Bubble, MEDIA_WIDTH, type Progress } from './Bubble.tsx';
@@ -35,9 +43,7 @@ function FailedEmail({ messageId }: { messageId: string }): ReactElement | null 
 
   return (
     <>
-      <Text role="alert" variant="secondary" color="danger">
-        {t('notEmailed')}
-      </Text>
+      <AlertText>{t('notEmailed')}</AlertText>
       <WriteButton look="plain" label={common('retry')} endpoint={retryEmail} input={{ messageId }} />
     </>
   );
@@ -97,7 +103,7 @@ export const MessageRow = memo(function MessageRow({
         </View>
       )}
       {body ? <LinkedText text={body} /> : null}
-      {emailState === 'failed' && <FailedEmail messageId={id} />}
+      {emailState === 'failed' && <FailedEmail key={id} messageId={id} />}
     </Bubble>
   );
 });

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../../device/device.ts';
 import { useFormat } from '../../../language/useFormat.ts';
-import { Button, Inline, radius, space, Text, useCommonText, useConfirm } from '../../../ui/index.ts';
+import { AlertText, Button, Inline, radius, space, useCommonText, useConfirm } from '../../../ui/index.ts';
 import { VoicePlayer } from '../../attachments/VoicePlayer.tsx';
 import { useText } from '../text.ts';
 import { keptFileOf, keptNameOf } from '../unsent/keptFile.ts';
@@ -19,7 +19,7 @@ function Content({ message }: { message: QueuedMessage }): ReactElement {
 
   const file = keptFileOf(files, message);
   if (message.type === 'image')
-    return <Image source={file.uri} accessibilityLabel={t('photo')} style={styles.photo} />;
+    return <Image source={file.uri} accessible accessibilityLabel={t('photo')} style={styles.photo} />;
 
   return (
     <View style={styles.voice}>
@@ -55,9 +55,7 @@ export const QueuedRow = memo(function QueuedRow({ message }: { message: QueuedM
       <Content key={id} message={message} />
       {failure && (
         <>
-          <Text role="alert" variant="secondary" color="danger">
-            {format.line(t('notSent'), failure.reason)}
-          </Text>
+          <AlertText>{format.line(t('notSent'), failure.reason)}</AlertText>
           <Inline wrap gap="none">
             <Button look="plain" label={common('retry')} onPress={() => setFailure(outbox, id, undefined)} />
             <Button look="plain" label={t('delete')} onPress={() => void discard()} />
