@@ -114,7 +114,7 @@ function inboxOf(actor: Actor, isWanted: RawBuilder<unknown>): RawBuilder<Listed
   if (!isOwnByRole) return asMember;
 
   const byRole = newestFirst(sql`${isOwnByRole} and id not in (${joined}) and ${isWanted}`);
-  return sql`(${asMember} union all ${byRole})`;
+  return sql`(${asMember} union all ${byRole} order by active_at desc, id desc)`;
 }
 
 export function listConversations(
@@ -129,22 +129,24 @@ export function listConversations(
 
   // All that a client may read is in their inbox.
   const listed = filter === 'readable' && !actor.clientId ? newestFirst(isWanted) : inboxOf(actor, isWanted);
-  let conversations = visibleConversations(db, actor).innerJoin(
-    listed.as('listed'),
-    'listed.id',
-    'conversations.id',
-  );
 
-  if (filter === 'unread') conversations = conversations.where(unreadCount, '>', 0);
-
-  const summaries = conversations
+  let summary = visibleConversations(db, actor)
     .select(HEADING)
     .select([
-      'listed.activeAt',
       lastMessageOfConversation.as('lastMessage'),
       unreadCount.as('unreadCount'),
       isUnanswered.as('isUnanswered'),
-    ]);
+    ])
+    .where('conversations.id', '=', sql.ref<string>('listed.id'))
+    // Without a limit PostgreSQL folds this into a join, and checks every chat before it takes a page.
+    .limit(sql.lit(1));
+  if (filter === 'unread') summary = summary.where(unreadCount, '>', 0);
+
+  const summaries = db
+    .selectFrom(listed.as('listed'))
+    .crossJoinLateral(summary.as('summary'))
+    .selectAll('summary')
+    .select('listed.activeAt');
   return fetchPage(summaries, page, ['listed.activeAt', 'listed.id'], 'desc');
 }
 
