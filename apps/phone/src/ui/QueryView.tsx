@@ -2,8 +2,14 @@ import type { ReactNode } from 'react';
 import { isRefusal } from '../api/http.ts';
 import { FailedState, Skeleton } from './states.tsx';
 
+export interface ShownQuery<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch(): Promise<unknown>;
+}
+
 interface QueryViewProps<Data> {
-  query: { data: Data | undefined; error: Error | null; refetch(): Promise<unknown> };
+  query: ShownQuery<Data>;
   children(data: Data): ReactNode;
   skeletonRows?: number;
 }

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useCommonText } from './commonText.ts';
 import { Inline, Stack } from './layout.tsx';
 import { Text } from './Text.tsx';
 import { space } from './theme.ts';
@@ -6,21 +7,26 @@ import { Touchable } from './Touchable.tsx';
 
 interface SectionProps {
   title: string;
-  action?: { label: string; onPress(): void };
+  /** Puts a link to the rest opposite the title. */
+  onSeeAll?(): void;
+  /** "See all" unless it is given. */
+  seeAllLabel?: string;
   children: ReactNode;
 }
 
-export function Section({ title, action, children }: SectionProps): ReactElement {
+export function Section({ title, onSeeAll, seeAllLabel, children }: SectionProps): ReactElement {
+  const t = useCommonText();
+
   return (
     <Stack gap="sm">
       <Inline spread>
         <Text variant="heading" role="heading">
           {title}
         </Text>
-        {action && (
-          <Touchable hitSlop={space.lg} onPress={() => action.onPress()}>
+        {onSeeAll && (
+          <Touchable hitSlop={space.lg} onPress={() => onSeeAll()}>
             <Text variant="secondary" weight="medium" color="accent">
-              {action.label}
+              {seeAllLabel ?? t('seeAll')}
             </Text>
           </Touchable>
         )}

@@ -11,6 +11,7 @@ export const useCommonText = defineText({
   search: { en: 'Search', ar: 'بحث' },
   clearSearch: { en: 'Clear the search', ar: 'مسح البحث' },
   seeAll: { en: 'See all', ar: 'عرض الكل' },
+  showMore: { en: 'Show more', ar: 'عرض المزيد' },
   choose: { en: 'Choose', ar: 'اختر' },
   none: { en: 'None', ar: 'بلا تحديد' },
   copied: { en: 'Copied', ar: 'تم النسخ' },

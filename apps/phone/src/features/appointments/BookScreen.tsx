@@ -1,10 +1,10 @@
 import { bookAppointment } from '@studio/domain/appointments/endpoints';
-import { listClients } from '@studio/domain/clients/endpoints';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useAccount } from '../../accounts/hooks.ts';
-import { FormScreen, PickerField, TextField, useNewId, useWriteForm } from '../../forms/index.ts';
+import { FormScreen, TextField, useNewId, useWriteForm } from '../../forms/index.ts';
 import { useStack } from '../../navigation/useStack.ts';
+import { ClientField } from '../clients/ClientField.tsx';
 import { bookLink } from './links.ts';
 import { StartField } from './StartField.tsx';
 import { useText } from './text.ts';
@@ -28,15 +28,7 @@ export function BookScreen(): ReactElement {
       form={form}
       submitLabel={t(isSelfBooking && isCustom ? 'sendRequest' : 'book')}
     >
-      {!isSelfBooking && (
-        <PickerField
-          control={control}
-          name="clientId"
-          label={t('client')}
-          endpoint={listClients}
-          filters={{}}
-        />
-      )}
+      {!isSelfBooking && <ClientField control={control} name="clientId" />}
       <StartField
         control={control}
         name="startsAt"

@@ -4,7 +4,16 @@ import type { ReactElement } from 'react';
 import { useToday } from '../../accounts/clock.ts';
 import { useRead } from '../../api/queries.ts';
 import type { Link } from '../../navigation/links.ts';
-import { CountBadge, IconTile, QueryView, Row, RowGroup, Section, useCommonText } from '../../ui/index.ts';
+import {
+  CountBadge,
+  EmptyRow,
+  IconTile,
+  QueryView,
+  Row,
+  RowGroup,
+  Section,
+  ShortList,
+} from '../../ui/index.ts';
 import { AppointmentRow } from './AppointmentRow.tsx';
 import {
   agendaLink,
@@ -17,14 +26,10 @@ import { useText } from './text.ts';
 
 export function NextAppointment(): ReactElement {
   const t = useText();
-  const common = useCommonText();
   const navigation = useNavigation();
 
   return (
-    <Section
-      title={t('nextAppointment')}
-      action={{ label: common('seeAll'), onPress: () => appointmentsLink.open(navigation) }}
-    >
+    <Section title={t('nextAppointment')} onSeeAll={() => appointmentsLink.open(navigation)}>
       <QueryView query={useRead(listAppointments, { limit: 1 })} skeletonRows={1}>
         {({ items: [next] }) => (
           <RowGroup>
@@ -53,20 +58,15 @@ export function TodaysShoots(): ReactElement {
   return (
     <Section
       title={t('todaysShoots')}
-      action={{ label: t(agendaLink.label), onPress: () => agendaLink.open(navigation) }}
+      seeAllLabel={t(agendaLink.label)}
+      onSeeAll={() => agendaLink.open(navigation)}
     >
-      <QueryView query={query} skeletonRows={1}>
-        {({ items }) => (
-          <RowGroup>
-            {items.map((appointment) => (
-              <AppointmentRow key={appointment.id} appointment={appointment} />
-            ))}
-            {items.length === 0 && (
-              <Row title={t('noneBooked')} leading={<IconTile icon={agendaLink.icon} tone="muted" />} />
-            )}
-          </RowGroup>
-        )}
-      </QueryView>
+      <ShortList
+        query={query}
+        skeletonRows={1}
+        renderRow={(appointment) => <AppointmentRow appointment={appointment} />}
+        empty={<EmptyRow title={t('noneBooked')} icon={agendaLink.icon} />}
+      />
     </Section>
   );
 }

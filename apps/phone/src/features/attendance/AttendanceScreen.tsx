@@ -11,10 +11,9 @@ import { useList } from '../../api/queries.ts';
 import { useFormat } from '../../language/useFormat.ts';
 import {
   Avatar,
-  Chip,
-  ChipStrip,
   DayStepper,
   EmptyState,
+  FilterChips,
   MonthStepper,
   QueryList,
   Row,
@@ -47,16 +46,12 @@ function OneDay({
         <>
           {switcher}
           <DayStepper day={day} onChange={setDay} />
-          <ChipStrip>
-            {[undefined, ...STATUSES].map((choice) => (
-              <Chip
-                key={choice ?? 'everyone'}
-                label={t(choice ?? 'everyone')}
-                isSelected={choice === status}
-                onPress={() => setStatus(choice)}
-              />
-            ))}
-          </ChipStrip>
+          <FilterChips
+            choices={[undefined, ...STATUSES]}
+            labelOf={(choice) => t(choice ?? 'everyone')}
+            value={status}
+            onChange={setStatus}
+          />
         </>
       }
       empty={<EmptyState icon={attendanceLink.icon} title={t('nobody')} />}

@@ -10,21 +10,10 @@ import { formatNumber } from '@studio/domain/language/typing';
 import type { ReactElement } from 'react';
 import { useToday } from '../../accounts/clock.ts';
 import { useFormat } from '../../language/useFormat.ts';
-import { Badge, Card, Inline, ProgressBar, Stack, Text, type Tone } from '../../ui/index.ts';
+import { Badge, Card, Figure, Inline, ProgressBar, Stack, Text, type Tone } from '../../ui/index.ts';
 import { useText } from './text.ts';
 
 const STATUS_TONES: Record<CampaignStatus, Tone> = { planned: 'accent', live: 'success', ended: 'muted' };
-
-function Figure({ label, value }: { label: string; value: string }): ReactElement {
-  return (
-    <Stack gap="none">
-      <Text variant="heading">{value}</Text>
-      <Text variant="caption" color="muted">
-        {label}
-      </Text>
-    </Stack>
-  );
-}
 
 export function CampaignSummary({ campaign }: { campaign: Campaign }): ReactElement {
   const t = useText();

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { listCampaigns } from '@studio/domain/campaigns/endpoints';
 import type { ReactElement } from 'react';
 import { useRead } from '../../api/queries.ts';
-import { IconTile, QueryView, Row, RowGroup, Section, useCommonText } from '../../ui/index.ts';
+import { IconTile, QueryView, Row, RowGroup, Section } from '../../ui/index.ts';
 import { CampaignCard } from './CampaignCard.tsx';
 import { campaignsLink } from './links.ts';
 import { useText } from './text.ts';
@@ -11,7 +11,6 @@ const CAMPAIGNS_SHOWN = 3;
 
 export function LiveCampaigns(): ReactElement {
   const t = useText();
-  const common = useCommonText();
   const navigation = useNavigation();
 
   const noneLive = (
@@ -21,10 +20,7 @@ export function LiveCampaigns(): ReactElement {
   );
 
   return (
-    <Section
-      title={t('liveCampaigns')}
-      action={{ label: common('seeAll'), onPress: () => campaignsLink.open(navigation) }}
-    >
+    <Section title={t('liveCampaigns')} onSeeAll={() => campaignsLink.open(navigation)}>
       <QueryView query={useRead(listCampaigns, { live: true, limit: CAMPAIGNS_SHOWN })}>
         {({ items }) =>
           items.length > 0

@@ -7,9 +7,8 @@ import { useAccount } from '../../accounts/hooks.ts';
 import { useList } from '../../api/queries.ts';
 import {
   Button,
-  Chip,
-  ChipStrip,
   EmptyState,
+  FilterChips,
   IconButton,
   Inline,
   QueryList,
@@ -56,16 +55,7 @@ export function InboxTab(): ReactElement {
               </Stack>
               <IconButton icon={SquarePen} color="accent" label={t('newChat')} onPress={startChat} />
             </Inline>
-            <ChipStrip>
-              {filters.map((choice) => (
-                <Chip
-                  key={choice}
-                  label={t(choice)}
-                  isSelected={choice === filter}
-                  onPress={() => setFilter(choice)}
-                />
-              ))}
-            </ChipStrip>
+            <FilterChips choices={filters} labelOf={t} value={filter} onChange={setFilter} />
           </>
         }
         empty={whenEmpty()}

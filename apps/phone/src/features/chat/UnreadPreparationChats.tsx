@@ -2,7 +2,7 @@ import { listConversations } from '@studio/domain/chat/endpoints';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
 import { useRead } from '../../api/queries.ts';
-import { IconTile, QueryView, Row, RowGroup, Section } from '../../ui/index.ts';
+import { EmptyRow, Section, ShortList } from '../../ui/index.ts';
 import { ConversationRow } from './ConversationRow.tsx';
 import { useText } from './text.ts';
 
@@ -14,18 +14,12 @@ export function UnreadPreparationChats(): ReactElement {
 
   return (
     <Section title={t('unreadPreparationChats')}>
-      <QueryView query={query} skeletonRows={1}>
-        {({ items }) => (
-          <RowGroup>
-            {items.map((conversation) => (
-              <ConversationRow key={conversation.id} conversation={conversation} />
-            ))}
-            {items.length === 0 && (
-              <Row title={t('nothingUnread')} leading={<IconTile icon={CheckCheck} tone="success" />} />
-            )}
-          </RowGroup>
-        )}
-      </QueryView>
+      <ShortList
+        query={query}
+        skeletonRows={1}
+        renderRow={(conversation) => <ConversationRow conversation={conversation} />}
+        empty={<EmptyRow title={t('nothingUnread')} icon={CheckCheck} tone="success" />}
+      />
     </Section>
   );
 }

@@ -1,7 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { RequestOf } from '@studio/domain/api/endpoint';
 import type { Named } from '@studio/domain/api/fields';
-import { listClients } from '@studio/domain/clients/endpoints';
 import type { Contract } from '@studio/domain/contracts/contract';
 import { signContract } from '@studio/domain/contracts/endpoints';
 import { lastDayOf } from '@studio/domain/contracts/term';
@@ -14,7 +13,6 @@ import {
   FormScreen,
   MoneyField,
   NumberField,
-  PickerField,
   TextField,
   useNewId,
   useWriteForm,
@@ -22,6 +20,7 @@ import {
 import { useFormat } from '../../language/useFormat.ts';
 import { useStack } from '../../navigation/useStack.ts';
 import { Button, Card, Inline, Stack, Text } from '../../ui/index.ts';
+import { ClientField } from '../clients/ClientField.tsx';
 import { SignatureField } from '../papers/SignatureField.tsx';
 import { newContractLink } from './links.ts';
 import { useText } from './text.ts';
@@ -101,14 +100,7 @@ export function ContractFormScreen({
           <TextField control={control} name="replaces.reason" label={t('voidReason')} />
         </>
       ) : (
-        <PickerField
-          control={control}
-          name="clientId"
-          label={t('client')}
-          endpoint={listClients}
-          filters={{}}
-          initial={client}
-        />
+        <ClientField control={control} name="clientId" initial={client} />
       )}
       <MoneyField control={control} name="price" label={t('amount')} />
       <Inline gap="md" align="flex-start">

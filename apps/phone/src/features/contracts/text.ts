@@ -16,7 +16,6 @@ export const useText = defineText({
   posts: { en: 'Posts', ar: 'المنشورات' },
   postsDone: { en: '{{done}} of {{required}}', ar: '{{done}} من {{required}}' },
 
-  client: { en: 'Client', ar: 'العميل' },
   startDay: { en: 'Starts', ar: 'تاريخ البدء' },
   months: { en: 'Term in months', ar: 'المدة بالأشهر' },
   postCount: { en: 'Number of posts', ar: 'عدد المنشورات' },

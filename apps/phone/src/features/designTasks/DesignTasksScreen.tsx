@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useMayCall } from '../../accounts/hooks.ts';
 import { useList } from '../../api/queries.ts';
-import { Button, Chip, ChipStrip, EmptyState, QueryList, Screen } from '../../ui/index.ts';
+import { Button, EmptyState, FilterChips, QueryList, Screen } from '../../ui/index.ts';
 import { DesignTaskRow } from './DesignTaskRow.tsx';
 import { designTasksLink } from './links.ts';
 import { useText } from './text.ts';
@@ -17,13 +17,7 @@ export function DesignTaskList(): ReactElement {
   return (
     <QueryList
       query={useList(listDesignTasks, { view })}
-      header={
-        <ChipStrip>
-          {designView.options.map((each) => (
-            <Chip key={each} label={t(each)} isSelected={each === view} onPress={() => setView(each)} />
-          ))}
-        </ChipStrip>
-      }
+      header={<FilterChips choices={designView.options} labelOf={t} value={view} onChange={setView} />}
       empty={<EmptyState icon={designTasksLink.icon} />}
       renderRow={(task) => <DesignTaskRow task={task} />}
     />

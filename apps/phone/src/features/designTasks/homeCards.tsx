@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useToday } from '../../accounts/clock.ts';
 import { useAccount } from '../../accounts/hooks.ts';
 import { useRead } from '../../api/queries.ts';
-import { IconTile, QueryView, Row, RowGroup, Section, useCommonText } from '../../ui/index.ts';
+import { EmptyRow, Section, ShortList } from '../../ui/index.ts';
 import { DesignTaskRow } from './DesignTaskRow.tsx';
 import { designTasksLink } from './links.ts';
 import { useText } from './text.ts';
@@ -23,29 +23,20 @@ interface OpenTasksProps {
 
 /** Every section of the designer's Home is cut from the same read. */
 function OpenTasks({ title, emptyTitle, isShown }: OpenTasksProps): ReactElement {
-  const common = useCommonText();
   const navigation = useNavigation();
   const query = useRead(listDesignTasks, { view: 'open', limit: MAX_PAGE_SIZE });
   const hasMore = (query.data?.items ?? []).filter(isShown).length > ROWS_SHOWN;
-  const seeAll = { label: common('seeAll'), onPress: () => designTasksLink.open(navigation) };
+  const seeAll = (): void => designTasksLink.open(navigation);
 
   return (
-    <Section title={title} action={hasMore ? seeAll : undefined}>
-      <QueryView query={query} skeletonRows={1}>
-        {({ items }) => (
-          <RowGroup>
-            {items
-              .filter(isShown)
-              .slice(0, ROWS_SHOWN)
-              .map((task) => (
-                <DesignTaskRow key={task.id} task={task} />
-              ))}
-            {!items.some(isShown) && (
-              <Row title={emptyTitle} leading={<IconTile icon={CheckCheck} tone="success" />} />
-            )}
-          </RowGroup>
-        )}
-      </QueryView>
+    <Section title={title} onSeeAll={hasMore ? seeAll : undefined}>
+      <ShortList
+        query={query}
+        skeletonRows={1}
+        pick={(tasks) => tasks.filter(isShown).slice(0, ROWS_SHOWN)}
+        renderRow={(task) => <DesignTaskRow task={task} />}
+        empty={<EmptyRow title={emptyTitle} icon={CheckCheck} tone="success" />}
+      />
     </Section>
   );
 }

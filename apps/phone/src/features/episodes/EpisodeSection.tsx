@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { listEpisodes } from '@studio/domain/episodes/endpoints';
 import type { ReactElement } from 'react';
 import { useRead } from '../../api/queries.ts';
-import { EmptyState, QueryView, RowGroup, Section, useCommonText } from '../../ui/index.ts';
+import { EmptyState, Section, ShortList } from '../../ui/index.ts';
 import { EpisodeRow } from './EpisodeRow.tsx';
 import type { EpisodeFilters } from './filters.ts';
 import { episodesLink } from './links.ts';
@@ -17,25 +17,16 @@ interface EpisodeSectionProps {
 
 /** The first few episodes of a list, with a way to the rest. */
 export function EpisodeSection({ title, filters, emptyTitle }: EpisodeSectionProps): ReactElement {
-  const common = useCommonText();
   const navigation = useNavigation();
   const query = useRead(listEpisodes, { ...filters, limit: ROWS_SHOWN });
 
   return (
-    <Section
-      title={title}
-      action={{ label: common('seeAll'), onPress: () => navigation.navigate('Episodes', filters) }}
-    >
-      <QueryView query={query}>
-        {({ items }) => (
-          <RowGroup>
-            {items.map((episode) => (
-              <EpisodeRow key={episode.id} episode={episode} />
-            ))}
-            {items.length === 0 && <EmptyState icon={episodesLink.icon} title={emptyTitle} />}
-          </RowGroup>
-        )}
-      </QueryView>
+    <Section title={title} onSeeAll={() => navigation.navigate('Episodes', filters)}>
+      <ShortList
+        query={query}
+        renderRow={(episode) => <EpisodeRow episode={episode} />}
+        empty={<EmptyState icon={episodesLink.icon} title={emptyTitle} />}
+      />
     </Section>
   );
 }

@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { Named } from '@studio/domain/api/fields';
-import { listClients } from '@studio/domain/clients/endpoints';
 import { createEpisodes, getLastTeam, MAX_EPISODES_AT_ONCE } from '@studio/domain/episodes/endpoints';
 import { SEATS } from '@studio/domain/episodes/stages';
 import { ROLE_NAMES } from '@studio/domain/people/roles';
@@ -9,9 +8,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useRead } from '../../api/queries.ts';
-import { FormScreen, PickerField, TextField, useNewId, useWriteForm } from '../../forms/index.ts';
+import { FormScreen, TextField, useNewId, useWriteForm } from '../../forms/index.ts';
 import { useStack } from '../../navigation/useStack.ts';
 import { Chip, Inline, Section } from '../../ui/index.ts';
+import { ClientField } from '../clients/ClientField.tsx';
 import { ContractField } from '../contracts/ContractField.tsx';
 import { StaffField } from '../people/StaffField.tsx';
 import { newEpisodeLink } from './links.ts';
@@ -49,15 +49,7 @@ export function NewEpisodesScreen({ route }: StaticScreenProps<{ client?: Named 
       form={form}
       submitLabel={t('create', { count: titles.length })}
     >
-      <PickerField
-        control={control}
-        name="clientId"
-        label={t('client')}
-        endpoint={listClients}
-        filters={{}}
-        initial={client}
-        emptyHint={t('noClients')}
-      />
+      <ClientField control={control} name="clientId" initial={client} />
 
       {titles.map((_title, index) => (
         <TextField

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useToday } from '../../accounts/clock.ts';
 import { useAccount } from '../../accounts/hooks.ts';
 import { useRead } from '../../api/queries.ts';
-import { IconTile, QueryView, Row, RowGroup, Section } from '../../ui/index.ts';
+import { EmptyRow, Section, ShortList } from '../../ui/index.ts';
 import { EpisodeRow } from './EpisodeRow.tsx';
 import { useText } from './text.ts';
 
@@ -22,27 +22,16 @@ export function TodaysPosts(): ReactElement {
   return (
     <Section
       title={t('todaysPosts')}
-      action={{
-        label: t('schedule'),
-        onPress: () => navigation.navigate('Episodes', { stage: 'publishing' }),
-      }}
+      seeAllLabel={t('schedule')}
+      onSeeAll={() => navigation.navigate('Episodes', { stage: 'publishing' })}
     >
-      <QueryView query={useRead(listEpisodes, { stage: 'publishing', limit: ROWS_SHOWN })} skeletonRows={2}>
-        {({ items }) => {
-          const due = items.filter(({ dueAt }) => dayOf(dueAt, timeZone) <= today);
-
-          return (
-            <RowGroup>
-              {due.map((episode) => (
-                <EpisodeRow key={episode.id} episode={episode} />
-              ))}
-              {due.length === 0 && (
-                <Row title={t('nothingToPost')} leading={<IconTile icon={CheckCheck} tone="success" />} />
-              )}
-            </RowGroup>
-          );
-        }}
-      </QueryView>
+      <ShortList
+        query={useRead(listEpisodes, { stage: 'publishing', limit: ROWS_SHOWN })}
+        skeletonRows={2}
+        pick={(episodes) => episodes.filter(({ dueAt }) => dayOf(dueAt, timeZone) <= today)}
+        renderRow={(episode) => <EpisodeRow episode={episode} />}
+        empty={<EmptyRow title={t('nothingToPost')} icon={CheckCheck} tone="success" />}
+      />
     </Section>
   );
 }

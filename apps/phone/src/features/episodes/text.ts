@@ -19,8 +19,6 @@ export const useText = defineText({
   schedule: { en: 'Schedule', ar: 'جدول النشر' },
   filmingSchedule: { en: 'Filming schedule', ar: 'جدول التصوير' },
   inProduction: { en: 'Episodes in production', ar: 'حلقات قيد الإنتاج' },
-  client: { en: 'Client', ar: 'العميل' },
-  noClients: { en: 'Add the client first, under Clients.', ar: 'أضف العميل أولاً من قائمة العملاء.' },
   title: { en: 'Title', ar: 'العنوان' },
   numberedTitle: { en: 'Title {{number}}', ar: 'العنوان {{number}}' },
   addAnother: { en: 'Add another episode', ar: 'أضف حلقة أخرى' },

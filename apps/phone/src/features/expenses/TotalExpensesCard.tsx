@@ -4,23 +4,19 @@ import { monthOf, type Month } from '@studio/domain/time/calendar';
 import { useState, type ReactElement } from 'react';
 import { useToday } from '../../accounts/clock.ts';
 import { useRead } from '../../api/queries.ts';
-import { Card, QueryView, Section, useCommonText } from '../../ui/index.ts';
+import { Card, QueryView, Section } from '../../ui/index.ts';
 import { ExpenseTrend } from './ExpenseTrend.tsx';
 import { expensesLink } from './links.ts';
 import { useText } from './text.ts';
 
 export function TotalExpensesCard(): ReactElement {
   const t = useText();
-  const common = useCommonText();
   const navigation = useNavigation();
   const month = monthOf(useToday());
   const [tapped, setTapped] = useState<Month>();
 
   return (
-    <Section
-      title={t('totalExpenses')}
-      action={{ label: common('seeAll'), onPress: () => expensesLink.open(navigation) }}
-    >
+    <Section title={t('totalExpenses')} onSeeAll={() => expensesLink.open(navigation)}>
       <QueryView query={useRead(getExpenseTotals, { month })}>
         {({ trend }) => (
           <Card>

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useMayCall } from '../../accounts/hooks.ts';
 import { useRead } from '../../api/queries.ts';
-import { QueryView, Section, SheetButton, useCommonText } from '../../ui/index.ts';
+import { QueryView, Section, SheetButton } from '../../ui/index.ts';
 import { NoteCard } from './NoteCard.tsx';
 import { NoteSheet } from './NoteSheet.tsx';
 import { useText } from './text.ts';
@@ -27,15 +27,14 @@ export function AddNoteButton(subject: NoteSubject): ReactElement {
 /** The newest notes, with a way to the rest. Shows nothing to a role that may not read them. */
 export function NotesSection(subject: NoteSubject): ReactElement | null {
   const t = useText();
-  const common = useCommonText();
   const navigation = useNavigation();
   const mayRead = useMayCall(listNotes);
   const query = useRead(listNotes, mayRead ? { ...subject, limit: NOTES_SHOWN } : null);
   if (!mayRead) return null;
 
-  const seeAll = { label: common('seeAll'), onPress: () => navigation.navigate('Notes', subject) };
+  const seeAll = (): void => navigation.navigate('Notes', subject);
   return (
-    <Section title={t('notes')} action={query.data?.nextCursor ? seeAll : undefined}>
+    <Section title={t('notes')} onSeeAll={query.data?.nextCursor ? seeAll : undefined}>
       <QueryView query={query} skeletonRows={1}>
         {({ items }) => items.map((note) => <NoteCard key={note.id} note={note} subject={subject} />)}
       </QueryView>

@@ -1,7 +1,7 @@
 import { listPayments, PAYMENT_STATUSES, type PaymentStatus } from '@studio/domain/payments/endpoints';
 import { useState, type ReactElement } from 'react';
 import { useList } from '../../api/queries.ts';
-import { Chip, ChipStrip, EmptyState, QueryList, Screen, SearchBar, useCommonText } from '../../ui/index.ts';
+import { EmptyState, FilterChips, QueryList, Screen, SearchBar, useCommonText } from '../../ui/index.ts';
 import { paymentsLink } from './links.ts';
 import { PaymentRow } from './PaymentRow.tsx';
 import { useText } from './text.ts';
@@ -19,16 +19,12 @@ export function PaymentsScreen(): ReactElement {
         header={
           <>
             <SearchBar placeholder={t('client')} onSearch={setSearch} />
-            <ChipStrip>
-              {[undefined, ...PAYMENT_STATUSES].map((choice) => (
-                <Chip
-                  key={choice ?? 'all'}
-                  label={t(choice ?? 'all')}
-                  isSelected={choice === status}
-                  onPress={() => setStatus(choice)}
-                />
-              ))}
-            </ChipStrip>
+            <FilterChips
+              choices={[undefined, ...PAYMENT_STATUSES]}
+              labelOf={(choice) => t(choice ?? 'all')}
+              value={status}
+              onChange={setStatus}
+            />
           </>
         }
         empty={<EmptyState icon={paymentsLink.icon} title={(search ?? status) && common('nothingFound')} />}

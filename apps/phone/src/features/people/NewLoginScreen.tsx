@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { AccountType } from '@studio/domain/auth/endpoints';
-import { listClients } from '@studio/domain/clients/endpoints';
 import { listDepartments } from '@studio/domain/company/endpoints';
 import { createLogin } from '@studio/domain/people/endpoints';
 import { ROLE_NAMES, STAFF_ROLES } from '@studio/domain/people/roles';
@@ -14,6 +13,7 @@ import {
   useWriteForm,
 } from '../../forms/index.ts';
 import { useStack } from '../../navigation/useStack.ts';
+import { ClientField } from '../clients/ClientField.tsx';
 import { useText } from './text.ts';
 
 export function NewLoginScreen({ route }: StaticScreenProps<{ accountType: AccountType }>): ReactElement {
@@ -38,13 +38,7 @@ export function NewLoginScreen({ route }: StaticScreenProps<{ accountType: Accou
       <TextField control={control} name="name" kind="name" label={t('name')} />
       <TextField control={control} name="username" kind="verbatim" label={t('username')} />
       {isClient ? (
-        <PickerField
-          control={control}
-          name="clientId"
-          label={t('client')}
-          endpoint={listClients}
-          filters={{}}
-        />
+        <ClientField control={control} name="clientId" label={t('client')} />
       ) : (
         <>
           <ChoiceField

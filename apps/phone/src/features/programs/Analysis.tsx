@@ -2,7 +2,7 @@ import { formatNumber } from '@studio/domain/language/typing';
 import type { PriceAnalysis } from '@studio/domain/programs/endpoints';
 import { useState, type ReactElement } from 'react';
 import { useFormat } from '../../language/useFormat.ts';
-import { Button, Card, Chip, ChipStrip, RowGroup, Stack, Text } from '../../ui/index.ts';
+import { Button, Card, FilterChips, RowGroup, Stack, Text, useCommonText } from '../../ui/index.ts';
 import { RangeFacts } from './RangeFacts.tsx';
 import { ChangeLine, PriceLine, ProblemLine } from './rows.tsx';
 import { useText } from './text.ts';
@@ -28,27 +28,24 @@ function linesOf({ problems, changes, rows }: PriceAnalysis, part: Part, count: 
 
 function Details({ analysis }: { analysis: PriceAnalysis }): ReactElement {
   const t = useText();
+  const common = useCommonText();
   const sizeOf = (part: Part): number => analysis[part]?.length ?? 0;
   const parts = PARTS.filter((part) => sizeOf(part) > 0);
   const [shown, setShown] = useState({ part: parts[0] ?? 'rows', count: LINES_AT_A_TIME });
 
   return (
     <Stack gap="sm">
-      <ChipStrip>
-        {parts.map((part) => (
-          <Chip
-            key={part}
-            label={t(part, { total: formatNumber(sizeOf(part)) })}
-            isSelected={part === shown.part}
-            onPress={() => setShown({ part, count: LINES_AT_A_TIME })}
-          />
-        ))}
-      </ChipStrip>
+      <FilterChips
+        choices={parts}
+        labelOf={(part) => t(part, { total: formatNumber(sizeOf(part)) })}
+        value={shown.part}
+        onChange={(part) => setShown({ part, count: LINES_AT_A_TIME })}
+      />
       <RowGroup>{linesOf(analysis, shown.part, shown.count)}</RowGroup>
       {shown.count < sizeOf(shown.part) && (
         <Button
           look="plain"
-          label={t('showMore')}
+          label={common('showMore')}
           onPress={() => setShown({ ...shown, count: shown.count + LINES_AT_A_TIME })}
         />
       )}

@@ -64,7 +64,6 @@ export const useText = defineText({
   lowered: { en: 'Lower', ar: 'انخفض' },
   converted: { en: 'Other currency', ar: 'عملة أخرى' },
   was: { en: 'was {{price}}', ar: 'كان {{price}}' },
-  showMore: { en: 'Show more', ar: 'عرض المزيد' },
   confirm: { en: 'Confirm these prices', ar: 'اعتماد هذه الأسعار' },
   confirmed: { en: 'Prices confirmed', ar: 'تم اعتماد الأسعار' },
 });

@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { Named } from '@studio/domain/api/fields';
-import { listClients } from '@studio/domain/clients/endpoints';
 import { PURPOSE_NAMES, PURPOSES } from '@studio/domain/contracts/pricing';
 import {
   issueReceipt,
@@ -12,6 +11,7 @@ import type { ReactElement } from 'react';
 import { useRead } from '../../api/queries.ts';
 import { ChoiceField, FormScreen, PickerField, useNewId, useWriteForm } from '../../forms/index.ts';
 import { useStack } from '../../navigation/useStack.ts';
+import { ClientField } from '../clients/ClientField.tsx';
 import { SignatureField } from '../papers/SignatureField.tsx';
 import { AmountFields } from './AmountFields.tsx';
 import { newReceiptLink } from './links.ts';
@@ -38,14 +38,7 @@ export function ReceiptFormScreen({ route }: StaticScreenProps<{ client?: Named 
 
   return (
     <FormScreen title={t(newReceiptLink.label)} form={form} submitLabel={t('issue')}>
-      <PickerField
-        control={control}
-        name="clientId"
-        label={t('client')}
-        endpoint={listClients}
-        filters={{}}
-        initial={client}
-      />
+      <ClientField control={control} name="clientId" initial={client} />
       <ChoiceField
         control={control}
         name="purpose"

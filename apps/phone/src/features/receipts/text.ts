@@ -8,7 +8,6 @@ export const useText = defineText({
     en: 'Receipts and card payments are listed here.',
     ar: 'تظهر هنا الوصولات والدفعات بالبطاقة.',
   },
-  client: { en: 'Client', ar: 'العميل' },
   purpose: { en: 'For', ar: 'وذلك عن' },
   contract: { en: 'Contract', ar: 'العقد' },
   amount: { en: 'Amount', ar: 'المبلغ' },

@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useAccount } from '../../accounts/hooks.ts';
 import { useList } from '../../api/queries.ts';
 import type { Link } from '../../navigation/links.ts';
-import { Button, Chip, ChipStrip, EmptyState, QueryList, Screen, Segmented, Stack } from '../../ui/index.ts';
+import { Button, EmptyState, FilterChips, QueryList, Screen, Segmented, Stack } from '../../ui/index.ts';
 import { MyLeaveBalance } from './LeaveBalanceCard.tsx';
 import { advancesLink, assistantPanelLink, myRequestsLink, requestsLink } from './links.ts';
 import { RequestRow } from './RequestRow.tsx';
@@ -46,17 +46,12 @@ export function RequestsScreen(): ReactElement {
       <QueryList
         query={useList(listRequests, { kind })}
         header={
-          <ChipStrip>
-            <Chip label={t('all')} isSelected={!kind} onPress={() => setKind(undefined)} />
-            {REQUEST_KINDS.map((choice) => (
-              <Chip
-                key={choice}
-                label={t(REQUEST_NAMES[choice])}
-                isSelected={choice === kind}
-                onPress={() => setKind(choice)}
-              />
-            ))}
-          </ChipStrip>
+          <FilterChips
+            choices={[undefined, ...REQUEST_KINDS]}
+            labelOf={(choice) => t(choice ? REQUEST_NAMES[choice] : 'all')}
+            value={kind}
+            onChange={setKind}
+          />
         }
         empty={<EmptyState icon={requestsLink.icon} hint={t('emptyHint')} />}
         renderRow={(request) => <RequestRow request={request} />}

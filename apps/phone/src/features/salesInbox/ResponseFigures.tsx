@@ -1,7 +1,7 @@
 import type { ResponseTimes } from '@studio/domain/salesInbox/monitoring';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../language/useFormat.ts';
-import { Inline, Stack, Text } from '../../ui/index.ts';
+import { Figure, Inline, Stack } from '../../ui/index.ts';
 import { useText } from './text.ts';
 
 export function ResponseFigures({ times }: { times: ResponseTimes }): ReactElement {
@@ -19,13 +19,8 @@ export function ResponseFigures({ times }: { times: ResponseTimes }): ReactEleme
   return (
     <Inline align="flex-start">
       {figures.map(({ label, value, isPressing }) => (
-        <Stack key={label} gap="none" grow>
-          <Text variant="heading" color={isPressing ? 'warning' : 'text'}>
-            {value}
-          </Text>
-          <Text variant="caption" color="muted">
-            {label}
-          </Text>
+        <Stack key={label} grow>
+          <Figure label={label} value={value} color={isPressing ? 'warning' : 'text'} />
         </Stack>
       ))}
     </Inline>

@@ -5,9 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { useList } from '../../api/queries.ts';
 import {
   Button,
-  Chip,
-  ChipStrip,
   EmptyState,
+  FilterChips,
   QueryList,
   Screen,
   SearchBar,
@@ -42,16 +41,7 @@ export function SalesInboxScreen({ route }: StaticScreenProps<{ filter: LeadFilt
         header={
           <>
             <SearchBar placeholder={t('searchHint')} onSearch={setSearch} />
-            <ChipStrip>
-              {LEAD_FILTERS.map((choice) => (
-                <Chip
-                  key={choice}
-                  label={t(choice)}
-                  isSelected={choice === filter}
-                  onPress={() => setFilter(choice)}
-                />
-              ))}
-            </ChipStrip>
+            <FilterChips choices={LEAD_FILTERS} labelOf={t} value={filter} onChange={setFilter} />
           </>
         }
         empty={whenEmpty()}

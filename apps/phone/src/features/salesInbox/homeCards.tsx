@@ -3,7 +3,7 @@ import { listLeads } from '@studio/domain/salesInbox/endpoints';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
 import { useRead } from '../../api/queries.ts';
-import { IconTile, QueryView, Row, RowGroup, Section, useCommonText } from '../../ui/index.ts';
+import { EmptyRow, Section, ShortList } from '../../ui/index.ts';
 import { LeadRow } from './LeadRow.tsx';
 import { useText } from './text.ts';
 
@@ -11,30 +11,20 @@ const ROWS_SHOWN = 3;
 
 export function UnansweredLeadsCard(): ReactElement {
   const t = useText();
-  const common = useCommonText();
   const navigation = useNavigation();
   const query = useRead(listLeads, { filter: 'unanswered', limit: ROWS_SHOWN });
 
   return (
     <Section
       title={t('unanswered')}
-      action={{
-        label: common('seeAll'),
-        onPress: () => navigation.navigate('SalesInbox', { filter: 'unanswered' }),
-      }}
+      onSeeAll={() => navigation.navigate('SalesInbox', { filter: 'unanswered' })}
     >
-      <QueryView query={query} skeletonRows={2}>
-        {({ items }) => (
-          <RowGroup>
-            {items.map((lead) => (
-              <LeadRow key={lead.id} lead={lead} />
-            ))}
-            {items.length === 0 && (
-              <Row title={t('nobodyWaiting')} leading={<IconTile icon={CheckCheck} tone="success" />} />
-            )}
-          </RowGroup>
-        )}
-      </QueryView>
+      <ShortList
+        query={query}
+        skeletonRows={2}
+        renderRow={(lead) => <LeadRow lead={lead} />}
+        empty={<EmptyRow title={t('nobodyWaiting')} icon={CheckCheck} tone="success" />}
+      />
     </Section>
   );
 }

@@ -6,7 +6,7 @@ import {
 } from '@studio/domain/subscribers/endpoints';
 import { useState, type ReactElement } from 'react';
 import { useList } from '../../api/queries.ts';
-import { Chip, ChipStrip, EmptyState, QueryList, Screen, SearchBar, useCommonText } from '../../ui/index.ts';
+import { EmptyState, FilterChips, QueryList, Screen, SearchBar, useCommonText } from '../../ui/index.ts';
 import { subscribersLink } from './links.ts';
 import { SubscriberRow } from './SubscriberRow.tsx';
 import { useText } from './text.ts';
@@ -20,16 +20,12 @@ export function SubscribersScreen({ route }: StaticScreenProps<{ filter?: Subscr
   const header = (
     <>
       <SearchBar onSearch={setSearch} />
-      <ChipStrip>
-        {[undefined, ...SUBSCRIBER_FILTERS].map((choice) => (
-          <Chip
-            key={choice ?? 'all'}
-            label={t(choice ?? 'all')}
-            isSelected={choice === filter}
-            onPress={() => setFilter(choice)}
-          />
-        ))}
-      </ChipStrip>
+      <FilterChips
+        choices={[undefined, ...SUBSCRIBER_FILTERS]}
+        labelOf={(choice) => t(choice ?? 'all')}
+        value={filter}
+        onChange={setFilter}
+      />
     </>
   );
 

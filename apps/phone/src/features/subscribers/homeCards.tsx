@@ -4,7 +4,7 @@ import { getSubscription, listSubscribers } from '@studio/domain/subscribers/end
 import type { ReactElement } from 'react';
 import { useToday } from '../../accounts/clock.ts';
 import { useRead } from '../../api/queries.ts';
-import { EmptyState, QueryView, RowGroup, Section, useCommonText } from '../../ui/index.ts';
+import { EmptyState, QueryView, Section, ShortList } from '../../ui/index.ts';
 import { useClientId } from '../clients/useClientId.ts';
 import { PostsProgress } from '../contracts/ContractsSection.tsx';
 import { renewalsLink } from './links.ts';
@@ -32,24 +32,16 @@ export function MySubscriptionCard(): ReactElement {
 
 export function ExpiringSubscribers(): ReactElement {
   const t = useText();
-  const common = useCommonText();
   const navigation = useNavigation();
 
   return (
-    <Section
-      title={t('expiringSoon')}
-      action={{ label: common('seeAll'), onPress: () => renewalsLink.open(navigation) }}
-    >
-      <QueryView query={useRead(listSubscribers, { filter: 'expiring', limit: ROWS_SHOWN })} skeletonRows={2}>
-        {({ items }) => (
-          <RowGroup>
-            {items.map((subscriber) => (
-              <SubscriberRow key={subscriber.id} subscriber={subscriber} />
-            ))}
-            {items.length === 0 && <EmptyState icon={renewalsLink.icon} title={t('noneExpiring')} />}
-          </RowGroup>
-        )}
-      </QueryView>
+    <Section title={t('expiringSoon')} onSeeAll={() => renewalsLink.open(navigation)}>
+      <ShortList
+        query={useRead(listSubscribers, { filter: 'expiring', limit: ROWS_SHOWN })}
+        skeletonRows={2}
+        renderRow={(subscriber) => <SubscriberRow subscriber={subscriber} />}
+        empty={<EmptyState icon={renewalsLink.icon} title={t('noneExpiring')} />}
+      />
     </Section>
   );
 }

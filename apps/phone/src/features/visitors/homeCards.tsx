@@ -4,7 +4,7 @@ import { countVisitors, listVisitors } from '@studio/domain/visitors/endpoints';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useRead } from '../../api/queries.ts';
-import { IconTile, QueryView, Row, RowGroup, Section, space, Text, useCommonText } from '../../ui/index.ts';
+import { EmptyRow, QueryView, RowGroup, Section, ShortList, space, Text } from '../../ui/index.ts';
 import { visitorsLink } from './links.ts';
 import { useText } from './text.ts';
 import { VisitorRow } from './VisitorRow.tsx';
@@ -16,18 +16,12 @@ export function VisitorsInside(): ReactElement {
 
   return (
     <Section title={t('insideNow')}>
-      <QueryView query={useRead(listVisitors, { inside: true, limit: MAX_PAGE_SIZE })} skeletonRows={2}>
-        {({ items }) => (
-          <RowGroup>
-            {items.map((visitor) => (
-              <VisitorRow key={visitor.id} visitor={visitor} />
-            ))}
-            {items.length === 0 && (
-              <Row title={t('nobodyInside')} leading={<IconTile icon={visitorsLink.icon} tone="muted" />} />
-            )}
-          </RowGroup>
-        )}
-      </QueryView>
+      <ShortList
+        query={useRead(listVisitors, { inside: true, limit: MAX_PAGE_SIZE })}
+        skeletonRows={2}
+        renderRow={(visitor) => <VisitorRow visitor={visitor} />}
+        empty={<EmptyRow title={t('nobodyInside')} icon={visitorsLink.icon} />}
+      />
     </Section>
   );
 }
@@ -45,15 +39,11 @@ function Count({ label, count }: { label: string; count: number }): ReactElement
 
 export function TodaysVisitorsCard(): ReactElement {
   const t = useText();
-  const common = useCommonText();
   const navigation = useNavigation();
   const latest = useRead(listVisitors, { inside: true, limit: ROWS_SHOWN }).data?.items;
 
   return (
-    <Section
-      title={t(visitorsLink.label)}
-      action={{ label: common('seeAll'), onPress: () => visitorsLink.open(navigation) }}
-    >
+    <Section title={t(visitorsLink.label)} onSeeAll={() => visitorsLink.open(navigation)}>
       <QueryView query={useRead(countVisitors, {})} skeletonRows={1}>
         {({ inside, today }) => (
           <RowGroup>

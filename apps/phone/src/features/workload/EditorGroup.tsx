@@ -9,7 +9,18 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useList } from '../../api/queries.ts';
 import { useFormat } from '../../language/useFormat.ts';
-import { Avatar, Badge, Button, Inline, QueryView, Row, RowGroup, Text } from '../../ui/index.ts';
+import {
+  Avatar,
+  Badge,
+  Button,
+  Inline,
+  QueryView,
+  Row,
+  RowGroup,
+  Text,
+  useCommonText,
+  type Order,
+} from '../../ui/index.ts';
 import { Thumbnail } from '../videos/posters.tsx';
 import { VersionBadge } from '../videos/VersionBadge.tsx';
 import { workloadLink } from './links.ts';
@@ -38,11 +49,11 @@ function VideoRow({ video }: { video: UploadedVideo }): ReactElement {
 interface EditorGroupProps {
   editor: EditorWorkload;
   day: Day;
-  order: 'asc' | 'desc';
+  order: Order;
 }
 
 function UploadedVideos({ editor, day, order }: EditorGroupProps): ReactElement {
-  const t = useText();
+  const common = useCommonText();
   const query = useList(listUploadedVideos, { editorId: editor.id, day, order });
 
   return (
@@ -53,7 +64,7 @@ function UploadedVideos({ editor, day, order }: EditorGroupProps): ReactElement 
       {query.hasNextPage && (
         <Button
           look="plain"
-          label={t('showMore')}
+          label={common('showMore')}
           isBusy={query.isFetchingNextPage}
           onPress={() => void query.fetchNextPage()}
         />

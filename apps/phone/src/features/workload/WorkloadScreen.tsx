@@ -1,10 +1,19 @@
 import { addDays } from '@studio/domain/time/calendar';
 import { getWorkload } from '@studio/domain/workload/endpoints';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState, type ReactElement } from 'react';
 import { useToday } from '../../accounts/clock.ts';
 import { useRead } from '../../api/queries.ts';
-import { Chip, ChipStrip, DayStepper, EmptyState, QueryView, Screen, useCommonText } from '../../ui/index.ts';
+import {
+  Chip,
+  ChipStrip,
+  DayStepper,
+  EmptyState,
+  OrderChip,
+  QueryView,
+  Screen,
+  useCommonText,
+  type Order,
+} from '../../ui/index.ts';
 import { EditorGroup } from './EditorGroup.tsx';
 import { workloadLink } from './links.ts';
 import { useText } from './text.ts';
@@ -15,7 +24,7 @@ export function WorkloadScreen(): ReactElement {
   const today = useToday();
   const yesterday = addDays(today, -1);
   const [day, setDay] = useState(today);
-  const [order, setOrder] = useState<'asc' | 'desc'>('desc');
+  const [order, setOrder] = useState<Order>('desc');
   const query = useRead(getWorkload, { day });
 
   return (
@@ -24,11 +33,7 @@ export function WorkloadScreen(): ReactElement {
       <ChipStrip>
         <Chip label={common('today')} isSelected={day === today} onPress={() => setDay(today)} />
         <Chip label={common('yesterday')} isSelected={day === yesterday} onPress={() => setDay(yesterday)} />
-        <Chip
-          label={t(order)}
-          icon={ArrowUpDown}
-          onPress={() => setOrder(order === 'asc' ? 'desc' : 'asc')}
-        />
+        <OrderChip order={order} onChange={setOrder} />
       </ChipStrip>
       <QueryView query={query}>
         {({ editors }) =>

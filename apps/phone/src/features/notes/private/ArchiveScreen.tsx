@@ -1,11 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { listPrivateNotes } from '@studio/domain/notes/privateNotes';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useToday } from '../../../accounts/clock.ts';
 import { useList } from '../../../api/queries.ts';
-import { Button, Chip, ChipStrip, DayStepper, EmptyState, QueryList, Screen } from '../../../ui/index.ts';
+import {
+  Button,
+  Chip,
+  ChipStrip,
+  DayStepper,
+  EmptyState,
+  OrderChip,
+  QueryList,
+  Screen,
+  type Order,
+} from '../../../ui/index.ts';
 import { privateNotesLink } from '../links.ts';
 import { PrivateNoteRow } from './PrivateNoteRow.tsx';
 import { useText } from './text.ts';
@@ -15,7 +24,7 @@ export function ArchiveScreen(): ReactElement {
   const navigation = useNavigation();
   const [day, setDay] = useState(useToday());
   const [showsEveryDay, setShowsEveryDay] = useState(false);
-  const [order, setOrder] = useState<'asc' | 'desc'>('desc');
+  const [order, setOrder] = useState<Order>('desc');
 
   return (
     <Screen
@@ -35,11 +44,7 @@ export function ArchiveScreen(): ReactElement {
                 isSelected={showsEveryDay}
                 onPress={() => setShowsEveryDay(!showsEveryDay)}
               />
-              <Chip
-                label={t(order)}
-                icon={ArrowUpDown}
-                onPress={() => setOrder(order === 'asc' ? 'desc' : 'asc')}
-              />
+              <OrderChip order={order} onChange={setOrder} />
             </ChipStrip>
             {!showsEveryDay && <DayStepper day={day} onChange={setDay} />}
           </>

@@ -2,7 +2,7 @@ import { listNoteReminders } from '@studio/domain/notes/privateNotes';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactElement } from 'react';
 import { useRead } from '../../../api/queries.ts';
-import { IconTile, QueryView, Row, RowGroup, Section } from '../../../ui/index.ts';
+import { EmptyRow, Section, ShortList } from '../../../ui/index.ts';
 import { PrivateNoteRow } from './PrivateNoteRow.tsx';
 import { useText } from './text.ts';
 
@@ -13,18 +13,12 @@ export function NoteReminders(): ReactElement {
 
   return (
     <Section title={t('reminders')}>
-      <QueryView query={useRead(listNoteReminders, { limit: ROWS_SHOWN })} skeletonRows={1}>
-        {({ items }) => (
-          <RowGroup>
-            {items.map((note) => (
-              <PrivateNoteRow key={note.id} note={note} />
-            ))}
-            {items.length === 0 && (
-              <Row title={t('noReminders')} leading={<IconTile icon={AlarmClock} tone="muted" />} />
-            )}
-          </RowGroup>
-        )}
-      </QueryView>
+      <ShortList
+        query={useRead(listNoteReminders, { limit: ROWS_SHOWN })}
+        skeletonRows={1}
+        renderRow={(note) => <PrivateNoteRow note={note} />}
+        empty={<EmptyRow title={t('noReminders')} icon={AlarmClock} />}
+      />
     </Section>
   );
 }

@@ -5,7 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useMayCall } from '../../../accounts/hooks.ts';
 import { useList } from '../../../api/queries.ts';
-import { Button, QueryView, RowGroup, Section } from '../../../ui/index.ts';
+import { Button, QueryView, RowGroup, Section, useCommonText } from '../../../ui/index.ts';
 import { privateNotesLink } from '../links.ts';
 import { PrivateNoteRow } from './PrivateNoteRow.tsx';
 import { useText } from './text.ts';
@@ -14,12 +14,17 @@ const NOTES_AT_A_TIME = 5;
 
 function NotesAbout({ subject }: { subject: NoteSubject }): ReactElement {
   const t = useText();
+  const common = useCommonText();
   const navigation = useNavigation();
   const query = useList(listPrivateNotes, { ...subject, limit: NOTES_AT_A_TIME });
-  const showMore = { label: t('showMore'), onPress: () => void query.fetchNextPage() };
+  const showMore = (): void => void query.fetchNextPage();
 
   return (
-    <Section title={t(privateNotesLink.label)} action={query.hasNextPage ? showMore : undefined}>
+    <Section
+      title={t(privateNotesLink.label)}
+      seeAllLabel={common('showMore')}
+      onSeeAll={query.hasNextPage ? showMore : undefined}
+    >
       <QueryView query={query} skeletonRows={1}>
         {(notes) =>
           notes.length > 0 && (

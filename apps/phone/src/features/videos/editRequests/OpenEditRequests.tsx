@@ -5,17 +5,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactElement } from 'react';
 import { useList, useRead } from '../../../api/queries.ts';
 import { useFormat } from '../../../language/useFormat.ts';
-import {
-  Badge,
-  EmptyState,
-  QueryList,
-  QueryView,
-  Row,
-  RowGroup,
-  Screen,
-  Section,
-  useCommonText,
-} from '../../../ui/index.ts';
+import { Badge, EmptyState, QueryList, Row, Screen, Section, ShortList } from '../../../ui/index.ts';
 import { placeOf } from '../place.ts';
 import { useText } from './text.ts';
 
@@ -39,23 +29,18 @@ function RequestRow({ request }: { request: EditRequest }): ReactElement {
 
 export function OpenEditRequests(): ReactElement {
   const t = useText();
-  const common = useCommonText();
   const navigation = useNavigation();
   const query = useRead(listEditRequests, { open: true, limit: ROWS_SHOWN });
-  const seeAll = { label: common('seeAll'), onPress: () => navigation.navigate('OpenEditRequests') };
+  const seeAll = (): void => navigation.navigate('OpenEditRequests');
 
   return (
-    <Section title={t('openRequests')} action={query.data?.nextCursor ? seeAll : undefined}>
-      <QueryView query={query} skeletonRows={2}>
-        {({ items }) => (
-          <RowGroup>
-            {items.length === 0 && <EmptyState icon={Scissors} title={t('noneOpen')} />}
-            {items.map((request) => (
-              <RequestRow key={request.id} request={request} />
-            ))}
-          </RowGroup>
-        )}
-      </QueryView>
+    <Section title={t('openRequests')} onSeeAll={query.data?.nextCursor ? seeAll : undefined}>
+      <ShortList
+        query={query}
+        skeletonRows={2}
+        renderRow={(request) => <RequestRow request={request} />}
+        empty={<EmptyState icon={Scissors} title={t('noneOpen')} />}
+      />
     </Section>
   );
 }
