@@ -8,6 +8,11 @@ export function inBothLanguages(write: (language: Language) => string): Bilingua
   return { en: write('en'), ar: write('ar') };
 }
 
+/** For what a person typed, such as a name, where text in both languages is wanted. */
+export function untranslated(text: string): Bilingual {
+  return { en: text, ar: text };
+}
+
 const ARABIC_LETTER = /[\u0600-\u06ff]/;
 
 /** Keeps a name or a title from reordering the sentence around it when their directions differ. */

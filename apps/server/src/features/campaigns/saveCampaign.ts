@@ -1,5 +1,6 @@
 import type { Campaign } from '@studio/domain/campaigns/campaign';
 import { CAMPAIGN_READERS, type CampaignFields } from '@studio/domain/campaigns/endpoints';
+import { untranslated } from '@studio/domain/language/language';
 import { foldForSearch } from '@studio/domain/language/search';
 import type { Deletion } from '@studio/domain/trash/endpoints';
 import type { Insertable } from 'kysely';
@@ -71,6 +72,6 @@ export async function trashCampaign(context: WriteContext, deletion: Deletion): 
 
   await tx.updateTable('campaigns').set({ deletedAt: now }).where('id', '=', id).execute();
 
-  await moveToTrash(context, trashedCampaign, deletion, { en: name, ar: name });
+  await moveToTrash(context, trashedCampaign, deletion, untranslated(name));
   await announceCampaign(tx, id);
 }

@@ -1,3 +1,4 @@
+import { untranslated } from '@studio/domain/language/language';
 import type { Deletion } from '@studio/domain/trash/endpoints';
 import { sql } from 'kysely';
 import type { WriteContext } from '../../context.ts';
@@ -99,6 +100,6 @@ export async function trashClient(context: WriteContext, deletion: Deletion): Pr
     await tx.insertInto('trashedClientLogins').values({ userId, clientId }).execute();
   }
 
-  await moveToTrash(context, trashedClient, deletion, { en: name, ar: name });
+  await moveToTrash(context, trashedClient, deletion, untranslated(name));
   await announceClient(tx, clientId);
 }

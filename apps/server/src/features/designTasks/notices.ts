@@ -1,7 +1,7 @@
 import { mayCall } from '@studio/domain/api/endpoint';
 import type { DesignNoticeKind } from '@studio/domain/designTasks/designTask';
 import { acceptDesign } from '@studio/domain/designTasks/endpoints';
-import type { Bilingual } from '@studio/domain/language/language';
+import { untranslated, type Bilingual } from '@studio/domain/language/language';
 import type { Database } from '../../database/connect.ts';
 import type { Notice } from '../notifications/notify.ts';
 import { holdsRole, staffWithRole } from '../people/directory.ts';
@@ -18,7 +18,7 @@ const TITLES: Record<DesignNoticeKind, Bilingual> = {
 };
 
 export function designNotice(kind: DesignNoticeKind, { id, title }: TaskRow): Notice<DesignNoticeKind> {
-  return { kind, refId: id, title: TITLES[kind], body: { en: title, ar: title } };
+  return { kind, refId: id, title: TITLES[kind], body: untranslated(title) };
 }
 
 export async function designerOrOperations(db: Database, { designerId }: TaskRow): Promise<string[]> {

@@ -1,4 +1,5 @@
 import { WITH_DESIGNER } from '@studio/domain/designTasks/designTask';
+import { untranslated } from '@studio/domain/language/language';
 import type { Deletion } from '@studio/domain/trash/endpoints';
 import type { WriteContext } from '../../context.ts';
 import { refuseIfClientInTrash } from '../clients/trashClient.ts';
@@ -26,7 +27,7 @@ export async function trashDesignTask(context: WriteContext, deletion: Deletion)
 
   await changeTask(tx, task.id, { deletedAt: now });
 
-  await moveToTrash(context, trashedDesignTask, deletion, { en: task.title, ar: task.title });
+  await moveToTrash(context, trashedDesignTask, deletion, untranslated(task.title));
   if (WITH_DESIGNER.includes(task.status))
     await notify(context, [task.designerId], designNotice('design_withdrawn', task));
   await announceTask(tx, task);

@@ -1,6 +1,6 @@
 import type { EpisodeNoticeKind } from '@studio/domain/episodes/episode';
 import { STAGE_NAMES } from '@studio/domain/episodes/stages';
-import { inBothLanguages, isolateIn, type Bilingual } from '@studio/domain/language/language';
+import { inBothLanguages, isolateIn, untranslated, type Bilingual } from '@studio/domain/language/language';
 import { formatDateTime } from '@studio/domain/time/format';
 import type { Notice } from '../notifications/notify.ts';
 import type { EpisodeRow } from './access.ts';
@@ -21,7 +21,7 @@ function titlesFor(stage: Bilingual): Record<EpisodeNoticeKind, Bilingual> {
 
 export function episodeNotice(kind: EpisodeNoticeKind, episode: EpisodeRow): Notice<EpisodeNoticeKind> {
   const title = titlesFor(STAGE_NAMES[episode.stage])[kind];
-  return { kind, refId: episode.id, title, body: { en: episode.title, ar: episode.title } };
+  return { kind, refId: episode.id, title, body: untranslated(episode.title) };
 }
 
 export function deadlineNotice(

@@ -1,5 +1,6 @@
 import type { InputOf } from '@studio/domain/api/endpoint';
 import type { Page } from '@studio/domain/api/paging';
+import { untranslated } from '@studio/domain/language/language';
 import type * as endpoints from '@studio/domain/notes/endpoints';
 import type { Deletion } from '@studio/domain/trash/endpoints';
 import { recordAudit } from '../../audit/recordAudit.ts';
@@ -83,6 +84,6 @@ export async function trashNote(context: WriteContext, deletion: Deletion): Prom
 
   await tx.updateTable('notes').set({ deletedAt: now }).where('id', '=', id).execute();
 
-  await moveToTrash(context, trashedNote, deletion, { en: text, ar: text });
+  await moveToTrash(context, trashedNote, deletion, untranslated(text));
   await announceNotes(tx, clientId);
 }

@@ -1,3 +1,4 @@
+import { untranslated } from '@studio/domain/language/language';
 import { inTransaction, type ChangeContext } from '../../context.ts';
 import { EVERY_MINUTE, type Job } from '../../jobs/job.ts';
 import { notify } from '../notifications/notify.ts';
@@ -19,7 +20,7 @@ async function remind(context: ChangeContext): Promise<void> {
       kind: 'note_reminder',
       refId: id,
       title: { en: 'A reminder from your notes', ar: 'تذكير من ملاحظاتك' },
-      body: { en: clientName, ar: clientName },
+      body: untranslated(clientName),
     });
   }
 }

@@ -1,4 +1,5 @@
 import type { InputOf } from '@studio/domain/api/endpoint';
+import { untranslated } from '@studio/domain/language/language';
 import { foldForSearch } from '@studio/domain/language/search';
 import type * as endpoints from '@studio/domain/programs/endpoints';
 import type { Deletion } from '@studio/domain/trash/endpoints';
@@ -59,6 +60,6 @@ export async function trashProgram(context: WriteContext, deletion: Deletion): P
 
   await tx.updateTable('programs').set({ deletedAt: now }).where('id', '=', id).execute();
 
-  await moveToTrash(context, trashedProgram, deletion, { en: name, ar: name });
+  await moveToTrash(context, trashedProgram, deletion, untranslated(name));
   await announceProgram(tx, id);
 }

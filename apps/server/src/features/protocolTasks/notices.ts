@@ -1,4 +1,4 @@
-import type { Bilingual } from '@studio/domain/language/language';
+import { untranslated, type Bilingual } from '@studio/domain/language/language';
 import type { ProtocolNoticeKind } from '@studio/domain/protocolTasks/endpoints';
 import { sql } from 'kysely';
 import { inTransaction, type ChangeContext } from '../../context.ts';
@@ -14,7 +14,7 @@ const TITLES: Record<ProtocolNoticeKind, Bilingual> = {
 };
 
 export function taskNotice(kind: ProtocolNoticeKind, { id, title }: { id: string; title: string }): Notice {
-  return { kind, refId: id, title: TITLES[kind], body: { en: title, ar: title }, isGrouped: true };
+  return { kind, refId: id, title: TITLES[kind], body: untranslated(title), isGrouped: true };
 }
 
 async function tellOfOverdueTasks(context: ChangeContext): Promise<void> {

@@ -1,3 +1,4 @@
+import { untranslated } from '@studio/domain/language/language';
 import type { ProtocolTaskFields } from '@studio/domain/protocolTasks/endpoints';
 import type { Deletion } from '@studio/domain/trash/endpoints';
 import { recordAudit } from '../../audit/recordAudit.ts';
@@ -90,6 +91,6 @@ export async function trashProtocolTask(context: WriteContext, deletion: Deletio
 
   await tx.updateTable('protocolTasks').set({ deletedAt: now }).where('id', '=', id).execute();
 
-  await moveToTrash(context, trashedProtocolTask, deletion, { en: title, ar: title });
+  await moveToTrash(context, trashedProtocolTask, deletion, untranslated(title));
   await announceTask(tx, id, assigneeId);
 }

@@ -1,3 +1,4 @@
+import { untranslated } from '@studio/domain/language/language';
 import { totalsByCurrency } from '@studio/domain/money/arithmetic';
 import { sum } from '@studio/domain/money/sum';
 import { JOURNEY_NAMES, JOURNEY_STEPS, type ClientJourney } from '@studio/domain/reports/endpoints';
@@ -78,5 +79,5 @@ export async function exportClientJourney(
   ];
 
   const fileName = `client-journey-${dayOf(context.now, context.timeZone)}`;
-  return exportSections(fileName, context.language, [{ title: { en: name, ar: name }, lines }]);
+  return exportSections(fileName, context.language, [{ title: untranslated(name), lines }]);
 }

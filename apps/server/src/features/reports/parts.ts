@@ -1,4 +1,4 @@
-import type { Bilingual } from '@studio/domain/language/language';
+import { untranslated, type Bilingual } from '@studio/domain/language/language';
 import { roundedRatio, totalsByCurrency } from '@studio/domain/money/arithmetic';
 import type { Money } from '@studio/domain/money/money';
 import { sum } from '@studio/domain/money/sum';
@@ -89,5 +89,5 @@ export function ranked(unit: Unit, rows: { name: string; amount: number }[]): Me
   return rows
     .filter(({ amount }) => amount > 0)
     .sort((first, second) => second.amount - first.amount || first.name.localeCompare(second.name))
-    .map(({ name, amount }) => ({ label: { en: name, ar: name }, unit, amount }));
+    .map(({ name, amount }) => ({ label: untranslated(name), unit, amount }));
 }

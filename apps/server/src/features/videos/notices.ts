@@ -1,4 +1,4 @@
-import type { Bilingual } from '@studio/domain/language/language';
+import { untranslated, type Bilingual } from '@studio/domain/language/language';
 import type { VideoNoticeKind } from '@studio/domain/videos/video';
 import type { Database } from '../../database/connect.ts';
 import type { EpisodeRow } from '../episodes/access.ts';
@@ -18,7 +18,7 @@ function titlesFor(version: number): Record<VideoNoticeKind, Bilingual> {
 
 export function videoNotice(kind: VideoNoticeKind, { video, episode }: Version): Notice<VideoNoticeKind> {
   const title = titlesFor(video.version)[kind];
-  return { kind, refId: episode.id, title, body: { en: episode.title, ar: episode.title } };
+  return { kind, refId: episode.id, title, body: untranslated(episode.title) };
 }
 
 /** After editing has ended, a change to the video concerns whoever is about to publish it. */

@@ -1,4 +1,5 @@
 import type { InputOf } from '@studio/domain/api/endpoint';
+import { untranslated } from '@studio/domain/language/language';
 import * as endpoints from '@studio/domain/visitors/endpoints';
 import type { Selectable } from 'kysely';
 import { recordAudit } from '../../audit/recordAudit.ts';
@@ -55,7 +56,7 @@ export async function logVisitor(
     kind: 'visitor',
     refId: id,
     title: { en: 'A visitor has arrived', ar: 'وصل زائر' },
-    body: { en: name, ar: name },
+    body: untranslated(name),
   });
   await announceVisitors(tx);
   return { id };
