@@ -1,3 +1,4 @@
+import type { NoticeKind } from '@studio/domain/notifications/kinds';
 import { appointmentNoticeTargets } from '../features/appointments/links.ts';
 import { attendanceNoticeTargets } from '../features/attendance/links.ts';
 import { chatNoticeTargets } from '../features/chat/links.ts';
@@ -25,8 +26,9 @@ const TARGETS: Record<string, OpenRecord> = {
   ...requestNoticeTargets,
   ...videoNoticeTargets,
   ...visitorNoticeTargets,
-};
+} satisfies Record<NoticeKind, OpenRecord>;
 
+/** A kind that only a newer server knows opens nothing. */
 export function openNotification(
   navigation: Navigation,
   { kind, refId }: { kind: string; refId: string },

@@ -1,5 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { myAttendanceLink } from '../features/attendance/links.ts';
+import { holidaysLink } from '../features/holidays/links.ts';
 import { salaryCardLink } from '../features/payroll/links.ts';
 import { platformAccountsLink } from '../features/platformAccounts/links.ts';
 import { myReceiptsLink } from '../features/receipts/links.ts';
@@ -20,4 +21,10 @@ export const CLIENT_PROFILE_LINKS: Link[] = [
   passwordLink,
 ];
 
-export const STAFF_PROFILE_LINKS: Link[] = [salaryCardLink, myAttendanceLink, myRequestsLink, passwordLink];
+export const STAFF_PROFILE_LINKS: Link[] = [
+  salaryCardLink,
+  myAttendanceLink,
+  myRequestsLink,
+  holidaysLink,
+  passwordLink,
+];

@@ -61,6 +61,16 @@ test('HR adds a zone from a pasted link', async () => {
   await phone.see('10:00 PM to 6:00 AM · within 100 m');
 });
 
+test('staff read the holidays, with no way to add one', async () => {
+  const phone = await phoneAtStudio('worker');
+
+  await phone.tap('Profile');
+  await phone.tap('Holidays');
+
+  await phone.see('Sun 21 Mar');
+  expect(phone.screen.queryByText('Add a holiday')).toBeNull();
+});
+
 test('HR excuses a late arrival from Home', async () => {
   const phone = await phoneAtStudio('hr', ({ arrive }) => arrive('2027-01-03', 25));
 

@@ -5,7 +5,7 @@ import { created, explained, id, named, noInput, noOutput, searchText, shortText
 import { pageOf, pageRequest } from '../api/paging.ts';
 import { STAGES } from '../episodes/stages.ts';
 import { mediaLink } from '../media/endpoints.ts';
-import { ALL_ROLES, STAFF_ROLES } from '../people/roles.ts';
+import { STAFF_ROLES } from '../people/roles.ts';
 
 export const STAMP_UPLOAD = 'company_stamp';
 
@@ -30,20 +30,14 @@ const workRules = {
   stageDays,
 };
 
-const company = z.object({ name: z.string().nullable(), timeZone: z.string(), stamp: mediaLink.nullable() });
-
-const companySettings = company.extend({ ...workRules, director: named.nullable() });
-export type CompanySettings = z.infer<typeof companySettings>;
-
-export const getCompany = endpoint({
-  method: 'GET',
-  path: '/company',
-  summary: "Read the company's name, stamp and time zone",
-  roles: ALL_ROLES,
-  topics: ['company'],
-  input: noInput,
-  output: company,
+const companySettings = z.object({
+  name: z.string().nullable(),
+  timeZone: z.string(),
+  stamp: mediaLink.nullable(),
+  ...workRules,
+  director: named.nullable(),
 });
+export type CompanySettings = z.infer<typeof companySettings>;
 
 export const getSettings = endpoint({
   method: 'GET',

@@ -57,5 +57,6 @@ export const appointmentNoticeTargets: Record<AppointmentNoticeKind, OpenRecord>
   postponement_approved: openAppointment,
   postponement_rejected: openAppointment,
   shoot_assigned: openAppointment,
-  shoot_unassigned: openAppointment,
+  // The photographer who lost the shoot can no longer read it.
+  shoot_unassigned: appointmentsLink.open,
 };

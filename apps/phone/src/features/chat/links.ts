@@ -1,3 +1,4 @@
+import type { ChatNoticeKind } from '@studio/domain/notifications/kinds';
 import Handshake from 'lucide-react-native/icons/handshake';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Send from 'lucide-react-native/icons/send';
@@ -6,7 +7,7 @@ import type { Link, OpenRecord } from '../../navigation/links.ts';
 export const openChat: OpenRecord = (navigation, conversationId) =>
   navigation.navigate('Chat', { conversationId });
 
-export const chatNoticeTargets: Record<string, OpenRecord> = {
+export const chatNoticeTargets: Record<ChatNoticeKind, OpenRecord> = {
   message: openChat,
   quick_question: openChat,
   question_answered: openChat,

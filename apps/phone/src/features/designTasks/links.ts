@@ -17,5 +17,6 @@ export const designNoticeTargets: Record<DesignNoticeKind, OpenRecord> = {
   design_returned: openDesignTask,
   design_accepted: openDesignTask,
   design_overdue: openDesignTask,
-  design_withdrawn: openDesignTask,
+  // The designer who lost the task can no longer read it.
+  design_withdrawn: designTasksLink.open,
 };

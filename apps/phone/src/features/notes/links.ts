@@ -1,3 +1,4 @@
+import type { NoteNoticeKind } from '@studio/domain/notifications/kinds';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { Link, OpenRecord } from '../../navigation/links.ts';
 
@@ -9,4 +10,4 @@ export const privateNotesLink: Link = {
 
 export const openPrivateNote: OpenRecord = (navigation, id) => navigation.navigate('PrivateNote', { id });
 
-export const noteNoticeTargets: Record<string, OpenRecord> = { note_reminder: openPrivateNote };
+export const noteNoticeTargets: Record<NoteNoticeKind, OpenRecord> = { note_reminder: openPrivateNote };

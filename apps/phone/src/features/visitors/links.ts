@@ -1,3 +1,4 @@
+import type { VisitorNoticeKind } from '@studio/domain/notifications/kinds';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import type { Link, OpenRecord } from '../../navigation/links.ts';
 
@@ -10,4 +11,4 @@ export const visitorsLink: Link = {
 export const openVisitor: OpenRecord = (navigation, visitorId) =>
   navigation.navigate('Visitor', { visitorId });
 
-export const visitorNoticeTargets: Record<string, OpenRecord> = { visitor: openVisitor };
+export const visitorNoticeTargets: Record<VisitorNoticeKind, OpenRecord> = { visitor: openVisitor };

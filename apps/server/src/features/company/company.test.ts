@@ -3,7 +3,6 @@ import * as endpoints from '@studio/domain/company/endpoints';
 import { getEpisode } from '@studio/domain/episodes/endpoints';
 import { finishPreparation } from '@studio/domain/episodes/steps';
 import { expect } from 'vitest';
-import { addClient } from '../../../test/builders/clients.ts';
 import { addEpisode } from '../../../test/builders/episodes.ts';
 import { test } from '../../../test/companyTest.ts';
 import { picture } from '../../../test/pictures.ts';
@@ -17,14 +16,14 @@ const SETTINGS = {
   stampId: null,
 };
 
-test("a client reads the company's name, stamp and zone, and no other setting", async ({ company }) => {
+test("staff read the company's name, stamp and zone", async ({ company }) => {
   const manager = await company.hire('management');
-  const { login } = await addClient(company);
+  const guard = await company.hire('guard');
   const stampId = await manager.upload(endpoints.STAMP_UPLOAD, undefined, await picture().png().toBuffer());
 
   await manager.call(endpoints.updateSettings, { ...SETTINGS, stampId });
 
-  expect(await login.call(endpoints.getCompany)).toEqual({
+  expect(await guard.call(endpoints.getSettings)).toMatchObject({
     name: 'Sumer Studio',
     timeZone: 'Asia/Baghdad',
     stamp: { id: stampId, path: expect.any(String) },

@@ -7,7 +7,6 @@ import { stampPurpose } from './stamp.ts';
 
 export const company: Feature = {
   routes: [
-    route(endpoints.getCompany, getSettings),
     route(endpoints.getSettings, getSettings),
     writeRoute(endpoints.updateSettings, updateSettings),
     route(endpoints.listDepartments, listDepartments),
