@@ -21,8 +21,14 @@ export async function openEditorsPhone(company: Company) {
 export async function uploadFromGallery(phone: Phone, bytes: Uint8Array) {
   phone.device.videos.pick.mockResolvedValueOnce(phone.device.files.add(bytes));
 
-  await phone.tap('Upload the video');
+  await phone.tap(/^Upload (the video|a new version)$/);
   await phone.tap('From the gallery');
+}
+
+/** The next image that the phone's owner picks. */
+export async function putImageInGallery(phone: Phone) {
+  const image = await makeClip({ encoding: '-frames:v 1', extension: 'png' });
+  phone.device.photos.pick.mockResolvedValueOnce([phone.device.files.add(image)]);
 }
 
 /** The chunk that starts there never reaches the server, and gets no answer. */

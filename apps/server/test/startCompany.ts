@@ -4,16 +4,18 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createDatabase } from '@studio/dev-server/databases';
 import { foldForSearch } from '@studio/domain/language/search';
+import { createLogin } from '@studio/domain/people/endpoints';
 import type { Role } from '@studio/domain/people/roles';
 import { addTime } from '@studio/domain/time/calendar';
 import { sql, type Insertable } from 'kysely';
 import { fromKysely, PgBoss } from 'pg-boss';
-import { systemContext } from '../src/context.ts';
+import { inTransaction, systemContext } from '../src/context.ts';
 import { createServer } from '../src/createServer.ts';
 import { connect } from '../src/database/connect.ts';
 import type { DB } from '../src/database/tables.ts';
 import { hashPassword } from '../src/features/auth/passwords.ts';
 import { openSignIn } from '../src/features/auth/signIns.ts';
+import { appointManager } from '../src/features/people/appointManager.ts';
 import type { Services } from '../src/services/services.ts';
 import { createLog } from '../src/startup/createLog.ts';
 import { allJobs, closeRuntime } from '../src/startup/openRuntime.ts';
@@ -117,6 +119,17 @@ export async function startCompany(otherServices: Partial<Services> = {}) {
     await runQueuedJobs();
   }
 
+  async function runScheduledJobs() {
+    for (const job of allJobs) if (job.cron) await queue.send(job.name, {});
+    await runQueuedJobs();
+  }
+
+  /** What `npm run manager` does. */
+  async function appointFirstManager(username: string, name: string) {
+    const manager = createLogin.input.parse({ id: randomUUID(), username, name, role: 'management' });
+    return inTransaction(await systemContext(runtime), (context) => appointManager(context, manager));
+  }
+
   async function stop() {
     const closing = app.close();
     app.server.closeAllConnections();
@@ -137,6 +150,8 @@ export async function startCompany(otherServices: Partial<Services> = {}) {
     hire,
     runQueuedJobs,
     runJob,
+    runScheduledJobs,
+    appointFirstManager,
     stop,
   };
 }

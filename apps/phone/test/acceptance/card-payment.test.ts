@@ -1,5 +1,6 @@
 import { addSubscriber } from '@studio/server/test/builders/clientMoney';
 import { startCompany } from '../company.ts';
+import { finishCardPage } from '../handlingMoney.ts';
 import { phoneOf } from '../phone.tsx';
 
 /** Without an outcome, the payer closes the card page and the gateway has no result yet. */
@@ -8,14 +9,11 @@ async function atPayScreen(outcome?: 'paid' | 'failed') {
   const { payer, contract } = await addSubscriber(company);
   const phone = await phoneOf(company, payer);
 
-  function finishCardPage(result: 'paid' | 'failed') {
-    const [url] = phone.device.openCardPage.mock.lastCall;
-    company.services.paymentGateway.finish(url.split('/').at(-1), result);
-  }
-  if (outcome) phone.device.openCardPage.mockImplementation(async () => finishCardPage(outcome));
+  if (outcome)
+    phone.device.openCardPage.mockImplementation(async () => finishCardPage(company, phone, outcome));
 
   await phone.tap('Pay');
-  return { phone, contract, finishCardPage };
+  return { company, phone, contract };
 }
 
 test('the remaining balance is paid once the gateway confirms it', async () => {
@@ -40,13 +38,13 @@ test('a declined promotion payment shows as failed, with the amount that was typ
 });
 
 test('a pending renewal is rechecked when the app is reopened', async () => {
-  const { phone, finishCardPage } = await atPayScreen();
+  const { company, phone } = await atPayScreen();
   await phone.tap(/Renewal/);
   await phone.tap('Pay by card');
   await phone.see(/The gateway has not confirmed this yet/);
   await phone.kill();
 
-  finishCardPage('paid');
+  finishCardPage(company, phone, 'paid');
   await phone.launch();
 
   await phone.see('Until Tue 9 Mar');

@@ -1,5 +1,6 @@
 import { openOffice } from '@studio/server/test/builders/clientMoney';
 import { startCompany } from '../company.ts';
+import { addSalesExpense } from '../handlingMoney.ts';
 import { phoneOf } from '../phone.tsx';
 
 async function deleteNewExpense(reason: string) {
@@ -7,12 +8,7 @@ async function deleteNewExpense(reason: string) {
   const { accounts } = await openOffice(company);
   const phone = await phoneOf(company, accounts);
 
-  await phone.tap('Expenses');
-  await phone.tap('Add an expense');
-  await phone.type('What was it for?', 'Lighting hire');
-  await phone.type('Amount', '40,000');
-  await phone.choose('Department', 'Sales');
-  await phone.tap('Save');
+  await addSalesExpense(phone, 'Lighting hire', '40,000');
 
   await phone.tap(/Lighting hire/);
   await phone.tap('Delete');
