@@ -1,5 +1,6 @@
 import type { Bilingual } from '@studio/domain/language/language';
 import type { Feed } from '@studio/domain/notifications/endpoints';
+import type { NoticeKind } from '@studio/domain/notifications/kinds';
 import type { Instant } from '@studio/domain/time/calendar';
 import { sql } from 'kysely';
 import type { ChangeContext } from '../../context.ts';
@@ -9,7 +10,7 @@ import { enqueuePushes } from '../push/sendPushes.ts';
 import { liveTokens } from '../push/tokens.ts';
 
 /** Its text may show on a locked phone, so it holds no pay figure and no password. */
-export interface Notice<Kind extends string = string> {
+export interface Notice<Kind extends NoticeKind = NoticeKind> {
   kind: Kind;
   /** The record that a tap opens. */
   refId: string;
