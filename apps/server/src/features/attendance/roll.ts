@@ -13,6 +13,7 @@ interface RollEntry extends AttendanceDay {
 
 /** One row for each day of the span on which a person was employed, whether or not they came. */
 export function roll(span: Span): AliasedRawBuilder<RollEntry, 'roll'> {
+  // Sorting the days makes PostgreSQL work out `is_day_off` once for each, and not again for each person.
   return sql<RollEntry>`(
     select employees.id || '/' || days.day as id, employees.id as user_id, employees.name, employees.search_text,
       days.day, days.is_day_off, checked_in_at, checked_out_at, source, ruling, reason, overtime_minutes,
@@ -42,10 +43,9 @@ export function roll(span: Span): AliasedRawBuilder<RollEntry, 'roll'> {
             (select weekdays_off from former_weeks where day <= last_day order by last_day limit 1),
             (select weekdays_off from company)
           )) as is_day_off
-      from unnest(${daysIn(span)}::date[]) as day
+      from unnest(${daysIn(span)}::date[]) as day order by day
     ) as days on days.day between counts_from and coalesce(left_on, 'infinity')
     left join attendance on attendance.user_id = employees.id and attendance.day = days.day
-      and attendance.day between ${span.firstDay} and ${span.lastDay}
   )`.as('roll');
 }
 

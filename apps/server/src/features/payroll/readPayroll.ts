@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { InputOf, OutputOf } from '@studio/domain/api/endpoint';
 import type { Page } from '@studio/domain/api/paging';
 import { sum } from '@studio/domain/money/sum';
@@ -42,6 +43,17 @@ function payslipOf(payee: Payee, month: Month): Payslip {
   return { ...payslip, status: statusOf(payee, month), figures: pay, holdReason: null };
 }
 
+/** Each goes over every month that its person was ever paid, so other requests get a turn in between. */
+async function payslipsInTurn(payees: Payee[], month: Month): Promise<Payslip[]> {
+  const payslips: Payslip[] = [];
+
+  for (const payee of payees) {
+    await letOthersRun();
+    payslips.push(payslipOf(payee, month));
+  }
+  return payslips;
+}
+
 /** Everybody's by name, or one person's. */
 export async function payslipsOf(
   db: Database,
@@ -52,7 +64,7 @@ export async function payslipsOf(
   if (userId) people = people.where('id', '=', userId);
 
   const payees = await loadFacts(db, today, await people.execute());
-  return payees.map((payee) => payslipOf(payee, month));
+  return payslipsInTurn(payees, month);
 }
 
 export function dinarsOf(payslips: Payslip[]): number {
@@ -72,7 +84,7 @@ export async function listPayslips(
 
   const { items, nextCursor } = await fetchPage(people, input, ['searchText', 'id']);
   const payees = await loadFacts(db, today, items);
-  return { items: payees.map((payee) => payslipOf(payee, input.month)), nextCursor };
+  return { items: await payslipsInTurn(payees, input.month), nextCursor };
 }
 
 export async function getPayroll(
