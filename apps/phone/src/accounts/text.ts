@@ -16,6 +16,14 @@ export const useText = defineText({
     ar: 'ليس لديك حساب أو نسيت كلمة المرور؟ راجع إدارة الاستوديو.',
   },
   savedAccounts: { en: 'Saved accounts', ar: 'الحسابات المحفوظة' },
+  accountsUnreadable: {
+    en: 'The accounts saved on this phone could not be read',
+    ar: 'تعذّرت قراءة الحسابات المحفوظة على هذا الهاتف',
+  },
+  accountsUnreadableHint: {
+    en: 'If trying again does not help, free some storage space and restart the phone.',
+    ar: 'إذا لم تنفع إعادة المحاولة، وفّر مساحة تخزين ثم أعد تشغيل الهاتف.',
+  },
   addAccount: { en: 'Add an account', ar: 'إضافة حساب' },
   signInAgain: { en: 'Sign in again', ar: 'سجّل الدخول مجدداً' },
   signOut: { en: 'Sign out', ar: 'تسجيل الخروج' },

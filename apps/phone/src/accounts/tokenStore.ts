@@ -64,7 +64,8 @@ export function createTokenStore(
     },
 
     async discard(accountId) {
-      const refreshToken = await secrets.getItem(secretKey(accountId));
+      // Android throws for a secret that it cannot decrypt, which must not block signing out or in.
+      const refreshToken = await secrets.getItem(secretKey(accountId)).catch(() => null);
       if (refreshToken) await queueFarewell(device, refreshToken);
 
       await secrets.removeItem(secretKey(accountId));
