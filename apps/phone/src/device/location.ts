@@ -1,5 +1,6 @@
 import type { Position } from '@studio/domain/places/place';
 import { Accuracy, getCurrentPositionAsync, type LocationObject } from 'expo-location';
+import { giveUpAfter } from './giveUpAfter.ts';
 
 const PATIENCE_MS = 12_000;
 
@@ -19,13 +20,8 @@ function positionFrom({ coords, timestamp, mocked = false }: LocationObject): Po
 }
 
 export const location: Location = {
-  current: () =>
-    new Promise((resolve) => {
-      const timer = setTimeout(() => resolve(undefined), PATIENCE_MS);
-
-      void getCurrentPositionAsync({ accuracy: Accuracy.High })
-        .then(positionFrom, () => undefined)
-        .then(resolve)
-        .finally(() => clearTimeout(timer));
-    }),
+  current() {
+    const position = getCurrentPositionAsync({ accuracy: Accuracy.High }).then(positionFrom);
+    return giveUpAfter(PATIENCE_MS, position).catch(() => undefined);
+  },
 };

@@ -14,6 +14,8 @@ function newFile(folder: typeof Paths.cache, name: string) {
   return file;
 }
 
+afterEach(() => jest.useRealTimers());
+
 test('a 4K video is compressed to 1080p, and not to the library default', async () => {
   jest
     .mocked(getVideoMetaData)
@@ -26,6 +28,16 @@ test('a 4K video is compressed to 1080p, and not to the library default', async 
     compressionMethod: 'manual',
     maxSize: 1920,
   });
+});
+
+test('a video that the compressor never describes is left as it is', async () => {
+  jest.useFakeTimers();
+  jest.mocked(getVideoMetaData).mockReturnValue(new Promise(() => {}));
+
+  const compressed = videos.compress({ uri: 'file:///export.mkv', size: 1 }, task);
+  jest.advanceTimersByTime(30_000);
+
+  expect(await compressed).toBeUndefined();
 });
 
 test("keeping a picker's copy takes it out of the cache", async () => {

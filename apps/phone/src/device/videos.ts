@@ -4,9 +4,11 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { getVideoMetaData, Video } from 'react-native-compressor';
 import { localFileAt, type LocalFile } from './files.ts';
+import { giveUpAfter } from './giveUpAfter.ts';
 import { onceClosed } from './onceClosed.ts';
 
 const COMPRESSED_BITS_PER_SECOND = 12_000_000;
+const METADATA_PATIENCE_MS = 30_000;
 const KEPT_FILE_NAME = 'video.mp4';
 
 export type VideoOrigin = 'gallery' | 'files';
@@ -21,7 +23,7 @@ interface LongTask {
 export interface Videos {
   /** Opens one of the system's pickers. Undefined when the person backs out. */
   pick(origin: VideoOrigin): Promise<LocalFile | undefined>;
-  /** Undefined for a video that is light enough as it is. */
+  /** Undefined for a video that is light enough as it is, or that the phone cannot read. */
   compress(file: LocalFile, task: LongTask): Promise<LocalFile | undefined>;
   /** Puts the file where the system will not clear it, in place of what that folder held. */
   keep(file: LocalFile, folder: string): Promise<void>;
@@ -45,7 +47,11 @@ export const videos: Videos = {
   },
 
   async compress({ uri, size }, { onProgress, signal }) {
-    const { width, height, duration } = await getVideoMetaData(uri);
+    // iOS never answers for a file in which it finds no picture, such as any MKV or WebM.
+    const metadata = await giveUpAfter(METADATA_PATIENCE_MS, getVideoMetaData(uri));
+    if (!metadata) return undefined;
+
+    const { width, height, duration } = metadata;
     const maxSize = compressedLongSide({ width, height, seconds: duration, bytes: size });
     if (!maxSize || signal.aborted) return undefined;
 
