@@ -78,9 +78,8 @@ test('a password set with Arabic digits can be typed with Western ones', async (
 
   await editor.call(choosePassword, { currentPassword: editor.password, newPassword: 'baghdad١٢٣' });
 
-  await expect(
-    signedIn(company, { username: editor.username, password: 'baghdad123' }),
-  ).resolves.toBeDefined();
+  const phone = await signedIn(company, { username: editor.username, password: 'baghdad123' });
+  expect(await phone.call(getProfile)).toMatchObject({ id: editor.id });
 });
 
 test('a password is stored as an Argon2id hash', async ({ company }) => {

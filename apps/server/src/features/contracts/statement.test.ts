@@ -17,23 +17,43 @@ import {
   type TestSubscriber,
 } from '../../../test/builders/clientMoney.ts';
 import { test } from '../../../test/companyTest.ts';
+import type { Company } from '../../../test/startCompany.ts';
 
-test('each credit converts at the rate of its own day, and a pending payment counts for nothing', async ({
-  company,
-}) => {
+async function withCreditsAtTwoRates(company: Company) {
   const { payer, contractId, takeCash, setRate } = await addSubscriber(company, { price: dollars(1200) });
   await takeCash(dollars(400));
   await takeCash(dinars(500_000));
   await setRate(1500_00, '2027-01-11');
   company.clock.advance({ days: 1 });
   await takeCash(dinars(250_000));
-  const pending = await payer.call(startPayment, { purpose: 'remaining', currency: 'IQD' });
+  return { payer, contractId };
+}
+
+test('each credit converts at the rate of its own day', async ({ company }) => {
+  const { payer, contractId } = await withCreditsAtTwoRates(company);
 
   const { contract, lines } = await payer.call(getStatement, { contractId });
 
   expect(lines.map((line) => line.amount)).toEqual([1200_00, -400_00, -337_84, -166_67]);
   expect(contract.remaining).toBe(295_49);
-  expect(company.services.paymentGateway.orders.get(pending.id).price).toEqual(dinars(443_235));
+});
+
+test("a dollar balance is charged in dinars at today's rate", async ({ company }) => {
+  const { payer } = await withCreditsAtTwoRates(company);
+
+  const { id } = await payer.call(startPayment, { purpose: 'remaining', currency: 'IQD' });
+
+  expect(company.services.paymentGateway.orders.get(id).price).toEqual(dinars(443_235));
+});
+
+test('a pending payment counts for nothing', async ({ company }) => {
+  const { payer, contractId } = await addSubscriber(company, { price: dollars(1200) });
+  await payer.call(startPayment, { purpose: 'remaining' });
+
+  const { contract, lines } = await payer.call(getStatement, { contractId });
+
+  expect(lines.map((line) => line.amount)).toEqual([1200_00]);
+  expect(contract.remaining).toBe(1200_00);
 });
 
 const RATE = 1462_50;

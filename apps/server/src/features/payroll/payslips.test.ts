@@ -185,14 +185,23 @@ test('a negative net is a line on the next payslip', async ({ company }) => {
   expect(await payslip(FEBRUARY)).toMatchObject({ net: 800_000 });
 });
 
-test('commission leaves out promotion money, and is taken back when its receipt is trashed', async ({
-  company,
-}) => {
+test('commission leaves out promotion money', async ({ company }) => {
+  const { office, sales, changeSalary, payslip } = await openStudio(company);
+  await changeSalary({ userId: sales.id, commissionBasisPoints: 300 });
+  const { takeCash } = await addSubscriber(company, { office, price: dinars(3_000_000) });
+  await takeCash(dinars(1_500_000));
+  await takeCash(dollars(400));
+
+  await takeCash(dinars(300_000), { purpose: 'promotion' });
+
+  expect(await payslip(JANUARY, sales.id)).toMatchObject({ bonuses: 62_760 });
+});
+
+test('paid commission is taken back when its receipt is trashed', async ({ company }) => {
   const { office, sales, accounts, changeSalary, pay, payslip } = await openStudio(company);
   await changeSalary({ userId: sales.id, commissionBasisPoints: 300 });
   const { takeCash } = await addSubscriber(company, { office, price: dinars(3_000_000) });
   await takeCash(dinars(1_500_000));
-  await takeCash(dinars(300_000), { purpose: 'promotion' });
   const receiptId = await takeCash(dollars(400));
   await pay(JANUARY);
 

@@ -69,12 +69,20 @@ test('accounts is told once of each held payslip', async ({ company }) => {
   expect(await noticeKindsOf(accounts, 'assistant')).toEqual(['payslip_held']);
 });
 
-test('a payslip that lacks a rate is held alone, and issued once it is mended', async ({ company }) => {
+test('a payslip that lacks a rate is held alone', async ({ company }) => {
+  const { sales, changeSalary, payslip } = await openStudio(company);
+  await changeSalary({ userId: sales.id, base: dollars(800) });
+
+  await runJobOn(company, '2027-02-02');
+
+  expect(await payslip(JANUARY, sales.id)).toMatchObject({ status: 'held', holdReason: 'no_rate' });
+  expect(await payslip(JANUARY)).toMatchObject({ status: 'issued' });
+});
+
+test('a held payslip is issued once it is mended', async ({ company }) => {
   const { sales, changeSalary, payslip } = await openStudio(company);
   await changeSalary({ userId: sales.id, base: dollars(800) });
   await runJobOn(company, '2027-02-02');
-  expect(await payslip(JANUARY, sales.id)).toMatchObject({ status: 'held', holdReason: 'no_rate' });
-  expect(await payslip(JANUARY)).toMatchObject({ status: 'issued' });
 
   await changeSalary({ userId: sales.id, base: dinars(1_000_000) });
   await runJobOn(company, '2027-02-03');

@@ -47,13 +47,19 @@ test('each day of leave counts in its own year', async ({ company }) => {
   expect([await balanceOf(studio, 2027), await balanceOf(studio, 2028)]).toEqual([20, 19]);
 });
 
-test('leave beyond the balance is referred, and once approved its last days are unpaid', async ({
-  company,
-}) => {
+test('leave beyond the balance is referred', async ({ company }) => {
   const studio = await openStudio(company);
   await cutBalanceToThree(studio);
-  const { id: requestId, verdict } = await studio.askLeave('2027-02-25', '2027-03-02');
+
+  const { verdict } = await studio.askLeave('2027-02-25', '2027-03-02');
+
   expect(verdict).toBe('referred');
+});
+
+test('when leave beyond the balance is approved, its last days are unpaid', async ({ company }) => {
+  const studio = await openStudio(company);
+  await cutBalanceToThree(studio);
+  const { id: requestId } = await studio.askLeave('2027-02-25', '2027-03-02');
 
   await studio.manager.call(decideRequest, { requestId, verdict: 'approved' });
 
