@@ -20,8 +20,8 @@ interface AccountScopeProps {
 }
 
 /**
- * Owns everything that belongs to one account. Switching accounts unmounts it, so a late reply can only
- * reach the old account's cache.
+ * Owns everything that belongs to one account. Each account gets a new one, which keeps a reply that
+ * arrives after a switch out of the next account's cache.
  */
 export function AccountScope({ account, tappedPush }: AccountScopeProps): ReactElement {
   const accounts = useAccounts();

@@ -9,7 +9,7 @@ export interface LinkGroup {
 
 /** What one role sees inside the shell that all roles share. */
 export interface Panel {
-  /** The card that answers "what is next for me?". */
+  /** The top card of Home, with the person's most pressing work. */
   lead?: ComponentType;
   /** Up to four. */
   shortcuts: Link[];

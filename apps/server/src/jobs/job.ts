@@ -25,7 +25,7 @@ export interface Job<Data extends object = object> {
 export const EVERY_MINUTE = '* * * * *';
 export const EVERY_HOUR = '0 * * * *';
 
-/** Queues the job inside the transaction, so that a rollback sends nothing and a crash loses nothing. */
+/** Queues the job inside the transaction, so that it exists exactly when the change is committed. */
 export async function enqueue<Data extends object>(
   { queue, tx }: ChangeContext,
   job: Job<Data>,

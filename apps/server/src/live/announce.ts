@@ -5,7 +5,7 @@ import type { Database } from '../database/connect.ts';
 
 export const LIVE_CHANNEL = 'live';
 
-// NOTIFY refuses a payload of 8,000 bytes, and an id takes 39.
+// An id takes 39 bytes, and a whole NOTIFY must stay under 8,000.
 const IDS_PER_NOTIFY = 150;
 
 /** Whoever matches any of these is told. */

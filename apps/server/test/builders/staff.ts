@@ -30,7 +30,7 @@ export const MARCH = '2027-03';
 export const AT_THE_STUDIO = { lat: 33.3152, lng: 44.3661, accuracyM: 10, ageSeconds: 1, isMocked: false };
 export const SIX_HUNDRED_METRES_AWAY = { ...AT_THE_STUDIO, lat: 33.320596 };
 
-/** With Fridays off they leave 25 working days in January, 24 in February and 23 in March. */
+/** With these and Fridays off, January, February and March have 25, 24 and 23 working days. */
 const HOLIDAYS = ['2027-01-06', '2027-03-09', '2027-03-10', '2027-03-11', '2027-03-12', '2027-03-21'];
 
 /**

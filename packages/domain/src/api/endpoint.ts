@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Role } from '../people/roles.ts';
 import type { Topic } from './topics.ts';
 
-/** The server's route, the OpenAPI page and the phone's typed call all come from this declaration. */
+/** One call of the API: the server serves and documents it, and the phone takes its types from it. */
 export interface Endpoint<Input extends z.ZodObject = z.ZodObject, Output extends z.ZodType = z.ZodType> {
   method: 'GET' | 'POST' | 'PUT';
   /** Each `:name` is filled from the input. Its other fields travel in a GET's query, or else as JSON. */

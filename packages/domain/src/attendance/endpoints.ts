@@ -15,7 +15,7 @@ const ROLL_TOPICS = ['attendance', 'requests', 'company', 'people'] as const;
 export type AttendanceNoticeKind =
   'late_warning' | 'late_deduction' | 'absence' | 'attendance_corrected' | 'overtime';
 
-/** A working day with no check-in and no leave is `missing`, until HR makes it `excused` or `absent`. */
+/** Someone who was due at work and never checked in is `missing`, until HR makes it `excused` or `absent`. */
 const dayStatus = z.enum(['present', 'late', 'missing', 'leave', 'excused', 'absent', 'off']);
 export type DayStatus = z.infer<typeof dayStatus>;
 

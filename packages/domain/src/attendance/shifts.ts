@@ -18,7 +18,7 @@ export interface ShiftHours {
   shiftEnd: TimeOfDay;
 }
 
-/** One day's shift. A night shift belongs to the day on which it starts. */
+/** One day's shift. One that runs past midnight is dated by its start. */
 export interface Shift {
   day: Day;
   shiftStartsAt: Instant;

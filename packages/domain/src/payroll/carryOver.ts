@@ -57,7 +57,7 @@ function outstandingOf(advance: PaidOutAdvance, others: OtherPayslip[]): Money {
   return { amount: advance.amount - totalOf(recoveries), currency: advance.currency };
 }
 
-/** Recovers the oldest advance first, and only down to a net of 0. */
+/** Recovers the oldest advance first, and never takes more than the payslip has left. */
 export function advanceLines(
   advances: PaidOutAdvance[],
   others: OtherPayslip[],

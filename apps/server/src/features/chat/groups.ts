@@ -10,7 +10,7 @@ import { idsOf, lockVisibleConversation } from './access.ts';
 import { addMembers, requireActiveStaff } from './members.ts';
 import { startConversation } from './openConversation.ts';
 
-// None of this is audited: management reads the audit log, and may not see a staff chat that it is not in.
+// None of this is audited: management reads the audit log, and a group is private to its members.
 
 /** Gives the group's members. */
 async function lockGroup({ tx, actor }: WriteContext, conversationId: string): Promise<string[]> {

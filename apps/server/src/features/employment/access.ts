@@ -19,7 +19,7 @@ export async function isSoleManager(db: Database, actor: Actor): Promise<boolean
   return actor.role === 'management' && (await staffWithRole(db, 'management')).length === 1;
 }
 
-/** Nobody decides or edits their own pay, attendance, request or dispute, except a sole manager. */
+/** Refuses a ruling on one's own employment. A company's only manager is exempt, having nobody to ask. */
 export async function requireSomeoneElse({ tx, actor }: WriteContext, userId: string): Promise<void> {
   if (actor.id === userId && !(await isSoleManager(tx, actor))) throw refusal('own_record');
 }

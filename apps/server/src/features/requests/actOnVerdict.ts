@@ -20,7 +20,7 @@ async function decidersFor(db: Database, userId: string): Promise<string[]> {
   return directorId && managers.includes(directorId) ? [directorId] : managers;
 }
 
-/** An approved exception is a check-in at the time of the request. Other requests have no shift. */
+/** Checks the person in as of the moment when they asked. Other requests have no shift. */
 async function checkInByException(context: WriteContext, request: StoredRequest): Promise<void> {
   const { userId, createdAt, firstDay, shiftStartsAt, shiftEndsAt, lat, lng } = request;
   if (!shiftStartsAt || !shiftEndsAt) return;
