@@ -70,7 +70,15 @@ test('a restored receipt that now pays the quoted balance settles it to 0', asyn
   expect((await contract()).remaining).toBe(0);
 });
 
-test('restoring clears the reason, and the audit log keeps it', async ({ company }) => {
+test('a restored receipt leaves the trash', async ({ company }) => {
+  const { accounts, id } = await withTrashedReceipt(company);
+
+  await accounts.call(restoreFromTrash, { id });
+
+  expect((await accounts.call(listTrash)).items).toEqual([]);
+});
+
+test("the audit log keeps a deletion's reason after a restore", async ({ company }) => {
   const { accounts, id } = await withTrashedReceipt(company);
 
   await accounts.call(restoreFromTrash, { id });
@@ -80,7 +88,6 @@ test('restoring clears the reason, and the audit log keeps it', async ({ company
     .select(['action', 'details'])
     .where('refId', '=', id)
     .execute();
-  expect((await accounts.call(listTrash)).items).toEqual([]);
   expect(log).toContainEqual({ action: 'receipt_trashed', details: { reason } });
 });
 
