@@ -4,6 +4,7 @@ import { foldForSearch } from '@studio/domain/language/search';
 import { STAFF_ROLES } from '@studio/domain/people/roles';
 import type { Deletion } from '@studio/domain/trash/endpoints';
 import type * as endpoints from '@studio/domain/zones/endpoints';
+import { sql } from 'kysely';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { RequestContext, WriteContext } from '../../context.ts';
 import type { Tx } from '../../database/connect.ts';
@@ -11,12 +12,13 @@ import { matchesSearch } from '../../database/expressions.ts';
 import { fetchPage, mapPage } from '../../database/paging.ts';
 import { defineRefusals, notFound } from '../../http/refusals.ts';
 import { announce } from '../../live/announce.ts';
+import { employees } from '../employment/employees.ts';
 import { moveToTrash, type TrashKind } from '../trash/moveToTrash.ts';
 
 const refusal = defineRefusals({
   zone_in_use: {
-    en: 'People still work in this zone. Give them another one first.',
-    ar: 'ما زال هناك موظفون في هذا الموقع. انقلهم إلى موقع آخر أولاً.',
+    en: 'People such as {{name}} still take their shift from this zone. Give them another one first, or edit this one.',
+    ar: 'ما زال دوام بعض الموظفين، ومنهم {{name}}، يتبع هذا الموقع. انقلهم إلى موقع آخر أولاً، أو عدّل هذا الموقع.',
   },
 });
 
@@ -71,7 +73,12 @@ export const trashedZone: TrashKind = {
   bin: 'management',
 
   async restore({ tx }, id) {
-    await tx.updateTable('zones').set({ deletedAt: null }).where('id', '=', id).execute();
+    // It comes back as the newest, since people without a zone of their own take their shift from the oldest.
+    await tx
+      .updateTable('zones')
+      .set({ deletedAt: null, position: sql`default` })
+      .where('id', '=', id)
+      .execute();
     await announceZones(tx);
   },
 };
@@ -81,13 +88,14 @@ export async function trashZone(context: WriteContext, deletion: Deletion): Prom
   const { name } = await lockZone(tx, deletion.id);
 
   const worker = await tx
-    .selectFrom('employments')
-    .innerJoin('users', 'users.id', 'employments.userId')
-    .select('userId')
+    .selectFrom(employees)
+    .innerJoin('users', 'users.id', 'employees.id')
+    .select('employees.name')
     .where('zoneId', '=', deletion.id)
     .where('active', 'is', true)
+    .orderBy('employees.searchText')
     .executeTakeFirst();
-  if (worker) throw refusal('zone_in_use');
+  if (worker) throw refusal('zone_in_use', { name: worker.name });
 
   await tx.updateTable('zones').set({ deletedAt: now }).where('id', '=', deletion.id).execute();
 
