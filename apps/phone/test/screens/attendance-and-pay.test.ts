@@ -126,3 +126,28 @@ test('accounts marks the issued payroll as paid', async () => {
 
   await phone.see('Paid 1');
 });
+
+test('accounts removes a salary that was entered for the wrong month', async () => {
+  const phone = await phoneAtStudio('accounts');
+
+  await phone.tap('Tasks');
+  await phone.tap('Salaries');
+  await phone.tap(/Rania Adel/);
+  await phone.tap(/From January 2027/);
+  await phone.tap('Remove this salary');
+
+  await phone.see('No salary');
+});
+
+test('a deduction from a month that was paid opens with its reason', async () => {
+  const phone = await phoneAtStudio('worker', async ({ pay, adjustPay }) => {
+    await pay(JANUARY);
+    await adjustPay(JANUARY, 'deduction', dinars(10_000));
+  });
+
+  await phone.tap(/^Assistant/);
+  await phone.tap(/A deduction was made from your pay/);
+  await phone.tap(/^Deduction/);
+
+  await phone.see('A deduction for the launch');
+});

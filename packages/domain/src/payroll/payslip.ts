@@ -21,7 +21,7 @@ export const PAYSLIP_STATUS_NAMES: Record<PayslipStatus, Bilingual> = {
   estimate: { en: 'Estimate', ar: 'تقديري' },
   held: { en: 'Held', ar: 'معلّق' },
   issued: { en: 'Issued', ar: 'صادر' },
-  paid: { en: 'Paid', ar: 'مصروف' },
+  paid: { en: 'Paid', ar: 'تم الصرف' },
 };
 
 const holdReason = z.enum(['no_salary', 'no_rate']);

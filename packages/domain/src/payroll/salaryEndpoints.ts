@@ -54,6 +54,16 @@ export const setSalary = endpoint({
   output: noOutput,
 });
 
+export const removeSalary = endpoint({
+  method: 'POST',
+  path: '/salaries/:userId/:fromMonth/remove',
+  summary: 'Remove the salary that starts in a month, so that the one before it carries on',
+  roles: PAY_ROLES,
+  topics: ['payroll'],
+  input: z.object({ userId: id, fromMonth: month }),
+  output: noOutput,
+});
+
 export const addAdjustment = endpoint({
   method: 'POST',
   path: '/pay-adjustments',

@@ -24,7 +24,7 @@ export function DisputesScreen(): ReactElement {
             onChange={setView}
           />
         }
-        empty={<EmptyState icon={disputesLink.icon} />}
+        empty={<EmptyState icon={disputesLink.icon} hint={t('noDisputesHint')} />}
         renderRow={(dispute) => <DisputeCard key={dispute.id} dispute={dispute} standsAlone />}
       />
     </Screen>

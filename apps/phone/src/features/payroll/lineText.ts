@@ -26,7 +26,7 @@ export const useLineText = defineText({
     ar: '{{percent}}% من {{collected}} دفعها العملاء هذا الشهر.',
   },
   enteredBy: { en: 'Entered by {{name}}', ar: 'بواسطة {{name}}' },
-  minutes: { en: '{{minutes}} min', ar: '{{minutes}} د' },
+  minutes: { en: '{{minutes}} min', ar: '{{minutes}} دقيقة' },
   charged: { en: '{{minutes}} min charged', ar: 'الدقائق المحتسبة: {{minutes}}' },
   warning: { en: 'Warning {{nth}} of {{most}}', ar: 'تنبيه {{nth}} من {{most}}' },
   minuteRate: {

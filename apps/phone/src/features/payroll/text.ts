@@ -47,6 +47,11 @@ export const useText = defineText({
 
   noSalary: { en: 'No salary', ar: 'بلا راتب' },
   setSalary: { en: 'Set the salary', ar: 'تحديد الراتب' },
+  removeSalary: { en: 'Remove this salary', ar: 'إزالة هذا الراتب' },
+  removeSalaryHint: {
+    en: 'Remove it if it was entered for the wrong month. The salary before it, if any, then carries on.',
+    ar: 'أزله إن أُدخل لشهر خاطئ، فيستمر الراتب الذي قبله إن وُجد.',
+  },
   managerSetsYours: { en: 'A manager sets your salary.', ar: 'راتبك يحدده أحد المديرين.' },
   monthlyBase: { en: 'Monthly base', ar: 'الراتب الشهري' },
   commissionPercent: { en: 'Commission, in percent', ar: 'نسبة العمولة المئوية' },
@@ -83,4 +88,8 @@ export const useText = defineText({
   },
   award: { en: 'Amount to add', ar: 'مبلغ يُضاف إلى الراتب' },
   seePayslip: { en: 'See the payslip', ar: 'عرض القسيمة' },
+  noDisputesHint: {
+    en: 'Staff raise a dispute from their salary card.',
+    ar: 'يقدّم الموظف اعتراضه من بطاقة راتبه.',
+  },
 });

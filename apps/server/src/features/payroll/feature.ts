@@ -10,7 +10,7 @@ import { issuePayroll, reissuePayslip } from './issuePayroll.ts';
 import { markPaid } from './markPaid.ts';
 import { getPayroll, getPayrollTasks, listPayslips } from './readPayroll.ts';
 import { runPayroll } from './runPayroll.ts';
-import { listSalaries, readSalaries, setSalary } from './salaries.ts';
+import { listSalaries, readSalaries, removeSalary, setSalary } from './salaries.ts';
 
 export const payroll: Feature = {
   routes: [
@@ -29,6 +29,7 @@ export const payroll: Feature = {
     route(salaryEndpoints.listSalaries, listSalaries),
     route(salaryEndpoints.getSalaries, ({ db }, { userId }) => readSalaries(db, userId)),
     writeRoute(salaryEndpoints.setSalary, setSalary),
+    writeRoute(salaryEndpoints.removeSalary, removeSalary),
     writeRoute(salaryEndpoints.addAdjustment, addAdjustment),
     writeRoute(salaryEndpoints.trashAdjustment, trashAdjustment),
   ],

@@ -7,6 +7,10 @@ export const refusal = defineRefusals({
     en: 'A month that was paid keeps its currency. Start the new salary in a later month.',
     ar: 'الشهر المصروف يبقى بعملته. ابدأ الراتب الجديد من شهر لاحق.',
   },
+  salary_needed: {
+    en: 'A month that was paid would be left without a salary in its currency. Correct this salary instead.',
+    ar: 'سيبقى شهر مصروف بلا راتب بعملته. صحّح هذا الراتب بدل إزالته.',
+  },
   month_not_reached: { en: 'This month has not begun.', ar: 'لم يبدأ هذا الشهر بعد.' },
   month_not_over: {
     en: 'Payslips can be issued once the month is over.',

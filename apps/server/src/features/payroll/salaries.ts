@@ -56,7 +56,7 @@ export function listSalaries(
   return fetchPage(staff, input, ['searchText', 'id']);
 }
 
-async function requirePaidCurrenciesKept(tx: Tx, userId: string): Promise<void> {
+async function keepsPaidCurrencies(tx: Tx, userId: string): Promise<boolean> {
   const { salaries } = await readSalaries(tx, userId);
   const paid = await tx
     .selectFrom('payslips')
@@ -65,10 +65,10 @@ async function requirePaidCurrenciesKept(tx: Tx, userId: string): Promise<void> 
     .where('paidOn', 'is not', null)
     .execute();
 
-  for (const payslip of paid) {
+  return paid.every((payslip) => {
     const paidIn = figures.parse(payslip.figures).base.currency;
-    if (salaryIn(salaries, payslip.month)?.base.currency !== paidIn) throw refusal('currency_fixed');
-  }
+    return salaryIn(salaries, payslip.month)?.base.currency === paidIn;
+  });
 }
 
 export async function setSalary(
@@ -87,8 +87,28 @@ export async function setSalary(
     .values({ userId, fromMonth, ...pay })
     .onConflict((conflict) => conflict.columns(['userId', 'fromMonth']).doUpdateSet(pay))
     .execute();
-  await requirePaidCurrenciesKept(tx, userId);
+  if (!(await keepsPaidCurrencies(tx, userId))) throw refusal('currency_fixed');
 
   await recordAudit(context, 'salary_set', userId, input);
+  await announcePay(tx, [userId]);
+}
+
+export async function removeSalary(
+  context: WriteContext,
+  { userId, fromMonth }: InputOf<typeof endpoints.removeSalary>,
+): Promise<void> {
+  const { tx } = context;
+  await lockPayroll(tx);
+  await lockEmployee(tx, userId);
+  await requireSomeoneElse(context, userId);
+
+  const { salaries } = await readSalaries(tx, userId);
+  const salary = salaries.find((entry) => entry.fromMonth === fromMonth);
+  if (!salary) return;
+
+  await tx.deleteFrom('salaries').where('userId', '=', userId).where('fromMonth', '=', fromMonth).execute();
+  if (!(await keepsPaidCurrencies(tx, userId))) throw refusal('salary_needed');
+
+  await recordAudit(context, 'salary_removed', userId, { userId, ...salary });
   await announcePay(tx, [userId]);
 }
