@@ -1,5 +1,5 @@
 import type { InputOf } from '@studio/domain/api/endpoint';
-import { isEditable, previewOf } from '@studio/domain/chat/message';
+import { isEditable } from '@studio/domain/chat/message';
 import type * as endpoints from '@studio/domain/chat/messageEndpoints';
 import type { Updateable } from 'kysely';
 import type { WriteContext } from '../../context.ts';
@@ -7,6 +7,7 @@ import type { Tx } from '../../database/connect.ts';
 import type { DB } from '../../database/tables.ts';
 import { rewordNotices } from '../notifications/rewordNotices.ts';
 import { idsOf, lockConversation, requireVisibleConversation, type LockedConversation } from './access.ts';
+import { noticeBodyOf } from './noticeBody.ts';
 import { findMessage } from './readMessages.ts';
 import { refusal } from './refusals.ts';
 import { reviseMessage, type MessageRow } from './writeMessage.ts';
@@ -47,8 +48,8 @@ async function change(
 ): Promise<void> {
   const changed = await reviseMessage(tx, conversation, message.id, changes);
 
-  const told = { refId: conversation.id, at: message.createdAt, body: previewOf(message) };
-  await rewordNotices(tx, idsOf(conversation.readers), told, previewOf(changed));
+  const told = { refId: conversation.id, at: message.createdAt, body: noticeBodyOf(message) };
+  await rewordNotices(tx, idsOf(conversation.readers), told, noticeBodyOf(changed));
 }
 
 export async function editMessage(

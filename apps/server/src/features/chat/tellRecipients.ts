@@ -1,11 +1,11 @@
 import type { ConversationKind } from '@studio/domain/chat/conversation';
-import { previewOf } from '@studio/domain/chat/message';
 import { inBothLanguages, isolateIn } from '@studio/domain/language/language';
 import type { Role } from '@studio/domain/people/roles';
 import type { ChangeContext, WriteContext } from '../../context.ts';
 import { notify } from '../notifications/notify.ts';
 import { idsOf, type LockedConversation } from './access.ts';
 import { addMembers } from './members.ts';
+import { noticeBodyOf } from './noticeBody.ts';
 import type { MessageRow } from './writeMessage.ts';
 
 /** Who answers the client in each kind of conversation. Other staff are told only once they have written. */
@@ -30,7 +30,7 @@ export function notifyOfMessage(
     kind: 'message',
     refId: conversation.id,
     title,
-    body: previewOf(message),
+    body: noticeBodyOf(message),
     isGrouped: true,
   });
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { previewOf } from '@studio/domain/chat/message';
 import type { WriteContext } from '../../context.ts';
 import { lockConversation, type LockedConversation } from '../chat/access.ts';
+import { noticeBodyOf } from '../chat/noticeBody.ts';
 import { conversationOfClient } from '../chat/openConversation.ts';
 import { readersWithRole } from '../chat/tellRecipients.ts';
 import { addMessage, type MessageRow } from '../chat/writeMessage.ts';
@@ -30,7 +30,7 @@ export async function answerQuestion(
     kind: 'question_answered',
     refId: clientChat.id,
     title: { en: 'Your question was answered', ar: 'وصل جواب سؤالك' },
-    body: previewOf(reply),
+    body: noticeBodyOf(reply),
     isGrouped: true,
   });
 }

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import type { InputOf } from '@studio/domain/api/endpoint';
-import { previewOf } from '@studio/domain/chat/message';
 import { SEATS } from '@studio/domain/episodes/stages';
 import type * as endpoints from '@studio/domain/quickQuestions/endpoints';
 import type { WriteContext } from '../../context.ts';
@@ -8,6 +7,7 @@ import type { Tx } from '../../database/connect.ts';
 import { isRetry } from '../../database/isRetry.ts';
 import { lockConversation } from '../chat/access.ts';
 import { addMembers } from '../chat/members.ts';
+import { noticeBodyOf } from '../chat/noticeBody.ts';
 import { conversationOfClient, startConversation } from '../chat/openConversation.ts';
 import { addMessage } from '../chat/writeMessage.ts';
 import { lockVisibleEpisode, type EpisodeRow } from '../episodes/access.ts';
@@ -94,7 +94,7 @@ export async function askQuestion(
     kind: 'quick_question',
     refId: id,
     title: { en: 'A client asked a quick question', ar: 'سؤال سريع من عميل' },
-    body: previewOf(question),
+    body: noticeBodyOf(question),
   });
   return { clientChatId };
 }
