@@ -13,6 +13,7 @@ import { seedExpenses } from './expenses.ts';
 import { seedFrontOffice } from './frontOffice.ts';
 import { seedLeads } from './leads.ts';
 import { seedMessages } from './messages.ts';
+import { readOldNotifications } from './notifications.ts';
 import { seedPay } from './pay.ts';
 import { seedPeople } from './people.ts';
 import { seedPrograms } from './programs.ts';
@@ -36,6 +37,7 @@ const PARTS: ((demo: Demo) => Promise<void>)[] = [
   seedProtocolTasks,
   seedPrograms,
   seedCampaigns,
+  readOldNotifications,
 ];
 
 async function seed(context: ChangeContext): Promise<void> {
