@@ -10,7 +10,7 @@ interface LoadedFormProps<Data> {
 
 /** Holds a form back until its starting values are fresh, so that saving cannot bring old ones back. */
 export function LoadedForm<Data>({ title, query, children }: LoadedFormProps<Data>): ReactElement {
-  const { data, error, isFetching, refetch } = query;
+  const { data, error, isFetching } = query;
   const [startingValues, setStartingValues] = useState<Data>();
 
   if (startingValues !== undefined) return children(startingValues);
@@ -18,7 +18,7 @@ export function LoadedForm<Data>({ title, query, children }: LoadedFormProps<Dat
 
   return (
     <Screen title={title}>
-      <QueryView query={{ data: undefined, error, refetch }}>{children}</QueryView>
+      <QueryView query={{ data: undefined, error }}>{children}</QueryView>
     </Screen>
   );
 }

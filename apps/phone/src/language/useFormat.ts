@@ -46,6 +46,11 @@ const useText = defineText({
   },
 });
 
+/** Keeps a line from breaking between a time and its AM or PM. */
+function unbroken(time: string): string {
+  return time.replace(/ (\S+)$/, '\u00a0$1');
+}
+
 /** In the person's language and the company's time zone. */
 export interface Format {
   time(instant: Instant): string;
@@ -74,9 +79,9 @@ export function useFormat(): Format {
     const currentYear = inZone(serverNow(account), timeZone).year;
 
     return {
-      time: (instant) => formatTime(instant, timeZone, language),
-      timeOfDay: (time) => formatTimeOfDay(time, language),
-      dateTime: (instant) => formatDateTime(instant, timeZone, language, currentYear),
+      time: (instant) => unbroken(formatTime(instant, timeZone, language)),
+      timeOfDay: (time) => unbroken(formatTimeOfDay(time, language)),
+      dateTime: (instant) => unbroken(formatDateTime(instant, timeZone, language, currentYear)),
       day: (day) => formatDay(day, language, currentYear),
       month: (month) => formatMonth(month, language),
       shortMonth: (month) => formatShortMonth(month, language),

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AccountSwitcher } from '../accounts/AccountSwitcher.tsx';
 import { useAccount } from '../accounts/hooks.ts';
 import { FeedButtons } from '../features/notifications/FeedButtons.tsx';
+import { directionOf } from '../language/directionOf.ts';
 import { Avatar, Icon, Inline, Sheet, space, Stack, Text, Touchable } from '../ui/index.ts';
 import { useText } from './text.ts';
 
@@ -26,7 +27,7 @@ export function ShellHeader(): ReactElement {
         <Avatar name={name} size={44} />
         <Stack gap="none" grow>
           <Inline gap="xs">
-            <Text weight="semibold" lines={1}>
+            <Text weight="semibold" lines={1} direction={directionOf(name)}>
               {name}
             </Text>
             <Icon icon={ChevronDown} color="muted" size={16} />

@@ -26,12 +26,10 @@ export function PanelTasks({ title, above }: { title?: string; above?: ReactNode
 
   return (
     <Screen holdsList title={title}>
-      <View style={{ paddingHorizontal: space.lg }}>{above}</View>
-      {tasks.links.length > 0 && (
-        <View style={{ paddingHorizontal: space.lg, paddingVertical: space.xs }}>
-          <LinkChips links={tasks.links} />
-        </View>
-      )}
+      <View style={{ gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xs }}>
+        {above}
+        {tasks.links.length > 0 && <LinkChips links={tasks.links} />}
+      </View>
       <tasks.list />
     </Screen>
   );

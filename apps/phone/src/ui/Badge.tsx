@@ -32,6 +32,6 @@ export function CountBadge({ count }: { count: number }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.round },
+  badge: { maxWidth: '100%', paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.control },
   count: { minWidth: 18, paddingHorizontal: 5, alignItems: 'center', borderRadius: radius.round },
 });

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { isRefusal } from '../api/http.ts';
 import { FailedState, Skeleton } from './states.tsx';
@@ -5,7 +6,6 @@ import { FailedState, Skeleton } from './states.tsx';
 export interface ShownQuery<Data> {
   data: Data | undefined;
   error: Error | null;
-  refetch(): Promise<unknown>;
 }
 
 interface QueryViewProps<Data> {
@@ -16,11 +16,18 @@ interface QueryViewProps<Data> {
 
 /** A saved copy is shown through any failure, except when the server says that it may no longer be seen. */
 export function QueryView<Data>({
-  query: { data, error, refetch },
+  query: { data, error },
   children,
   skeletonRows,
 }: QueryViewProps<Data>): ReactNode {
+  const client = useQueryClient();
+
+  // The parts of a screen tend to fail together, so one tap tries them all again.
+  function retry(): void {
+    void client.refetchQueries({ type: 'active', predicate: ({ state }) => state.status === 'error' });
+  }
+
   if (data !== undefined && !isRefusal(error)) return children(data);
-  if (error) return <FailedState error={error} onRetry={() => void refetch()} />;
+  if (error) return <FailedState error={error} onRetry={retry} />;
   return <Skeleton rows={skeletonRows} />;
 }

@@ -41,7 +41,11 @@ export function Sheet({ title, onClose, children, holdsList }: SheetProps): Reac
           <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
           <View
             onAccessibilityEscape={onClose}
-            style={[styles.sheet, holdsList && styles.tall, { backgroundColor: colors.canvas }]}
+            style={[
+              styles.sheet,
+              holdsList && styles.tall,
+              { backgroundColor: colors.canvas, borderColor: colors.hairline },
+            ]}
           >
             <View style={styles.header}>
               <Text variant="heading" role="heading">
@@ -71,6 +75,7 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
+    borderWidth: StyleSheet.hairlineWidth,
     borderTopStartRadius: radius.sheet,
     borderTopEndRadius: radius.sheet,
     boxShadow: FLOATING_SHADOW,
@@ -81,6 +86,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     padding: space.sm,
+    paddingTop: space.md,
     paddingStart: space.lg,
   },
   content: { gap: space.lg, paddingHorizontal: space.lg },

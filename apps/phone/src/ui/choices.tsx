@@ -96,12 +96,14 @@ export function Segmented<const Value>({ choices, value, onChange }: SegmentedPr
 
 const styles = StyleSheet.create({
   chip: {
+    maxWidth: '100%',
     minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: 14,
-    borderRadius: radius.round,
+    paddingVertical: space.xs,
+    borderRadius: CONTROL_HEIGHT / 2,
     borderWidth: 1,
   },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg, marginVertical: -space.xs },

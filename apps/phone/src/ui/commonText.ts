@@ -29,7 +29,7 @@ export const useCommonText = defineText({
   IQD: { en: 'IQD', ar: 'دينار' },
   USD: { en: 'USD', ar: 'دولار' },
   offline: { en: 'Offline', ar: 'لا يوجد اتصال' },
-  offlineSince: { en: 'Offline. Saved {{time}}', ar: 'لا يوجد اتصال. آخر حفظ {{time}}' },
+  offlineSince: { en: 'Offline. Last updated {{time}}', ar: 'لا يوجد اتصال. آخر تحديث {{time}}' },
   unreachable: {
     en: 'Cannot reach the server. Check your connection and try again.',
     ar: 'تعذّر الوصول إلى الخادم. تحقق من اتصالك وحاول مجدداً.',

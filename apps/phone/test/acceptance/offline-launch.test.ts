@@ -21,7 +21,7 @@ test('with no network the app opens on its saved lists, and says how old they ar
 
   await phone.launch();
 
-  await phone.see(/^Offline\. Saved Sun 10 Jan, \d+:\d\d AM$/);
+  await phone.see(/^Offline\. Last updated Sun 10 Jan, \d+:\d\d AM$/);
   await phone.see('Oud night');
 });
 

@@ -30,7 +30,7 @@ export function AppointmentsScreen(): ReactElement {
             onChange={setView}
           />
         }
-        empty={<EmptyState icon={appointmentsLink.icon} />}
+        empty={<EmptyState icon={appointmentsLink.icon} hint={t('emptyHint')} />}
         renderRow={(appointment) => <AppointmentRow appointment={appointment} />}
       />
     </Screen>

@@ -80,4 +80,5 @@ export const useText = defineText({
   addSlot: { en: 'Add a slot', ar: 'أضف وقتاً' },
   removeSlot: { en: 'Remove the last one', ar: 'احذف الأخير' },
   studioPlace: { en: "The studio's location", ar: 'موقع الاستوديو' },
+  emptyHint: { en: 'Shoots are listed here once they are booked.', ar: 'تظهر مواعيد التصوير هنا بعد حجزها.' },
 });

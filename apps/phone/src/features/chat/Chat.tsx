@@ -28,7 +28,7 @@ function Messages({
   conversationId: string;
   namesSenders: boolean;
 }): ReactElement {
-  const { data, error, refetch } = useThread(conversationId);
+  const { data, error } = useThread(conversationId);
   const hasQueued = useQueuedMessages(conversationId).length > 0;
 
   // What was written offline shows even in a chat whose history this phone has never fetched.
@@ -36,7 +36,7 @@ function Messages({
 
   return (
     <View style={[styles.fill, !shown && styles.padded]}>
-      <QueryView query={{ data: shown, error, refetch }}>
+      <QueryView query={{ data: shown, error }}>
         {(thread) => (
           <MessageList conversationId={conversationId} thread={thread} namesSenders={namesSenders} />
         )}

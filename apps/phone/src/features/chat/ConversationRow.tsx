@@ -12,6 +12,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../accounts/clock.ts';
 import { useAccount } from '../../accounts/hooks.ts';
+import { directionOf } from '../../language/directionOf.ts';
 import { useFormat } from '../../language/useFormat.ts';
 import {
   Avatar,
@@ -75,7 +76,7 @@ export function ConversationRow({ conversation }: { conversation: ConversationSu
       <Stack gap="none" grow>
         <Inline>
           <Stack grow align="flex-start">
-            <Text weight={unreadCount > 0 ? 'semibold' : 'medium'} lines={1}>
+            <Text weight={unreadCount > 0 ? 'semibold' : 'medium'} lines={1} direction={directionOf(title)}>
               {title}
             </Text>
           </Stack>

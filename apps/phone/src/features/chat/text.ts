@@ -4,7 +4,7 @@ export const useText = defineText({
   mine: { en: 'All', ar: 'الكل' },
   unread: { en: 'Unread', ar: 'غير المقروءة' },
   readable: { en: 'Every client chat', ar: 'كل محادثات العملاء' },
-  searchHint: { en: 'Search by name or episode', ar: 'ابحث بالاسم أو الحلقة' },
+  searchHint: { en: 'Name or episode', ar: 'الاسم أو الحلقة' },
   inboxHint: { en: 'Your chats will appear here.', ar: 'ستظهر محادثاتك هنا.' },
   nothingUnread: { en: 'Nothing unread', ar: 'لا رسائل غير مقروءة' },
   newChat: { en: 'New chat', ar: 'محادثة جديدة' },

@@ -39,7 +39,13 @@ export function ClientsScreen(): ReactElement {
       <QueryList
         query={clients}
         header={<SearchBar placeholder={t('searchHint')} onSearch={setSearch} />}
-        empty={<EmptyState icon={clientsLink.icon} title={search && common('nothingFound')} />}
+        empty={
+          <EmptyState
+            icon={clientsLink.icon}
+            hint={t('emptyHint')}
+            title={search && common('nothingFound')}
+          />
+        }
         renderRow={({ id, name, phone }) => (
           <Row
             title={name}

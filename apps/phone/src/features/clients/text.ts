@@ -13,4 +13,8 @@ export const useText = defineText({
     en: 'Their login stops working. A client who has ever had a contract cannot be deleted.',
     ar: 'سيتوقف حساب دخوله. لا يمكن حذف عميل سبق أن وقّع عقداً.',
   },
+  emptyHint: {
+    en: 'A client is added here, or made from a lead in the sales inbox.',
+    ar: 'يُضاف العميل من هنا، أو يُحوَّل من عميل محتمل في رسائل المبيعات.',
+  },
 });

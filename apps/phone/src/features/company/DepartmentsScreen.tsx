@@ -47,7 +47,7 @@ export function DepartmentsScreen(): ReactElement {
     >
       <QueryList
         query={departments}
-        empty={<EmptyState icon={departmentsLink.icon} />}
+        empty={<EmptyState icon={departmentsLink.icon} hint={t('noDepartmentsHint')} />}
         renderRow={(department) => (
           <Row
             title={department.name}

@@ -30,4 +30,8 @@ export const useText = defineText({
   daysOff: { en: 'Weekly days off', ar: 'العطلة الأسبوعية' },
   daysOffHint: { en: 'A change counts from today.', ar: 'يسري التغيير اعتباراً من اليوم.' },
   stageDays: { en: 'Working days for each stage', ar: 'أيام العمل لكل مرحلة' },
+  noDepartmentsHint: {
+    en: 'Add departments to group staff, expenses and dollar rates.',
+    ar: 'أضف الأقسام لتنظيم الموظفين والمصروفات وأسعار الدولار.',
+  },
 });

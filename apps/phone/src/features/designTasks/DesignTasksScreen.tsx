@@ -18,7 +18,7 @@ export function DesignTaskList(): ReactElement {
     <QueryList
       query={useList(listDesignTasks, { view })}
       header={<FilterChips choices={designView.options} labelOf={t} value={view} onChange={setView} />}
-      empty={<EmptyState icon={designTasksLink.icon} />}
+      empty={<EmptyState icon={designTasksLink.icon} hint={t('emptyHint')} />}
       renderRow={(task) => <DesignTaskRow task={task} />}
     />
   );

@@ -34,4 +34,8 @@ export const useText = defineText({
   nothingLater: { en: 'Nothing else is waiting', ar: 'لا مهام أخرى بانتظارك' },
   returnedWork: { en: 'Returned work', ar: 'أعمال أُعيدت للتعديل' },
   nothingReturned: { en: 'Nothing was returned', ar: 'لم يُعَد أي عمل' },
+  emptyHint: {
+    en: 'Designs that the team asks for are listed here.',
+    ar: 'تظهر هنا التصاميم التي يطلبها الفريق.',
+  },
 });

@@ -88,7 +88,7 @@ export function DepartmentRatesScreen({ route }: StaticScreenProps<Named>): Reac
     >
       <QueryList
         query={useList(listRates, { departmentId })}
-        empty={<EmptyState icon={dollarRatesLink.icon} />}
+        empty={<EmptyState icon={dollarRatesLink.icon} hint={t('noRatesHint')} />}
         renderRow={({ rate, fromDay, setByName, setAt }) => (
           <Row
             title={t('from', { day: format.day(fromDay) })}

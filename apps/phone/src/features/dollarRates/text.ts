@@ -20,4 +20,8 @@ export const useText = defineText({
     ar: 'لتصحيح سعر، أضف سعراً آخر من اليوم نفسه. تحتفظ الوصولات والدفعات بالسعر الذي اعتمدته.',
   },
   isItRight: { en: 'Is this rate right?', ar: 'هل السعر صحيح؟' },
+  noRatesHint: {
+    en: 'Set a rate so that this department can convert dollars.',
+    ar: 'حدّد سعراً ليتمكن هذا القسم من تحويل الدولار.',
+  },
 });

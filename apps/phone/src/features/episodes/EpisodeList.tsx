@@ -63,6 +63,7 @@ export function EpisodeList({ clientId, ...initialFilters }: EpisodeFilters): Re
   const [filters, setFilters] = useState<EpisodeFilters>(initialFilters);
   const [search, setSearch] = useState<string>();
   const episodes = useList(listEpisodes, { ...filters, clientId, search });
+  const isOfOneClient = usePanelRole() === 'client' || clientId !== undefined;
   const isNarrowed = search || Object.values(filters).some(Boolean);
 
   return (
@@ -70,12 +71,16 @@ export function EpisodeList({ clientId, ...initialFilters }: EpisodeFilters): Re
       query={episodes}
       header={
         <>
-          <SearchBar placeholder={t('searchHint')} onSearch={setSearch} />
+          <SearchBar placeholder={isOfOneClient ? undefined : t('searchHint')} onSearch={setSearch} />
           <FilterChips filters={filters} onChange={setFilters} />
         </>
       }
       empty={
-        <EmptyState icon={episodesLink.icon} title={common(isNarrowed ? 'nothingFound' : 'nothingYet')} />
+        <EmptyState
+          icon={episodesLink.icon}
+          title={common(isNarrowed ? 'nothingFound' : 'nothingYet')}
+          hint={isNarrowed ? undefined : t('emptyHint')}
+        />
       }
       renderRow={(episode) => <EpisodeRow episode={episode} />}
     />

@@ -37,4 +37,8 @@ export const useText = defineText({
   episode: { en: 'Episode', ar: 'الحلقة' },
   editEpisode: { en: 'Edit episode', ar: 'تعديل الحلقة' },
   deadline: { en: 'Deadline for {{stage}}', ar: 'الموعد النهائي لمرحلة {{stage}}' },
+  emptyHint: {
+    en: 'Episodes appear here once operations creates them.',
+    ar: 'تظهر الحلقات هنا بعد أن ينشئها قسم العمليات.',
+  },
 });

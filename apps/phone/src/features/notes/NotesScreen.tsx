@@ -11,7 +11,7 @@ export function NotesScreen({ route: { params: subject } }: StaticScreenProps<No
   const t = useText();
 
   return (
-    <Screen holdsList title={t('notes')} footer={<AddNoteButton {...subject} />}>
+    <Screen holdsList title={t('notes')} footer={<AddNoteButton subject={subject} />}>
       <QueryList
         asCards
         query={useList(listNotes, subject)}

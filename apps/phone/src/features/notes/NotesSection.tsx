@@ -11,12 +11,12 @@ import { useText } from './text.ts';
 
 const NOTES_SHOWN = 3;
 
-export function AddNoteButton(subject: NoteSubject): ReactElement {
+export function AddNoteButton({ subject, look }: { subject: NoteSubject; look?: 'secondary' }): ReactElement {
   const t = useText();
 
   return (
     <SheetButton
-      look="secondary"
+      look={look}
       icon={Plus}
       label={t('addNote')}
       renderSheet={(close) => <NoteSheet subject={subject} onClose={close} />}
@@ -38,7 +38,7 @@ export function NotesSection(subject: NoteSubject): ReactElement | null {
       <QueryView query={query} skeletonRows={1}>
         {({ items }) => items.map((note) => <NoteCard key={note.id} note={note} subject={subject} />)}
       </QueryView>
-      <AddNoteButton {...subject} />
+      <AddNoteButton subject={subject} look="secondary" />
     </Section>
   );
 }

@@ -17,6 +17,7 @@ import {
   ErrorText,
   IconButton,
   IconTile,
+  Inline,
   QueryList,
   Row,
   Screen,
@@ -43,12 +44,15 @@ function NotificationRow({ notification, feed }: { notification: Notification; f
       title={notification.title}
       subtitle={notification.body}
       leading={<IconTile icon={FEED_ICONS[feed]} tone={isUnread ? 'accent' : 'muted'} />}
-      trailing={isUnread && <Badge tone="accent" label={t('unread')} />}
+      trailing={null}
       onPress={open}
     >
-      <Text variant="caption" color="muted">
-        {format.dateTime(notification.createdAt)}
-      </Text>
+      <Inline spread wrap>
+        <Text variant="caption" color="muted">
+          {format.dateTime(notification.createdAt)}
+        </Text>
+        {isUnread && <Badge tone="accent" label={t('unread')} />}
+      </Inline>
     </Row>
   );
 }

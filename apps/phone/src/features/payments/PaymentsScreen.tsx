@@ -27,7 +27,13 @@ export function PaymentsScreen(): ReactElement {
             />
           </>
         }
-        empty={<EmptyState icon={paymentsLink.icon} title={(search ?? status) && common('nothingFound')} />}
+        empty={
+          <EmptyState
+            icon={paymentsLink.icon}
+            hint={t('emptyHint')}
+            title={(search ?? status) && common('nothingFound')}
+          />
+        }
         renderRow={(payment) => <PaymentRow payment={payment} />}
       />
     </Screen>

@@ -41,4 +41,8 @@ export const useText = defineText({
     en: 'This returns no money: make the refund at the gateway first. The payment then stops counting here, and a renewal that it bought is undone.',
     ar: 'الحذف لا يعيد المال، فأعده من بوابة الدفع أولاً. لن تُحتسب الدفعة بعدها، ويُلغى التجديد الذي دُفع بها.',
   },
+  emptyHint: {
+    en: 'Card payments made in the app are listed here.',
+    ar: 'تظهر هنا الدفعات التي تتم بالبطاقة من التطبيق.',
+  },
 });

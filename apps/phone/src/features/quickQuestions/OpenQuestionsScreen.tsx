@@ -26,7 +26,7 @@ export function OpenQuestionsScreen(): ReactElement {
         renderRow={({ id, text, clientName, episodeTitle, department, askedAt }) => (
           <Row
             title={format.line(text)}
-            subtitle={format.line(clientName, episodeTitle, t(ROLE_NAMES[department]))}
+            subtitle={format.line(t(ROLE_NAMES[department]), clientName, episodeTitle)}
             trailing={
               <Badge tone="warning" label={format.roughDuration(Math.max(0, minutesBetween(askedAt, now)))} />
             }

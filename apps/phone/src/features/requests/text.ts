@@ -49,7 +49,7 @@ export const useText = defineText({
   payOutConsequence: { en: 'It will be deducted from the salary.', ar: 'سيُستقطع من الراتب.' },
 
   leaveOf: { en: 'Leave left in {{year}}', ar: 'رصيد إجازات {{year}}' },
-  daysLeft: { en: '{{balance}} of {{allowance}} days', ar: '{{balance}} من {{allowance}} يوم' },
+  daysLeft: { en: '{{balance}} of {{allowance}} days', ar: '{{balance}} من {{allowance}} يوماً' },
   adjustBalance: { en: 'Adjust balance', ar: 'تعديل الرصيد' },
   enterPastLeave: { en: 'Enter past leave', ar: 'تسجيل إجازة سابقة' },
   change: { en: 'Change', ar: 'نوع التعديل' },

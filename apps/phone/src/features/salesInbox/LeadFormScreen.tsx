@@ -38,7 +38,14 @@ export function LeadFormScreen({ route }: StaticScreenProps<{ lead?: Lead }>): R
   return (
     <FormScreen title={t(isNew ? 'newLead' : 'editLead')} form={form}>
       <TextField control={control} name="name" kind="name" label={t('name')} />
-      <TextField control={control} name="phone" kind="phone" nullable label={t('phone')} />
+      <TextField
+        control={control}
+        name="phone"
+        kind="phone"
+        nullable
+        label={t('phone')}
+        hint={t('contactHint')}
+      />
       <TextField control={control} name="email" kind="email" nullable label={t('email')} />
       <StaffField control={control} name="ownerId" role="sales" optional initial={owner} label={t('owner')} />
       {isNew && <TextField control={control} name="enquiry" kind="paragraph" optional label={t('enquiry')} />}

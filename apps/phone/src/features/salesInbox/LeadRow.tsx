@@ -3,7 +3,7 @@ import { previewOf } from '@studio/domain/chat/message';
 import type { LeadSummary } from '@studio/domain/salesInbox/lead';
 import type { ReactElement } from 'react';
 import { directionOf } from '../../language/directionOf.ts';
-import { Avatar, Row, Stack, Text } from '../../ui/index.ts';
+import { Avatar, Inline, Row, Stack, Text } from '../../ui/index.ts';
 import { LeadBadges } from './LeadBadges.tsx';
 import { useText } from './text.ts';
 
@@ -21,9 +21,11 @@ export function LeadRow({ lead }: { lead: LeadSummary }): ReactElement {
     >
       <Stack gap="xs">
         {preview !== null && (
-          <Text variant="secondary" color="muted" lines={1} direction={directionOf(preview)}>
-            {preview}
-          </Text>
+          <Inline>
+            <Text variant="secondary" color="muted" lines={1} direction={directionOf(preview)}>
+              {preview}
+            </Text>
+          </Inline>
         )}
         <LeadBadges lead={lead} />
       </Stack>

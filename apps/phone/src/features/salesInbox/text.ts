@@ -23,6 +23,10 @@ export const useText = defineText({
   details: { en: 'Details', ar: 'التفاصيل' },
   name: { en: 'Name', ar: 'الاسم' },
   phone: { en: 'Phone', ar: 'الهاتف' },
+  contactHint: {
+    en: 'Either a phone number or an email is enough.',
+    ar: 'يكفي رقم الهاتف أو البريد الإلكتروني.',
+  },
   email: { en: 'Email', ar: 'البريد الإلكتروني' },
   owner: { en: 'Owner', ar: 'المسؤول' },
   enquiry: { en: 'What they asked for', ar: 'ما الذي طلبه' },

@@ -35,7 +35,11 @@ export function SubscribersScreen({ route }: StaticScreenProps<{ filter?: Subscr
         query={useList(listSubscribers, { filter, search })}
         header={header}
         empty={
-          <EmptyState icon={subscribersLink.icon} title={(search ?? filter) && common('nothingFound')} />
+          <EmptyState
+            icon={subscribersLink.icon}
+            hint={t('emptyHint')}
+            title={(search ?? filter) && common('nothingFound')}
+          />
         }
         renderRow={(subscriber) => <SubscriberRow subscriber={subscriber} />}
       />

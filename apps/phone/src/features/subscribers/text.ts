@@ -45,4 +45,8 @@ export const useText = defineText({
   promotionThisMonth: { en: 'Promotion money this month', ar: 'مبالغ الترويج هذا الشهر' },
   promotionTotal: { en: 'Received in total', ar: 'مجموع المستلم' },
   promotionBudgeted: { en: 'Used by budgets', ar: 'المخصص للميزانيات' },
+  emptyHint: {
+    en: 'Clients are listed here with their subscription and what they owe.',
+    ar: 'يظهر العملاء هنا مع اشتراكاتهم والمبالغ المتبقية عليهم.',
+  },
 });
