@@ -59,6 +59,8 @@ export function receiveUploads(
     path: UPLOADS_PATH,
     datastore: runtime.services.media.uploads,
     locker,
+    // A chunk that has lost its lock stops at once, since another server may already be taking the next.
+    lockDrainTimeout: 1,
     relativeLocation: true,
     namingFunction: (_request, metadata) => uploadTarget.parse(metadata).id,
 
