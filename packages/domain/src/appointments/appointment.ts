@@ -16,6 +16,7 @@ export type AppointmentNoticeKind =
   | 'postponement_requested'
   | 'postponement_approved'
   | 'postponement_rejected'
+  | 'postponement_withdrawn'
   | 'shoot_assigned'
   | 'shoot_unassigned';
 

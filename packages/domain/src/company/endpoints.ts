@@ -94,3 +94,13 @@ export const renameDepartment = endpoint({
   input: z.object({ departmentId: id, name: shortText }),
   output: noOutput,
 });
+
+export const removeDepartment = endpoint({
+  method: 'POST',
+  path: '/departments/:departmentId/remove',
+  summary: 'Remove a department that nothing uses',
+  roles: ['management'],
+  topics: ['company'],
+  input: z.object({ departmentId: id }),
+  output: noOutput,
+});

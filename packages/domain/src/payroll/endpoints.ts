@@ -137,6 +137,16 @@ export const raiseDispute = endpoint({
   output: created,
 });
 
+export const withdrawDispute = endpoint({
+  method: 'POST',
+  path: '/disputes/:disputeId/withdraw',
+  summary: "Withdraw one of the caller's own disputes, before it is answered",
+  roles: STAFF_ROLES,
+  topics: ['payroll'],
+  input: z.object({ disputeId: id }),
+  output: noOutput,
+});
+
 export const listDisputes = endpoint({
   method: 'GET',
   path: '/disputes',

@@ -97,3 +97,13 @@ export const renameVisitor = endpoint({
   input: oneVisitor.extend({ name: shortText }),
   output: noOutput,
 });
+
+export const removeVisitor = endpoint({
+  method: 'POST',
+  path: '/visitors/:visitorId/remove',
+  summary: 'Remove a visitor who was logged by mistake',
+  roles: GATEKEEPERS,
+  topics: ['visitors', 'hospitality'],
+  input: oneVisitor,
+  output: noOutput,
+});

@@ -56,6 +56,7 @@ export const appointmentNoticeTargets: Record<AppointmentNoticeKind, OpenRecord>
   postponement_requested: openAppointment,
   postponement_approved: openAppointment,
   postponement_rejected: openAppointment,
+  postponement_withdrawn: openAppointment,
   shoot_assigned: openAppointment,
   // The photographer who lost the shoot can no longer read it.
   shoot_unassigned: appointmentsLink.open,

@@ -1,10 +1,15 @@
 import type { Named } from '@studio/domain/api/fields';
-import { createDepartment, listDepartments, renameDepartment } from '@studio/domain/company/endpoints';
+import {
+  createDepartment,
+  listDepartments,
+  removeDepartment,
+  renameDepartment,
+} from '@studio/domain/company/endpoints';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useList } from '../../api/queries.ts';
 import { FormSheet, TextField, useNewId, useWriteForm } from '../../forms/index.ts';
-import { Button, EmptyState, QueryList, Row, Screen } from '../../ui/index.ts';
+import { Button, EmptyState, QueryList, Row, Screen, WriteButton } from '../../ui/index.ts';
 import { departmentsLink } from './links.ts';
 import { useText } from './text.ts';
 
@@ -29,6 +34,14 @@ function RenameSheet({ department, onClose }: { department: Named; onClose(): vo
   return (
     <FormSheet title={t('renameDepartment')} form={form} onClose={onClose}>
       <TextField control={form.control} name="name" label={t('departmentName')} />
+      <WriteButton
+        look="danger"
+        endpoint={removeDepartment}
+        input={{ departmentId: department.id }}
+        label={t('removeDepartment')}
+        question={{ title: t('removeDepartmentTitle') }}
+        onDone={onClose}
+      />
     </FormSheet>
   );
 }

@@ -3,6 +3,8 @@ import { defineText } from '../../language/defineText.ts';
 export const useText = defineText({
   newDepartment: { en: 'New department', ar: 'قسم جديد' },
   renameDepartment: { en: 'Rename department', ar: 'تغيير اسم القسم' },
+  removeDepartment: { en: 'Remove the department', ar: 'حذف القسم' },
+  removeDepartmentTitle: { en: 'Remove this department?', ar: 'هل تحذف هذا القسم؟' },
   departmentName: { en: 'Department name', ar: 'اسم القسم' },
   staffCount: {
     en: { one: '1 person', other: '{{count}} people' },

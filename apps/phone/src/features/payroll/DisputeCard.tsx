@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { answerDispute } from '@studio/domain/payroll/endpoints';
+import { answerDispute, withdrawDispute } from '@studio/domain/payroll/endpoints';
 import { disputeOutcome, type Dispute } from '@studio/domain/payroll/payslip';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useAccount } from '../../accounts/hooks.ts';
 import { ChoiceField, FormSheet, MoneyField, TextField, useWriteForm } from '../../forms/index.ts';
 import { useFormat } from '../../language/useFormat.ts';
-import { Badge, Button, Card, Inline, SheetButton, Stack, Text } from '../../ui/index.ts';
+import { Badge, Button, Card, Inline, SheetButton, Stack, Text, WriteButton } from '../../ui/index.ts';
 import { useMayActOn } from '../employment/useMayActOn.ts';
 import { useText } from './text.ts';
 
@@ -50,6 +51,7 @@ export function DisputeCard({
   const { id, person, month, day, text, answer, answeredBy } = dispute;
   const state = dispute.outcome ?? 'open';
   const mayAnswer = useMayActOn(person.id, answerDispute) && state === 'open';
+  const mayWithdraw = useAccount().id === person.id && state === 'open';
 
   return (
     <Card>
@@ -74,6 +76,15 @@ export function DisputeCard({
           look="secondary"
           label={t('answer')}
           renderSheet={(close) => <AnswerSheet dispute={dispute} onClose={close} />}
+        />
+      )}
+      {mayWithdraw && (
+        <WriteButton
+          look="danger"
+          endpoint={withdrawDispute}
+          input={{ disputeId: id }}
+          label={t('withdrawDispute')}
+          question={{ title: t('withdrawDisputeTitle') }}
         />
       )}
       {standsAlone && (

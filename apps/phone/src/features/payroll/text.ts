@@ -74,6 +74,8 @@ export const useText = defineText({
   somethingElse: { en: 'Something else', ar: 'أمر آخر' },
   whatIsWrong: { en: 'What is wrong?', ar: 'ما الخطأ؟' },
   neverDelays: { en: 'A dispute never delays your pay.', ar: 'الاعتراض لا يؤخر صرف راتبك.' },
+  withdrawDispute: { en: 'Withdraw the dispute', ar: 'سحب الاعتراض' },
+  withdrawDisputeTitle: { en: 'Withdraw your dispute?', ar: 'هل تسحب اعتراضك؟' },
   send: { en: 'Send', ar: 'إرسال' },
   open: { en: 'Open', ar: 'مفتوح' },
   all: { en: 'All', ar: 'الكل' },

@@ -1,7 +1,8 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import {
   checkOutVisitor,
   getVisitor,
+  removeVisitor,
   renameVisitor,
   undoVisitorCheckOut,
   type Visitor,
@@ -45,6 +46,7 @@ function RenameSheet({
 
 function GuardActions({ visitor }: { visitor: Visitor }): ReactElement {
   const t = useText();
+  const navigation = useNavigation();
   const input = { visitorId: visitor.id };
 
   return (
@@ -63,6 +65,14 @@ function GuardActions({ visitor }: { visitor: Visitor }): ReactElement {
         look="plain"
         label={t('correctName')}
         renderSheet={(close) => <RenameSheet visitor={visitor} onClose={close} />}
+      />
+      <WriteButton
+        look="danger"
+        endpoint={removeVisitor}
+        input={input}
+        label={t('remove')}
+        question={{ title: t('removeTitle'), message: t('removeMessage') }}
+        onDone={navigation.goBack}
       />
     </Stack>
   );

@@ -23,5 +23,11 @@ export const useText = defineText({
   checkOut: { en: 'Check out', ar: 'خروج' },
   undoCheckOut: { en: 'Undo the check-out', ar: 'التراجع عن تسجيل الخروج' },
   correctName: { en: 'Correct the name', ar: 'تصحيح الاسم' },
+  remove: { en: 'Remove the visitor', ar: 'حذف الزائر' },
+  removeTitle: { en: 'Was this visitor logged by mistake?', ar: 'هل سُجّل هذا الزائر بالخطأ؟' },
+  removeMessage: {
+    en: 'They leave the visitor log and the hospitality list for good.',
+    ar: 'سيُحذف نهائياً من سجل الزوار وقائمة الضيافة.',
+  },
   emptyHint: { en: 'Visitors appear here as the guard logs them.', ar: 'يظهر الزوار هنا حين يسجّلهم الحارس.' },
 });

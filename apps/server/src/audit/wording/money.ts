@@ -30,6 +30,7 @@ export const MONEY_ACTIONS = {
   payslip_reissued: { en: 'Payslip reissued', ar: 'إعادة إصدار قسيمة راتب' },
   payroll_paid: { en: 'Salaries paid', ar: 'صرف رواتب' },
   dispute_raised: { en: 'Payslip disputed', ar: 'اعتراض على قسيمة راتب' },
+  dispute_withdrawn: { en: 'Dispute withdrawn', ar: 'سحب اعتراض' },
   dispute_upheld: { en: 'Dispute upheld', ar: 'قبول اعتراض' },
   dispute_rejected: { en: 'Dispute rejected', ar: 'رفض اعتراض' },
 };

@@ -1,6 +1,7 @@
 export const OFFICE_ACTIONS = {
   visitor_logged: { en: 'Visitor arrived', ar: 'تسجيل دخول زائر' },
   visitor_renamed: { en: "Visitor's name corrected", ar: 'تصحيح اسم زائر' },
+  visitor_removed: { en: 'Visitor removed', ar: 'حذف زائر' },
   visitor_checked_out: { en: 'Visitor checked out', ar: 'تسجيل خروج زائر' },
   visitor_check_out_undone: { en: "Visitor's check-out undone", ar: 'التراجع عن خروج زائر' },
   guest_added: { en: 'Guest added', ar: 'إضافة ضيف' },

@@ -2,6 +2,7 @@ export const SETTINGS_ACTIONS = {
   settings_changed: { en: 'Company settings changed', ar: 'تعديل إعدادات الشركة' },
   department_created: { en: 'Department added', ar: 'إضافة قسم' },
   department_renamed: { en: 'Department renamed', ar: 'تغيير اسم قسم' },
+  department_removed: { en: 'Department removed', ar: 'حذف قسم' },
   zone_saved: { en: 'Zone or shift saved', ar: 'حفظ موقع عمل أو دوام' },
   zone_trashed: { en: 'Zone deleted', ar: 'حذف موقع عمل' },
   zone_restored: { en: 'Zone restored', ar: 'استعادة موقع عمل' },

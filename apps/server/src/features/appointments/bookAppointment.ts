@@ -8,7 +8,7 @@ import type { WriteContext } from '../../context.ts';
 import { onViolation } from '../../database/constraints.ts';
 import { isRetry } from '../../database/isRetry.ts';
 import { lockVisibleClient } from '../clients/access.ts';
-import { loginsOfClient, staffWithRole } from '../people/directory.ts';
+import { loginsOfClient, operationsOrManagement } from '../people/directory.ts';
 import { subscriptionEnd } from '../subscribers/subscription.ts';
 import { announceAppointment } from './access.ts';
 import { tellAbout } from './notices.ts';
@@ -50,9 +50,7 @@ export async function bookAppointment(
     .executeTakeFirstOrThrow()
     .catch(onViolation('slot_taken', refusal('slot_taken')));
 
-  const otherSide = isSelfBooking
-    ? await staffWithRole(tx, 'operations')
-    : await loginsOfClient(tx, clientId);
+  const otherSide = isSelfBooking ? await operationsOrManagement(tx) : await loginsOfClient(tx, clientId);
   await recordAudit(context, 'appointment_booked', id, { clientId, startsAt, status });
   await tellAbout(
     context,

@@ -4,7 +4,7 @@ import type * as endpoints from '@studio/domain/appointments/endpoints';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
 import { followAppointment } from '../hospitality/arrivals.ts';
-import { staffWithRole } from '../people/directory.ts';
+import { operationsOrManagement } from '../people/directory.ts';
 import { announceAppointment, lockAppointmentIn } from './access.ts';
 import { unlinkEpisodes } from './linkedEpisodes.ts';
 import { attendeesOf, tellAbout } from './notices.ts';
@@ -28,7 +28,7 @@ export async function cancelAppointment(
   await unlinkEpisodes(context, appointmentId);
   await followAppointment(context, cancelled);
 
-  const people = [...(await attendeesOf(tx, cancelled)), ...(await staffWithRole(tx, 'operations'))];
+  const people = [...(await attendeesOf(tx, cancelled)), ...(await operationsOrManagement(tx))];
   await recordAudit(context, 'appointment_cancelled', appointmentId, { reason });
   await tellAbout(context, people, 'appointment_cancelled', cancelled);
   await announceAppointment(tx, cancelled);

@@ -20,6 +20,7 @@ const TITLES: Record<AppointmentNoticeKind, Bilingual> = {
   postponement_requested: { en: 'Postponement requested', ar: 'طلب تأجيل موعد' },
   postponement_approved: { en: 'Appointment postponed', ar: 'تم تأجيل الموعد' },
   postponement_rejected: { en: 'The postponement was declined', ar: 'رُفض طلب التأجيل' },
+  postponement_withdrawn: { en: 'The postponement request was withdrawn', ar: 'سُحب طلب التأجيل' },
   shoot_assigned: { en: 'A shoot was assigned to you', ar: 'أُسند إليك تصوير' },
   shoot_unassigned: { en: 'A shoot went to another photographer', ar: 'أُسند التصوير إلى مصوّر آخر' },
 };

@@ -5,7 +5,7 @@ import { slotFrom } from '@studio/domain/appointments/slots';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
 import { followAppointment } from '../hospitality/arrivals.ts';
-import { loginsOfClient, staffWithRole } from '../people/directory.ts';
+import { loginsOfClient, operationsOrManagement } from '../people/directory.ts';
 import { announceAppointment, lockAppointmentIn, type AppointmentRow } from './access.ts';
 import { makeFilmingDueAtEnd } from './linkedEpisodes.ts';
 import { attendeesOf, emailConfirmation, tellAbout } from './notices.ts';
@@ -34,7 +34,7 @@ export async function requestPostponement(
   });
 
   await recordAudit(context, 'postponement_requested', appointmentId, { from: startsAt, to: requestedStart });
-  await tellAbout(context, await staffWithRole(tx, 'operations'), 'postponement_requested', asked);
+  await tellAbout(context, await operationsOrManagement(tx), 'postponement_requested', asked);
   await announceAppointment(tx, asked);
 }
 
@@ -99,5 +99,6 @@ export async function withdrawPostponement(
   const kept = await keepPresentTime(context, appointmentId, '');
 
   await recordAudit(context, 'postponement_withdrawn', appointmentId);
+  await tellAbout(context, await operationsOrManagement(context.tx), 'postponement_withdrawn', kept);
   await announceAppointment(context.tx, kept);
 }

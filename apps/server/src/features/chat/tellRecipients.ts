@@ -3,6 +3,7 @@ import { inBothLanguages, isolateIn } from '@studio/domain/language/language';
 import type { Role } from '@studio/domain/people/roles';
 import type { ChangeContext, WriteContext } from '../../context.ts';
 import { notify } from '../notifications/notify.ts';
+import { operationsOrManagement } from '../people/directory.ts';
 import { idsOf, type LockedConversation } from './access.ts';
 import { addMembers } from './members.ts';
 import { noticeBodyOf } from './noticeBody.ts';
@@ -39,7 +40,7 @@ export function readersWithRole({ readers }: LockedConversation, role: Role): st
   return idsOf(readers.filter((reader) => reader.role === role));
 }
 
-/** An empty seat falls to operations, who then have the conversation in their inbox. */
+/** An empty seat falls to operations or else management, who then have the conversation in their inbox. */
 async function whoAnswers({ tx }: ChangeContext, conversation: LockedConversation): Promise<string[]> {
   const role = ANSWERED_BY[conversation.kind];
   if (!role) return [];
@@ -47,9 +48,9 @@ async function whoAnswers({ tx }: ChangeContext, conversation: LockedConversatio
   const holders = readersWithRole(conversation, role);
   if (holders.length > 0) return holders;
 
-  const operations = readersWithRole(conversation, 'operations');
-  await addMembers(tx, conversation.id, operations);
-  return operations;
+  const deputies = await operationsOrManagement(tx);
+  await addMembers(tx, conversation.id, deputies);
+  return deputies;
 }
 
 export async function tellRecipients(

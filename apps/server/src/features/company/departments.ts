@@ -19,6 +19,18 @@ const refusal = defineRefusals({
     en: 'A department already has this name.',
     ar: 'يوجد قسم بهذا الاسم.',
   },
+  department_has_staff: {
+    en: 'Move its staff to another department first, including those who have left.',
+    ar: 'انقل موظفيه إلى قسم آخر أولاً، بمن فيهم من ترك العمل.',
+  },
+  department_is_sales: {
+    en: 'This is the sales department. Choose another under Dollar rates first.',
+    ar: 'هذا قسم المبيعات. اختر قسماً آخر من أسعار الدولار أولاً.',
+  },
+  department_has_records: {
+    en: 'This department has expenses or dollar rates, so it cannot be removed. You can rename it.',
+    ar: 'لهذا القسم مصروفات أو أسعار دولار، فلا يمكن حذفه. يمكنك تغيير اسمه.',
+  },
 });
 
 export function listDepartments(
@@ -62,5 +74,23 @@ export async function renameDepartment(
     .catch(onViolation('department_name_taken', refusal('department_name_taken')));
 
   await recordAudit(context, 'department_renamed', departmentId, { name });
+  await announce(context.tx, { topic: 'company' }, { roles: STAFF_ROLES });
+}
+
+export async function removeDepartment(
+  context: WriteContext,
+  { departmentId }: { departmentId: string },
+): Promise<void> {
+  const { name } = await context.tx
+    .deleteFrom('departments')
+    .where('id', '=', departmentId)
+    .returning('name')
+    .executeTakeFirstOrThrow(notFound)
+    .catch(onViolation('users_department_id_fkey', refusal('department_has_staff')))
+    .catch(onViolation('dollar_rate_settings_sales_department_id_fkey', refusal('department_is_sales')))
+    .catch(onViolation('dollar_rates_department_id_fkey', refusal('department_has_records')))
+    .catch(onViolation('expenses_department_id_fkey', refusal('department_has_records')));
+
+  await recordAudit(context, 'department_removed', departmentId, { name });
   await announce(context.tx, { topic: 'company' }, { roles: STAFF_ROLES });
 }

@@ -1,7 +1,7 @@
 import * as endpoints from '@studio/domain/company/endpoints';
 import type { Feature } from '../../feature.ts';
 import { route, writeRoute } from '../../http/route.ts';
-import { createDepartment, listDepartments, renameDepartment } from './departments.ts';
+import { createDepartment, listDepartments, removeDepartment, renameDepartment } from './departments.ts';
 import { getSettings, updateSettings } from './settings.ts';
 import { stampPurpose } from './stamp.ts';
 
@@ -12,6 +12,7 @@ export const company: Feature = {
     route(endpoints.listDepartments, listDepartments),
     writeRoute(endpoints.createDepartment, createDepartment),
     writeRoute(endpoints.renameDepartment, renameDepartment),
+    writeRoute(endpoints.removeDepartment, removeDepartment),
   ],
   mediaPurposes: [stampPurpose],
 };

@@ -6,7 +6,7 @@ import type { Database } from '../../database/connect.ts';
 import type { ClientRow } from '../clients/access.ts';
 import { emailClient } from '../email/emailClient.ts';
 import { notify } from '../notifications/notify.ts';
-import { holdsRole, loginsOfClient, staffWithRole } from '../people/directory.ts';
+import { holdsRole, loginsOfClient, operationsOrManagement } from '../people/directory.ts';
 
 const TITLES: Record<MoneyNoticeKind, Bilingual> = {
   contract_signed: { en: 'Contract signed', ar: 'تم توقيع العقد' },
@@ -61,5 +61,5 @@ export async function tellClient(
 
 export async function salespersonOrOperations(db: Database, { salespersonId }: ClientRow): Promise<string[]> {
   const hasSalesperson = salespersonId && (await holdsRole(db, salespersonId, 'sales'));
-  return hasSalesperson ? [salespersonId] : staffWithRole(db, 'operations');
+  return hasSalesperson ? [salespersonId] : operationsOrManagement(db);
 }

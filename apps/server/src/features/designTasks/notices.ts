@@ -4,7 +4,7 @@ import { acceptDesign } from '@studio/domain/designTasks/endpoints';
 import { untranslated, type Bilingual } from '@studio/domain/language/language';
 import type { Database } from '../../database/connect.ts';
 import type { Notice } from '../notifications/notify.ts';
-import { holdsRole, staffWithRole } from '../people/directory.ts';
+import { holdsRole, operationsOrManagement } from '../people/directory.ts';
 import type { TaskRow } from './access.ts';
 
 const TITLES: Record<DesignNoticeKind, Bilingual> = {
@@ -22,7 +22,7 @@ export function designNotice(kind: DesignNoticeKind, { id, title }: TaskRow): No
 }
 
 export async function designerOrOperations(db: Database, { designerId }: TaskRow): Promise<string[]> {
-  return (await holdsRole(db, designerId, 'designer')) ? [designerId] : staffWithRole(db, 'operations');
+  return (await holdsRole(db, designerId, 'designer')) ? [designerId] : operationsOrManagement(db);
 }
 
 export async function requesterOrOperations(db: Database, { requesterId }: TaskRow): Promise<string[]> {
@@ -32,5 +32,5 @@ export async function requesterOrOperations(db: Database, { requesterId }: TaskR
     .where('id', '=', requesterId)
     .executeTakeFirstOrThrow();
 
-  return active && mayCall(role, acceptDesign) ? [requesterId] : staffWithRole(db, 'operations');
+  return active && mayCall(role, acceptDesign) ? [requesterId] : operationsOrManagement(db);
 }

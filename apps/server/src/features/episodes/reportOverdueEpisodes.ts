@@ -2,7 +2,7 @@ import { STAGE_OWNERS } from '@studio/domain/episodes/stages';
 import { inTransaction, type ChangeContext } from '../../context.ts';
 import { EVERY_MINUTE, type Job } from '../../jobs/job.ts';
 import { notify } from '../notifications/notify.ts';
-import { staffWithRole } from '../people/directory.ts';
+import { operationsOrManagement } from '../people/directory.ts';
 import { announceEpisode } from './access.ts';
 import { deadlineNotice } from './notices.ts';
 import { holderOrOperations } from './team.ts';
@@ -25,7 +25,7 @@ async function reportBatch(context: ChangeContext): Promise<number> {
     .forNoKeyUpdate()
     .skipLocked()
     .execute();
-  const operations = await staffWithRole(tx, 'operations');
+  const operations = await operationsOrManagement(tx);
 
   for (const episode of episodes) {
     await changeEpisode(tx, episode.id, { overdueToldFor: episode.dueAt });

@@ -8,7 +8,7 @@ import { image } from '../../media/images.ts';
 import { requireOwnUpload } from '../../media/ownMedia.ts';
 import type { MediaPurpose } from '../../media/purpose.ts';
 import { notify } from '../notifications/notify.ts';
-import { loginsOfClient, staffWithRole } from '../people/directory.ts';
+import { loginsOfClient, operationsOrManagement } from '../people/directory.ts';
 import { announceEpisode, lockEpisodeInStage, maySeeResults, visibleEpisodes } from './access.ts';
 import { episodeNotice } from './notices.ts';
 import { changeEpisode, recordStageEvent } from './timeline.ts';
@@ -46,7 +46,7 @@ export async function deliverResults(
   await changeEpisode(tx, episodeId, { resultsImageId: imageId, completedAt: episode.completedAt ?? now });
   if (!episode.completedAt) await recordStageEvent(context, episode, { kind: 'finished' });
 
-  const operations = await staffWithRole(tx, 'operations');
+  const operations = await operationsOrManagement(tx);
   const client = await loginsOfClient(tx, episode.clientId);
 
   await recordAudit(context, 'results_delivered', episodeId);

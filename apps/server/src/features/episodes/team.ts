@@ -4,7 +4,7 @@ import { SEATS, type Seat } from '@studio/domain/episodes/stages';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/connect.ts';
-import { holderOfRole, holdsRole, requireRole, staffWithRole } from '../people/directory.ts';
+import { holderOfRole, holdsRole, operationsOrManagement, requireRole } from '../people/directory.ts';
 import type { EpisodeRow } from './access.ts';
 
 type SeatColumns = Partial<Pick<EpisodeRow, `${Seat}Id`>>;
@@ -59,5 +59,5 @@ export async function seatColumns(db: Database, seating: Seating): Promise<SeatC
 /** Who to tell about a seat's work: its holder, or operations while it is empty. */
 export async function holderOrOperations(db: Database, episode: EpisodeRow, seat: Seat): Promise<string[]> {
   const holderId = episode[`${seat}Id`];
-  return holderId && (await holdsRole(db, holderId, seat)) ? [holderId] : staffWithRole(db, 'operations');
+  return holderId && (await holdsRole(db, holderId, seat)) ? [holderId] : operationsOrManagement(db);
 }

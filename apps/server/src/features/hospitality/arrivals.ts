@@ -42,3 +42,9 @@ export async function followVisitor(
 
   await announceGuests(tx);
 }
+
+export async function unlistVisitor({ tx }: ChangeContext, visitorId: string): Promise<void> {
+  await tx.deleteFrom('guests').where('id', '=', visitorId).where('source', '=', 'visitor').execute();
+
+  await announceGuests(tx);
+}

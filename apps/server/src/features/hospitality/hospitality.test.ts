@@ -7,7 +7,7 @@ import {
   removeGuest,
   updateGuest,
 } from '@studio/domain/hospitality/endpoints';
-import { logVisitor, renameVisitor } from '@studio/domain/visitors/endpoints';
+import { logVisitor, removeVisitor, renameVisitor } from '@studio/domain/visitors/endpoints';
 import { expect } from 'vitest';
 import { addAppointment, baghdad } from '../../../test/builders/appointments.ts';
 import { addClient } from '../../../test/builders/clients.ts';
@@ -68,6 +68,15 @@ test('a visitor is listed once, under their corrected name', async ({ company })
   expect(await guestsOn('2027-01-10', await company.hire('pr'))).toMatchObject([
     { name: 'Ahmed', source: 'visitor' },
   ]);
+});
+
+test('a visitor whom the guard removes leaves the list', async ({ company }) => {
+  const guard = await company.hire('guard');
+  const { id } = await guard.call(logVisitor, { id: randomUUID(), name: 'Ahmed', isCameraDenied: true });
+
+  await guard.call(removeVisitor, { visitorId: id });
+
+  expect(await guestsOn('2027-01-10', await company.hire('pr'))).toEqual([]);
 });
 
 test('serving a guest records the time', async ({ company }) => {

@@ -3,7 +3,7 @@ import * as salaryEndpoints from '@studio/domain/payroll/salaryEndpoints';
 import type { Feature } from '../../feature.ts';
 import { route, writeRoute } from '../../http/route.ts';
 import { addAdjustment, trashAdjustment, trashedAdjustment } from './adjustments.ts';
-import { answerDispute, listDisputes, raiseDispute } from './disputes.ts';
+import { answerDispute, listDisputes, raiseDispute, withdrawDispute } from './disputes.ts';
 import { exportPayroll } from './exportPayroll.ts';
 import { getSalaryCard } from './getSalaryCard.ts';
 import { issuePayroll, reissuePayslip } from './issuePayroll.ts';
@@ -24,6 +24,7 @@ export const payroll: Feature = {
     writeRoute(endpoints.reissuePayslip, reissuePayslip),
     writeRoute(endpoints.markPaid, markPaid),
     writeRoute(endpoints.raiseDispute, raiseDispute),
+    writeRoute(endpoints.withdrawDispute, withdrawDispute),
     writeRoute(endpoints.answerDispute, answerDispute),
 
     route(salaryEndpoints.listSalaries, listSalaries),

@@ -22,6 +22,12 @@ export async function staffWithRole(db: Database, ...roles: StaffRole[]): Promis
   return staff.map((person) => person.id);
 }
 
+/** Whoever is told what operations should know: management, while nobody works in operations. */
+export async function operationsOrManagement(db: Database): Promise<string[]> {
+  const operations = await staffWithRole(db, 'operations');
+  return operations.length > 0 ? operations : staffWithRole(db, 'management');
+}
+
 export async function loginsOfClient(db: Database, clientId: string): Promise<string[]> {
   const logins = await db
     .selectFrom('users')

@@ -35,12 +35,12 @@ export async function answerQuestion(
   });
 }
 
-/** Operations sees a question in the client chat too, so a reply there answers those put to its sender. */
+/** A question shows in the client chat too, so a reply there answers those put to its sender. */
 export async function answerFromClientChat(
   { tx, actor, now }: WriteContext,
   { clientId }: LockedConversation,
 ): Promise<void> {
-  if (actor.role !== 'operations') return;
+  if (actor.role !== 'operations' && actor.role !== 'management') return;
 
   const putToSender = tx
     .selectFrom('conversations')

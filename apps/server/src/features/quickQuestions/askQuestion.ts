@@ -12,7 +12,7 @@ import { conversationOfClient, startConversation } from '../chat/openConversatio
 import { addMessage } from '../chat/writeMessage.ts';
 import { lockVisibleEpisode, type EpisodeRow } from '../episodes/access.ts';
 import { notify } from '../notifications/notify.ts';
-import { staffWithRole } from '../people/directory.ts';
+import { operationsOrManagement, staffWithRole } from '../people/directory.ts';
 import { IS_OPEN } from './listOpenQuestions.ts';
 import { refusal } from './refusals.ts';
 
@@ -36,7 +36,7 @@ async function whoToAsk(tx: Tx, department: Department, episode: EpisodeRow): Pr
   const assignee = await assigneeIn(tx, department, episode);
 
   if (assignee && staff.includes(assignee)) return [assignee];
-  return staff.length > 0 ? staff : staffWithRole(tx, 'operations');
+  return staff.length > 0 ? staff : operationsOrManagement(tx);
 }
 
 async function refuseIfStillOpen(tx: Tx, episodeId: string, templateId: string): Promise<void> {

@@ -86,3 +86,14 @@ test('an exception from after the shift leaves a confirmed absence standing', as
 
   expect(await dayOfWork('2027-01-12')).toMatchObject({ status: 'absent' });
 });
+
+test('confirming an absence reverses an exception that was granted by mistake', async ({ company }) => {
+  const { askException, setClock, rule, payslip } = await openStudio(company);
+  await askException('2027-01-12', '09:00');
+  setClock('2027-01-13');
+  expect(await payslip(JANUARY)).toMatchObject({ net: 900_000 });
+
+  await rule('2027-01-12', 'absent');
+
+  expect(await payslip(JANUARY)).toMatchObject({ net: 864_000 });
+});

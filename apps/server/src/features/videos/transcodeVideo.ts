@@ -3,7 +3,7 @@ import { enqueue, type Attempt, type Job } from '../../jobs/job.ts';
 import { completeLadder, makePlayable, type Playable } from '../../media/video/transcode.ts';
 import { announceEpisode } from '../episodes/access.ts';
 import { notify } from '../notifications/notify.ts';
-import { staffWithRole } from '../people/directory.ts';
+import { operationsOrManagement } from '../people/directory.ts';
 import { changeVideo, moveVideoTo, type Version } from './access.ts';
 import { videoNotice } from './notices.ts';
 
@@ -28,7 +28,7 @@ async function recordFailure(context: ChangeContext, videoId: string): Promise<v
   const version = await lockVersion(context, videoId);
   if (version.video.state === 'processing') await moveVideoTo(context, videoId, 'failed');
 
-  const operations = await staffWithRole(context.tx, 'operations');
+  const operations = await operationsOrManagement(context.tx);
   await notify(context, [version.video.editorId, ...operations], videoNotice('video_failed', version));
   await announceEpisode(context.tx, version.episode);
 }

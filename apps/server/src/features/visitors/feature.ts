@@ -1,7 +1,7 @@
 import * as endpoints from '@studio/domain/visitors/endpoints';
 import type { Feature } from '../../feature.ts';
 import { route, writeRoute } from '../../http/route.ts';
-import { checkOutVisitor, logVisitor, renameVisitor, undoVisitorCheckOut } from './gate.ts';
+import { checkOutVisitor, logVisitor, removeVisitor, renameVisitor, undoVisitorCheckOut } from './gate.ts';
 import { visitorPhotoPurpose } from './photo.ts';
 import { countVisitors, getVisitor, listVisitors } from './readVisitors.ts';
 
@@ -14,6 +14,7 @@ export const visitors: Feature = {
     writeRoute(endpoints.checkOutVisitor, checkOutVisitor),
     writeRoute(endpoints.undoVisitorCheckOut, undoVisitorCheckOut),
     writeRoute(endpoints.renameVisitor, renameVisitor),
+    writeRoute(endpoints.removeVisitor, removeVisitor),
   ],
   mediaPurposes: [visitorPhotoPurpose],
 };

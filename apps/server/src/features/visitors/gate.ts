@@ -10,8 +10,9 @@ import type { DB } from '../../database/tables.ts';
 import { defineRefusals, notFound } from '../../http/refusals.ts';
 import { announce } from '../../live/announce.ts';
 import { requireOwnUpload } from '../../media/ownMedia.ts';
-import { followVisitor } from '../hospitality/arrivals.ts';
+import { followVisitor, unlistVisitor } from '../hospitality/arrivals.ts';
 import { notify } from '../notifications/notify.ts';
+import { retractNotices } from '../notifications/retractNotices.ts';
 import { staffWithRole } from '../people/directory.ts';
 
 const refusal = defineRefusals({
@@ -101,5 +102,20 @@ export async function renameVisitor(
   await followVisitor(context, { ...visitor, name });
 
   await recordAudit(context, 'visitor_renamed', visitorId, { from: visitor.name, to: name });
+  await announceVisitors(tx);
+}
+
+export async function removeVisitor(
+  context: WriteContext,
+  { visitorId }: { visitorId: string },
+): Promise<void> {
+  const { tx } = context;
+  const { name, inAt } = await lockVisitor(tx, visitorId);
+
+  await tx.deleteFrom('visitors').where('id', '=', visitorId).execute();
+  await unlistVisitor(context, visitorId);
+
+  await recordAudit(context, 'visitor_removed', visitorId, { name, at: inAt });
+  await retractNotices(tx, await staffWithRole(tx, 'sales', 'pr'), visitorId);
   await announceVisitors(tx);
 }

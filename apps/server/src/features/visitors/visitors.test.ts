@@ -4,6 +4,7 @@ import {
   countVisitors,
   getVisitor,
   logVisitor,
+  removeVisitor,
   undoVisitorCheckOut,
   VISITOR_PHOTO_UPLOAD,
 } from '@studio/domain/visitors/endpoints';
@@ -99,4 +100,29 @@ test("after the company's midnight, someone never checked out is inside but not 
   company.clock.set('2027-01-11T00:00+03:00');
 
   expect(await guard.call(countVisitors)).toEqual({ inside: 1, today: 0 });
+});
+
+test('a removed visitor is no longer counted', async ({ company }) => {
+  const { guard, visitorId } = await withVisitor(company);
+
+  await guard.call(removeVisitor, { visitorId });
+
+  expect(await guard.call(countVisitors, {})).toEqual({ inside: 0, today: 0 });
+});
+
+test('removing a visitor takes back the notification about them alone', async ({ company }) => {
+  const sales = await company.hire('sales');
+  await withVisitor(company);
+  const { guard, visitorId } = await withVisitor(company);
+
+  await guard.call(removeVisitor, { visitorId });
+
+  expect(await noticeKindsOf(sales)).toEqual(['visitor']);
+});
+
+test('sales cannot remove a visitor', async ({ company }) => {
+  const sales = await company.hire('sales');
+  const { visitorId } = await withVisitor(company);
+
+  await expect(sales.call(removeVisitor, { visitorId })).rejects.toMatchObject({ code: 'forbidden' });
 });
