@@ -9,6 +9,7 @@ import { locale } from './PhoneFrame.tsx';
 import { push } from './push.ts';
 import { storage } from './storage.ts';
 import { videos } from './videos.ts';
+import { Viewfinder } from './Viewfinder.tsx';
 import { openCardPage, printer, shareSpreadsheet } from './windows.ts';
 
 const PHOTO_TYPES = 'image/jpeg,image/png,image/webp';
@@ -34,5 +35,6 @@ export const previewDevice: Device = {
   storage,
   VideoPlayer,
   videos,
+  Viewfinder,
   watchNetwork,
 };

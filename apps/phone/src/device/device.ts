@@ -17,6 +17,7 @@ import type { ShareSpreadsheet } from './shareSpreadsheet.ts';
 import type { KeyValueStore, Storage } from './storage.ts';
 import type { VideoPlayerProps } from './VideoPlayer.tsx';
 import type { Videos } from './videos.ts';
+import type { ViewfinderProps } from './Viewfinder.tsx';
 
 /** The phone's own services. Each entry point hands the app one of these. */
 export interface Device {
@@ -37,6 +38,7 @@ export interface Device {
   storage: Storage;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   videos: Videos;
+  Viewfinder: ComponentType<ViewfinderProps>;
   watchNetwork: WatchNetwork;
 }
 

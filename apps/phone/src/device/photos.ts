@@ -1,4 +1,4 @@
-import { launchCameraAsync, launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
+import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { Image } from 'react-native-compressor';
 import { localFileAt, type LocalFile } from './files.ts';
 import { onceClosed } from './onceClosed.ts';
@@ -13,7 +13,7 @@ export interface Photos {
 }
 
 /** A PNG keeps its transparency. All else becomes JPEG, since the server cannot read HEIC. */
-async function compress({ uri, mimeType }: ImagePickerAsset): Promise<LocalFile> {
+export async function compress({ uri, mimeType }: { uri: string; mimeType?: string }): Promise<LocalFile> {
   const compressed = await Image.compress(uri, {
     compressionMethod: 'manual',
     maxWidth: LONG_SIDE,

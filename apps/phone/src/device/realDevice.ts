@@ -16,6 +16,7 @@ import { shareSpreadsheet } from './shareSpreadsheet.ts';
 import { secrets, storage } from './storage.ts';
 import { VideoPlayer } from './VideoPlayer.tsx';
 import { videos } from './videos.ts';
+import { Viewfinder } from './Viewfinder.tsx';
 
 export const realDevice: Device = {
   audio,
@@ -35,5 +36,6 @@ export const realDevice: Device = {
   storage,
   VideoPlayer,
   videos,
+  Viewfinder,
   watchNetwork,
 };

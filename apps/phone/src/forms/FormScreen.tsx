@@ -64,6 +64,15 @@ export function FormScreen({ title, children, form, submitLabel }: FormProps): R
   );
 }
 
+/** Closes a form's sheet, after asking if that would lose what was typed. */
+export function useGuardedClose(form: Submission, onClose: () => void): () => Promise<void> {
+  const mayDiscard = useMayDiscard();
+
+  return async () => {
+    if (!form.hasUnsavedChanges || (await mayDiscard())) onClose();
+  };
+}
+
 /** For a form of a field or two, over the screen that it belongs to. */
 export function FormSheet({
   title,
@@ -72,14 +81,8 @@ export function FormSheet({
   submitLabel,
   onClose,
 }: FormProps & { onClose(): void }): ReactElement {
-  const mayDiscard = useMayDiscard();
-
-  async function close(): Promise<void> {
-    if (!form.hasUnsavedChanges || (await mayDiscard())) onClose();
-  }
-
   return (
-    <Sheet title={title} onClose={() => void close()}>
+    <Sheet title={title} onClose={useGuardedClose(form, onClose)}>
       {children}
       <SubmitButton form={form} submitLabel={submitLabel} />
     </Sheet>

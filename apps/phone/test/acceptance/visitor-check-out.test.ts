@@ -12,6 +12,7 @@ test("checking a visitor out records the time and updates sales' card", async ()
   guardPhone.device.photos.take.mockResolvedValueOnce(guardPhone.device.files.add(photo));
 
   await guardPhone.tap('New visitor');
+  await guardPhone.tap('Take the photo');
   await guardPhone.type("Visitor's name", 'Ahmed Sami');
   await guardPhone.tap('Send');
   await salesPhone.screen.findByLabelText('Inside now: 1');

@@ -1,5 +1,5 @@
 import type { Position } from '@studio/domain/places/place';
-import { TextInput } from 'react-native';
+import { Button, TextInput } from 'react-native';
 import type { DatePickerProps } from '../../src/device/DatePicker.tsx';
 import type { Device } from '../../src/device/device.ts';
 import type { Network } from '../network.ts';
@@ -16,6 +16,7 @@ function TypedDatePicker({ onPick }: DatePickerProps) {
 /** A phone whose owner says yes to every question and picks nothing, until a test says otherwise. */
 export function testDevice(network: Network) {
   const files = memoryFiles();
+  const photos = { pick: jest.fn(async () => []), take: jest.fn(async () => undefined) };
 
   return {
     audio: testAudio(files),
@@ -30,7 +31,7 @@ export function testDevice(network: Network) {
       microphone: grantedPermission(),
     },
     openCardPage: jest.fn(async (_url: string) => {}),
-    photos: { pick: jest.fn(async () => []), take: jest.fn(async () => undefined) },
+    photos,
     pickDocument: jest.fn(),
     printer: { print: jest.fn(), sharePdf: jest.fn() },
     push: fakePush(),
@@ -39,6 +40,13 @@ export function testDevice(network: Network) {
     storage: memoryStore(),
     VideoPlayer: TypedVideoPlayer,
     videos: testVideos(),
+    Viewfinder: ({ shutterLabel, onPhoto }) => (
+      <Button
+        title={shutterLabel}
+        aria-label={shutterLabel}
+        onPress={async () => onPhoto(await photos.take())}
+      />
+    ),
     watchNetwork: network.watch,
   } satisfies Device;
 }

@@ -3,9 +3,8 @@ import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, ErrorText, Icon, radius, space, Stack, Text, Touchable, useColors } from '../../ui/index.ts';
-import { attach, type Attachment } from '../attachments/attachment.ts';
 import { PermissionNotice } from '../attachments/PermissionNotice.tsx';
-import { useCamera } from '../attachments/useCamera.ts';
+import { usePermission } from '../attachments/usePermission.ts';
 import { NewVisitorSheet } from './NewVisitorSheet.tsx';
 import { useText } from './text.ts';
 
@@ -13,16 +12,11 @@ import { useText } from './text.ts';
 export function NewVisitorCard(): ReactElement {
   const t = useText();
   const colors = useColors();
-  const { permission, takePhoto } = useCamera();
-  const [arrival, setArrival] = useState<{ photo: Attachment | null }>();
+  const permission = usePermission('camera');
+  const [isLogging, setIsLogging] = useState(false);
   const ink = permission.isDenied ? 'muted' : 'onAccent';
 
-  const capture = useMutation({
-    mutationFn: takePhoto,
-    onSuccess(file) {
-      if (file) setArrival({ photo: attach(file) });
-    },
-  });
+  const capture = useMutation({ mutationFn: async () => setIsLogging(await permission.request()) });
 
   return (
     <Stack gap="sm">
@@ -42,15 +36,9 @@ export function NewVisitorCard(): ReactElement {
       </Touchable>
       <ErrorText error={capture.error} />
       <PermissionNotice permission={permission} />
-      {permission.isDenied && (
-        <Button label={t('withoutPhoto')} onPress={() => setArrival({ photo: null })} />
-      )}
-      {arrival && (
-        <NewVisitorSheet
-          photo={arrival.photo}
-          onRetake={() => capture.mutate()}
-          onClose={() => setArrival(undefined)}
-        />
+      {permission.isDenied && <Button label={t('withoutPhoto')} onPress={() => setIsLogging(true)} />}
+      {isLogging && (
+        <NewVisitorSheet isCameraDenied={permission.isDenied} onClose={() => setIsLogging(false)} />
       )}
     </Stack>
   );

@@ -1,33 +1,35 @@
 import { logVisitor, VISITOR_PHOTO_UPLOAD } from '@studio/domain/visitors/endpoints';
 import { Image } from 'expo-image';
 import Camera from 'lucide-react-native/icons/camera';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCall } from '../../api/queries.ts';
-import { FormSheet, TextField, useNewId, useSavingForm } from '../../forms/index.ts';
-import { Button, Inline, radius, Stack, useToast } from '../../ui/index.ts';
-import { useSendAttachments, type Attachment } from '../attachments/attachment.ts';
+import { useDevice } from '../../device/device.ts';
+import { useGuardedClose } from '../../forms/FormScreen.tsx';
+import { SubmitButton, TextField, useNewId, useSavingForm } from '../../forms/index.ts';
+import { Button, Inline, radius, Sheet, Stack, useToast } from '../../ui/index.ts';
+import { attach, useSendAttachments, type Attachment } from '../attachments/attachment.ts';
 import { useText } from './text.ts';
 
 interface NewVisitorSheetProps {
-  /** Null only when the camera is denied. */
-  photo: Attachment | null;
-  onRetake(): void;
+  isCameraDenied: boolean;
   onClose(): void;
 }
 
-export function NewVisitorSheet({ photo, onRetake, onClose }: NewVisitorSheetProps): ReactElement {
+export function NewVisitorSheet({ isCameraDenied, onClose }: NewVisitorSheetProps): ReactElement {
   const t = useText();
   const toast = useToast();
   const sendPhotos = useSendAttachments(VISITOR_PHOTO_UPLOAD);
   const log = useCall(logVisitor);
+  const { Viewfinder } = useDevice();
+  const [photo, setPhoto] = useState<Attachment>();
 
   const form = useSavingForm({
     schema: logVisitor.input,
     defaults: { id: useNewId(), name: '' },
     async save(values) {
       if (photo) await sendPhotos([photo]);
-      return log({ ...values, photoId: photo?.id, isCameraDenied: photo === null });
+      return log({ ...values, photoId: photo?.id, isCameraDenied });
     },
     onSaved() {
       toast(t('sent'));
@@ -35,8 +37,19 @@ export function NewVisitorSheet({ photo, onRetake, onClose }: NewVisitorSheetPro
     },
   });
 
+  const close = useGuardedClose(form, onClose);
+
+  // Both steps are the same sheet, because iOS cannot open one while another is closing.
+  if (!photo && !isCameraDenied) {
+    return (
+      <Sheet title={t('newVisitor')} onClose={close}>
+        <Viewfinder shutterLabel={t('takePhoto')} onPhoto={(file) => setPhoto(attach(file))} />
+      </Sheet>
+    );
+  }
+
   return (
-    <FormSheet title={t('newVisitor')} form={form} submitLabel={t('send')} onClose={onClose}>
+    <Sheet title={t('newVisitor')} onClose={close}>
       {photo && (
         <Inline>
           <Image
@@ -46,12 +59,13 @@ export function NewVisitorSheet({ photo, onRetake, onClose }: NewVisitorSheetPro
             style={styles.photo}
           />
           <Stack grow>
-            <Button look="plain" icon={Camera} label={t('retake')} onPress={onRetake} />
+            <Button look="plain" icon={Camera} label={t('retake')} onPress={() => setPhoto(undefined)} />
           </Stack>
         </Inline>
       )}
       <TextField control={form.control} name="name" kind="name" label={t('name')} onSubmit={form.submit} />
-    </FormSheet>
+      <SubmitButton form={form} submitLabel={t('send')} />
+    </Sheet>
   );
 }
 

@@ -5,6 +5,7 @@ export const useText = defineText({
   newVisitor: { en: 'New visitor', ar: 'زائر جديد' },
   newVisitorHint: { en: 'Take a photo, type the name, send', ar: 'التقط الصورة، اكتب الاسم، أرسل' },
   withoutPhoto: { en: 'Log without a photo', ar: 'تسجيل بلا صورة' },
+  takePhoto: { en: 'Take the photo', ar: 'التقط الصورة' },
   retake: { en: 'Retake the photo', ar: 'إعادة التقاط الصورة' },
   photo: { en: "Visitor's photo", ar: 'صورة الزائر' },
   name: { en: "Visitor's name", ar: 'اسم الزائر' },
