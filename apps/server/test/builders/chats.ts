@@ -42,15 +42,13 @@ export async function addHistory(company: Company, conversationId: string, sende
   const common = { conversationId, senderId: sender.id, type: 'text' as const, createdAt };
 
   for (let start = 0; start < count; start += ROWS_PER_INSERT) {
-    const rows = positions
-      .slice(start, start + ROWS_PER_INSERT)
-      .map((position) => ({
-        ...common,
-        id: randomUUID(),
-        position,
-        revision: position,
-        body: `Message ${position}`,
-      }));
+    const rows = positions.slice(start, start + ROWS_PER_INSERT).map((position) => ({
+      ...common,
+      id: randomUUID(),
+      position,
+      revision: position,
+      body: `Message ${position}`,
+    }));
     await company.db.insertInto('messages').values(rows).execute();
   }
 

@@ -7,15 +7,13 @@ import { ALL_ROLES, STAFF_ROLES } from './roles.ts';
 
 const role = z.enum(ALL_ROLES);
 
-const newUsername = typedUsername
-  .min(2)
-  .refine(
-    (username) => /^[a-z0-9._\u0621-\u064a-]*$/.test(username),
-    explained({
-      en: 'Use letters, digits, dots and dashes, without spaces.',
-      ar: 'استخدم الحروف والأرقام والنقاط والشرطات، دون مسافات.',
-    }),
-  );
+const newUsername = typedUsername.min(2).refine(
+  (username) => /^[a-z0-9._\u0621-\u064a-]*$/.test(username),
+  explained({
+    en: 'Use letters, digits, dots and dashes, without spaces.',
+    ar: 'استخدم الحروف والأرقام والنقاط والشرطات، دون مسافات.',
+  }),
+);
 
 const login = z.object({
   id,
