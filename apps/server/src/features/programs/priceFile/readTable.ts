@@ -5,7 +5,7 @@ import {
   type PriceRow,
   type ProblemCause,
 } from '@studio/domain/programs/prices';
-import { currencyIn, isOnlyCurrency, type NamedCurrency } from './currencies.ts';
+import { isOnlyCurrency, type NamedCurrency } from './currencies.ts';
 import { MAX_NAME_LENGTH, UnreadableFile } from './faults.ts';
 import { columnsHeaded, findHeadingRow, rowsWithPriceHeading } from './headings.ts';
 import {
