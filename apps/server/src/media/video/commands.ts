@@ -15,15 +15,18 @@ const HDR_TO_BT709 = [
   'zscale=transfer=bt709:matrix=bt709:range=tv',
 ];
 
-function hlsOutput(folder: string, rung: Rung): string[] {
-  const audio = flags({
-    map: '0:a:0?',
+function encodedSound({ audioBitrate }: Rung): string[] {
+  // Either usual rate is kept, so that every rung has the rate of a top rung whose sound is copied.
+  return flags({
     'c:a': 'aac',
     aac_coder: 'fast',
-    'b:a': rung.audioBitrate,
+    'b:a': audioBitrate,
     ac: 2,
-    ar: 48_000,
+    af: 'aformat=sample_rates=44100|48000',
   });
+}
+
+function hlsOutput(folder: string, rung: Rung, sound: string[] = encodedSound(rung)): string[] {
   const segments = flags({
     // A recording's tags can say where it was made.
     map_metadata: -1,
@@ -38,7 +41,7 @@ function hlsOutput(folder: string, rung: Rung): string[] {
     hls_segment_filename: path.join(folder, segmentsFileOf(rung)),
   });
 
-  return [...audio, ...segments, path.join(folder, playlistFileOf(rung))];
+  return ['-map', '0:a:0?', ...sound, ...segments, path.join(folder, playlistFileOf(rung))];
 }
 
 /** The source is decoded once, and each rung is scaled from the one above it. */
@@ -60,9 +63,10 @@ function scalingGraph(source: Source, rungs: Rung[]): string {
   return chains.join(';');
 }
 
-export function copyCommand(file: string, folder: string, rungs: Rung[]): string[] {
+export function copyCommand(file: string, folder: string, rungs: Rung[], plan: Plan): string[] {
+  const sound = plan.copiesSound ? flags({ 'c:a': 'copy' }) : undefined;
   const picture = flags({ map: '0:V:0', 'c:v': 'copy' });
-  return [...inputFrom(file), ...rungs.flatMap((rung) => [...picture, ...hlsOutput(folder, rung)])];
+  return [...inputFrom(file), ...rungs.flatMap((rung) => [...picture, ...hlsOutput(folder, rung, sound)])];
 }
 
 export function encodeCommand(file: string, folder: string, rungs: Rung[], plan: Plan): string[] {

@@ -26,6 +26,8 @@ export interface Plan {
   source: Source;
   /** Whether the top rung is the source's own picture, copied and not encoded. */
   copiesTop: boolean;
+  /** Whether that rung takes the source's own sound too. */
+  copiesSound: boolean;
   /** The least work that makes the video playable. Both lists run from large to small. */
   firstRungs: Rung[];
   laterRungs: Rung[];
@@ -71,16 +73,17 @@ export function hasCopyablePicture(source: Source): boolean {
   return playsOnEveryPhone(source) && !source.needsAdjusting && isLightEnough;
 }
 
-export function planLadder(source: Source, copiesTop: boolean): Plan {
+export function planLadder(source: Source, copiesTop: boolean, copiesSound: boolean): Plan {
   const rungs = rungsFor(source);
 
   if (copiesTop) {
     const laterRungs = rungs.slice(1).map((rung) => lighterThan(source, rung));
-    return { source, copiesTop, firstRungs: rungs.slice(0, 1), laterRungs };
+    return { source, copiesTop, copiesSound, firstRungs: rungs.slice(0, 1), laterRungs };
   }
   return {
     source,
     copiesTop,
+    copiesSound,
     firstRungs: rungs.filter((rung) => rung.shortSide <= QUICK_SHORT_SIDE),
     laterRungs: rungs.filter((rung) => rung.shortSide > QUICK_SHORT_SIDE),
   };

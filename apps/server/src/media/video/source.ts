@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ffprobe } from './ffmpeg.ts';
+import { ffprobe, flags } from './ffmpeg.ts';
 
 const HDR_TRANSFERS = ['arib-std-b67', 'smpte2084'];
 const INTERLACED_FIELD_ORDERS = ['tt', 'bb', 'tb', 'bt'];
@@ -76,4 +76,14 @@ export async function readSource(file: string, signal?: AbortSignal): Promise<So
     isHdr,
     isInterlaced,
   };
+}
+
+/** AAC-LC in stereo at 44.1 or 48 kHz, which is what the renditions would be given anyway. */
+const COPYABLE_SOUND = /^aac,LC,(44100|48000),2\b/;
+
+export async function hasCopyableSound(file: string, signal?: AbortSignal): Promise<boolean> {
+  const entries = 'stream=codec_name,profile,sample_rate,channels';
+  const options = flags({ select_streams: 'a:0', show_entries: entries, of: 'csv=p=0' });
+
+  return COPYABLE_SOUND.test((await ffprobe(file, options, signal)).stdout);
 }

@@ -10,7 +10,7 @@ import { DOWNLOAD_FILE, ORIGINAL_FILE, segmentsFileOf } from './files.ts';
 import { hasRegularKeyframes } from './keyframes.ts';
 import { downloadsAsItIs, hasCopyablePicture, planLadder, type Plan, type Rung } from './ladder.ts';
 import { masterPlaylist, measureRendition, type Rendition } from './playlists.ts';
-import { readSource } from './source.ts';
+import { hasCopyableSound, readSource } from './source.ts';
 
 /** Far enough in to be past a fade from black. */
 const POSTER_POSITION = 0.3;
@@ -83,7 +83,9 @@ function makePlan({ store, mediaId, signal }: Work): Promise<Plan> {
     const source = await readSource(file, signal);
     if (!source) throw new Error('The stored file holds no video.');
 
-    return planLadder(source, hasCopyablePicture(source) && (await hasRegularKeyframes(file, signal)));
+    const copiesTop = hasCopyablePicture(source) && (await hasRegularKeyframes(file, signal));
+    const copiesSound = copiesTop && (await hasCopyableSound(file, signal));
+    return planLadder(source, copiesTop, copiesSound);
   });
 }
 
