@@ -10,4 +10,9 @@ module.exports = class ServerEnvironment extends PhoneEnvironment {
       networking: { fetch, Headers, Request, Response, WebSocket, AbortController, AbortSignal, crypto },
     };
   }
+
+  async teardown() {
+    await require('@studio/server/test/processDatabase').closeDatabase();
+    await super.teardown();
+  }
 };

@@ -2,25 +2,23 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createDatabase } from '@studio/dev-server/databases';
 import { foldForSearch } from '@studio/domain/language/search';
 import { createLogin } from '@studio/domain/people/endpoints';
 import type { Role } from '@studio/domain/people/roles';
 import { addTime } from '@studio/domain/time/calendar';
-import { sql, type Insertable } from 'kysely';
+import type { Insertable } from 'kysely';
 import { fromKysely, PgBoss } from 'pg-boss';
 import { inTransaction, systemContext } from '../src/context.ts';
 import { createServer } from '../src/createServer.ts';
-import { connect } from '../src/database/connect.ts';
 import type { DB } from '../src/database/tables.ts';
 import { hashPassword } from '../src/features/auth/passwords.ts';
 import { openSignIn } from '../src/features/auth/signIns.ts';
 import { appointManager } from '../src/features/people/appointManager.ts';
 import type { Services } from '../src/services/services.ts';
 import { createLog } from '../src/startup/createLog.ts';
-import { allJobs, closeRuntime } from '../src/startup/openRuntime.ts';
+import { allJobs } from '../src/startup/openRuntime.ts';
 import { callerAt } from './caller.ts';
-import { throwawayDatabaseUrl } from './templateDatabase.ts';
+import { emptiedDatabase } from './processDatabase.ts';
 import { testServices } from './testServices.ts';
 
 const SUNDAY_10_JANUARY_10_AM = '2027-01-10T07:00:00.000Z';
@@ -29,7 +27,6 @@ const PASSWORD = 'a-test-password';
 const FAR_FUTURE = '2099-01-01T00:00:00.000Z';
 
 const passwordHash = hashPassword(PASSWORD);
-let databaseCreated: Promise<void> | undefined;
 
 /** Stands still until a test moves it. */
 function createClock() {
@@ -48,12 +45,8 @@ function createClock() {
 
 /** The real server, on an empty database. One company at a time runs in a test process. */
 export async function startCompany(otherServices: Partial<Services> = {}) {
-  const databaseUrl = throwawayDatabaseUrl(String(process.pid));
-  await (databaseCreated ??= createDatabase(databaseUrl, process.env.TEST_TEMPLATE));
-
+  const { db, databaseUrl } = await emptiedDatabase();
   const log = createLog('error');
-  const db = connect(databaseUrl, log);
-  await sql`call start_afresh()`.execute(db);
 
   const mediaFolder = await mkdtemp(path.join(tmpdir(), 'studio-test-'));
   const services = Object.assign(await testServices(mediaFolder), otherServices);
@@ -135,7 +128,7 @@ export async function startCompany(otherServices: Partial<Services> = {}) {
     app.server.closeAllConnections();
     await closing;
 
-    await closeRuntime(runtime);
+    await queue.stop();
     await rm(mediaFolder, { recursive: true });
   }
 

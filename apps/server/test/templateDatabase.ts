@@ -25,16 +25,18 @@ async function addResetProcedure(db: Database) {
     .raw(
       `create schema pristine;
       ${tables.map((table) => `create table pristine.${table} as table ${table};`).join('\n')}
-      create procedure start_afresh() language sql as $$
+      create procedure start_afresh() language plpgsql as $$ begin
         with ${tables.map((table) => `emptied_${table} as (delete from ${table})`).join(', ')} delete from pgboss.job;
         ${tables.map((table) => `insert into ${table} table pristine.${table};`).join('\n')}
-      $$`,
+      end $$`,
     )
     .execute(db);
 }
 
 /** Migrates one database for the whole run. Each test process then works on a copy of it. */
 export async function setup() {
+  // No test's data has to outlive a crash, so a commit need not wait for the disk.
+  process.env.PGOPTIONS = '-c synchronous_commit=off';
   process.env.TEST_TEMPLATE = `studio_test_${randomBytes(4).toString('hex')}`;
   const databaseUrl = siblingDatabaseUrl(localDatabaseUrl(), process.env.TEST_TEMPLATE);
   const log = createLog('error');
