@@ -4,6 +4,9 @@ import { runCleanUps } from './cleanUps.ts';
 // The preset's own fetch answers nothing.
 Object.assign(globalThis, globalThis.outside.networking);
 
+// The preset's clock is a mock, which would keep a record of every time that React reads it.
+performance.now = Date.now;
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // Replies and live events arrive when they arrive, as on a phone, and not inside act().
