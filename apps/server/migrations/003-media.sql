@@ -7,5 +7,7 @@ create table media (
   size bigint not null,
   created_at timestamptz not null,
   -- Set once the file has arrived whole, passed its checks and been stored.
-  stored_at timestamptz
+  stored_at timestamptz,
+  -- When it was first found that no record points to this stored file.
+  unused_since timestamptz
 );

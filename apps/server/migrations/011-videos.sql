@@ -19,6 +19,7 @@ create table videos (
   ready_message text not null default '',
   released_at timestamptz,
   withdrawn_at timestamptz,
+  files_cleared_at timestamptz,
   unique (episode_id, version),
   check ((released_at is not null) = (state in ('released', 'approved', 'final')))
 );

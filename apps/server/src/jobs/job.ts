@@ -24,6 +24,7 @@ export interface Job<Data extends object = object> {
 
 export const EVERY_MINUTE = '* * * * *';
 export const EVERY_HOUR = '0 * * * *';
+export const EVERY_DAY = '0 0 * * *';
 
 /** Queues the job inside the transaction, so that it exists exactly when the change is committed. */
 export async function enqueue<Data extends object>(

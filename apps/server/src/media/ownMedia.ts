@@ -13,14 +13,24 @@ export function findOwnMedia(db: Database, actor: Actor, mediaId: string): Promi
     .executeTakeFirst();
 }
 
-/** Call this before a record points at media, so that nobody attaches a file that is not theirs. */
+/**
+ * Call this before a record points at media, so that nobody attaches a file that is not theirs. It also marks
+ * the file as used, under a lock, so that it cannot be let go while the record is being saved.
+ */
 export async function requireOwnUpload(
   { tx, actor }: WriteContext,
   mediaId: string,
   purpose: string,
   refId: string | null = null,
 ): Promise<void> {
-  const media = await findOwnMedia(tx, actor, mediaId);
+  const media = await tx
+    .updateTable('media')
+    .set({ unusedSince: null })
+    .where('id', '=', mediaId)
+    .where('ownerId', '=', actor.id)
+    .returningAll()
+    .executeTakeFirst();
+
   if (!media?.storedAt || media.purpose !== purpose || media.refId !== refId) throw refusal('upload_missing');
 }
 

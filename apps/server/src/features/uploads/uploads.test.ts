@@ -50,7 +50,7 @@ test('a slow upload is never cleared', async ({ company }) => {
   expect(await upload.offset()).toBe('30');
 });
 
-test('a finished upload is never cleared', async ({ company }) => {
+test('a finished upload does not count as abandoned', async ({ company }) => {
   const manager = await company.hire('management');
   const imageId = await manager.upload(STAMP_UPLOAD, undefined, await picture().jpeg().toBuffer());
 

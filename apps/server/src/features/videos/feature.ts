@@ -2,6 +2,7 @@ import * as requests from '@studio/domain/videos/editRequests';
 import * as endpoints from '@studio/domain/videos/endpoints';
 import type { Feature } from '../../feature.ts';
 import { route, writeRoute } from '../../http/route.ts';
+import { clearWithdrawnVideos } from './clearWithdrawnVideos.ts';
 import { editImagePurpose, editVoicePurpose } from './editRequests/attachments.ts';
 import { setEditRequestDone, withdrawEditRequest } from './editRequests/changeEditRequest.ts';
 import { listEditRequests } from './editRequests/listEditRequests.ts';
@@ -25,6 +26,6 @@ export const videos: Feature = {
     writeRoute(requests.setEditRequestDone, setEditRequestDone),
     writeRoute(requests.withdrawEditRequest, withdrawEditRequest),
   ],
-  jobs: [giveUpOnVideo, makeVideoPlayable, completeVideoLadder],
+  jobs: [giveUpOnVideo, makeVideoPlayable, completeVideoLadder, clearWithdrawnVideos],
   mediaPurposes: [videoPurpose, editImagePurpose, editVoicePurpose],
 };

@@ -7,7 +7,7 @@ import { announceEpisode } from '../episodes/access.ts';
 import { notify } from '../notifications/notify.ts';
 import { loginsOfClient } from '../people/directory.ts';
 import { changeVideo, lockVisibleVersion, moveVideoTo, type Version } from './access.ts';
-import { tickOffEveryRequest } from './editRequests/changeEditRequest.ts';
+import { detachFilesOfRequests, tickOffEveryRequest } from './editRequests/changeEditRequest.ts';
 import { publisherToWarn, videoNotice } from './notices.ts';
 import { refusal } from './refusals.ts';
 
@@ -44,6 +44,7 @@ export async function withdrawVideo(context: WriteContext, { videoId }: { videoI
   if (endedEditing(video)) throw refusal('video_ended_editing');
 
   await changeVideo(context, videoId, { withdrawnAt: context.now });
+  await detachFilesOfRequests(context.tx, { videoId });
 
   await recordAudit(context, 'video_withdrawn', episode.id, { version: video.version });
   await announceEpisode(context.tx, episode);
