@@ -7,7 +7,7 @@ import type { ClientRow } from '../clients/access.ts';
 import { announceMoney, lockMoneyOf } from '../contracts/access.ts';
 import { addCredit } from '../contracts/credits.ts';
 import { lineOf, moneyText, salespersonOrOperations, tellClient, tellStaff } from '../contracts/notices.ts';
-import { staffWithRole } from '../people/directory.ts';
+import { staffOrOperations } from '../people/directory.ts';
 import type { PaymentRow } from './access.ts';
 
 /** A hold that nobody captures lapses without a word from the gateway, and may still be reported as held. */
@@ -49,8 +49,11 @@ async function tellOf(
   };
 
   if (change !== 'payment_needs_review') await tellClient(context, client.id, notice);
-  if (change !== 'payment_failed') await tellStaff(context, await staffWithRole(tx, 'accounts'), notice);
-  if (change === 'payment_paid') await tellStaff(context, await salespersonOrOperations(tx, client), notice);
+  if (change === 'payment_failed') return;
+
+  const accounts = await staffOrOperations(tx, 'accounts');
+  const salesperson = change === 'payment_paid' ? await salespersonOrOperations(tx, client) : [];
+  await tellStaff(context, [...accounts, ...salesperson], notice);
 }
 
 export async function applyReport(context: ChangeContext, report: GatewayReport): Promise<void> {

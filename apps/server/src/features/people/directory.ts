@@ -22,10 +22,20 @@ export async function staffWithRole(db: Database, ...roles: StaffRole[]): Promis
   return staff.map((person) => person.id);
 }
 
-/** Whoever is told what operations should know: management, while nobody works in operations. */
-export async function operationsOrManagement(db: Database): Promise<string[]> {
-  const operations = await staffWithRole(db, 'operations');
-  return operations.length > 0 ? operations : staffWithRole(db, 'management');
+/** Whoever is told what a role should know: management, while nobody holds it. */
+export async function staffOrManagement(db: Database, role: StaffRole): Promise<string[]> {
+  const staff = await staffWithRole(db, role);
+  return staff.length > 0 ? staff : staffWithRole(db, 'management');
+}
+
+export function operationsOrManagement(db: Database): Promise<string[]> {
+  return staffOrManagement(db, 'operations');
+}
+
+/** For news that operations may read too, which falls to them while nobody holds any of these roles. */
+export async function staffOrOperations(db: Database, ...roles: StaffRole[]): Promise<string[]> {
+  const staff = await staffWithRole(db, ...roles);
+  return staff.length > 0 ? staff : operationsOrManagement(db);
 }
 
 export async function loginsOfClient(db: Database, clientId: string): Promise<string[]> {

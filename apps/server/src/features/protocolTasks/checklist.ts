@@ -5,7 +5,7 @@ import type { WriteContext } from '../../context.ts';
 import type { Tx } from '../../database/connect.ts';
 import { notFound } from '../../http/refusals.ts';
 import { notify } from '../notifications/notify.ts';
-import { staffWithRole } from '../people/directory.ts';
+import { staffOrManagement } from '../people/directory.ts';
 import { announceTask, lockVisibleTask, type TaskRow } from './access.ts';
 import { taskNotice } from './notices.ts';
 
@@ -39,7 +39,7 @@ export async function settleCompletion(context: WriteContext, task: TaskRow): Pr
   await tx.updateTable('protocolTasks').set({ completedAt }).where('id', '=', task.id).execute();
 
   if (completedAt && !task.completedAt) {
-    await notify(context, await staffWithRole(tx, 'hr'), taskNotice('protocol_task_done', task));
+    await notify(context, await staffOrManagement(tx, 'hr'), taskNotice('protocol_task_done', task));
   }
 }
 

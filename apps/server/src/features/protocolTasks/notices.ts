@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { inTransaction, type ChangeContext } from '../../context.ts';
 import { EVERY_MINUTE, type Job } from '../../jobs/job.ts';
 import { notify, type Notice } from '../notifications/notify.ts';
-import { staffWithRole } from '../people/directory.ts';
+import { staffOrManagement } from '../people/directory.ts';
 
 const TITLES: Record<ProtocolNoticeKind, Bilingual> = {
   protocol_task_assigned: { en: 'A protocol task for you', ar: 'مهمة بروتوكول لك' },
@@ -28,7 +28,7 @@ async function tellOfOverdueTasks(context: ChangeContext): Promise<void> {
     .whereRef('overdueToldFor', 'is distinct from', 'dueAt')
     .returning(['id', 'title', 'assigneeId'])
     .execute();
-  const hr = await staffWithRole(tx, 'hr');
+  const hr = await staffOrManagement(tx, 'hr');
 
   for (const task of overdue) {
     await notify(context, [task.assigneeId, ...hr], taskNotice('protocol_task_overdue', task));

@@ -12,7 +12,7 @@ import { addCredit } from '../contracts/credits.ts';
 import { nextDocumentNumber, requireLetterhead } from '../contracts/documents.ts';
 import { lineOf, moneyText, tellClient, tellStaff } from '../contracts/notices.ts';
 import { requireSalesRateOn } from '../dollarRates/rateOn.ts';
-import { staffWithRole } from '../people/directory.ts';
+import { staffOrOperations } from '../people/directory.ts';
 import { placeTakings, requireNoneStanding } from './checks.ts';
 
 interface Origin {
@@ -90,7 +90,7 @@ export async function issueReceipt(
   } as const;
   await recordAudit(context, 'receipt_issued', id, { number, purpose, ...paid, rate, replacesId });
   await tellClient(context, clientId, notice);
-  await tellStaff(context, await staffWithRole(tx, 'accounts'), notice);
+  await tellStaff(context, await staffOrOperations(tx, 'accounts'), notice);
   await announceMoney(tx, clientId);
   return { id };
 }

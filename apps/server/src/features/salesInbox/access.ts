@@ -5,7 +5,7 @@ import type { Tx } from '../../database/connect.ts';
 import type { DB } from '../../database/tables.ts';
 import { announce } from '../../live/announce.ts';
 import { lockConversation } from '../chat/access.ts';
-import { staffWithRole } from '../people/directory.ts';
+import { staffOrManagement } from '../people/directory.ts';
 import { findLead } from './readLeads.ts';
 
 /** Sales and management reach every lead. Its conversation's lock guards the lead and its waits too. */
@@ -26,8 +26,5 @@ export async function changeLead(tx: Tx, leadId: string, changes: Updateable<DB[
 
 /** Its owner, or else all of sales, or else management, since operations cannot read the sales inbox. */
 export async function whoAnswers(tx: Tx, { owner }: Lead): Promise<string[]> {
-  if (owner) return [owner.id];
-
-  const sales = await staffWithRole(tx, 'sales');
-  return sales.length > 0 ? sales : staffWithRole(tx, 'management');
+  return owner ? [owner.id] : staffOrManagement(tx, 'sales');
 }

@@ -13,7 +13,7 @@ import { requireOwnUpload } from '../../media/ownMedia.ts';
 import { followVisitor, unlistVisitor } from '../hospitality/arrivals.ts';
 import { notify } from '../notifications/notify.ts';
 import { retractNotices } from '../notifications/retractNotices.ts';
-import { staffWithRole } from '../people/directory.ts';
+import { staffOrOperations } from '../people/directory.ts';
 
 const refusal = defineRefusals({
   photo_required: {
@@ -53,7 +53,7 @@ export async function logVisitor(
   await followVisitor(context, visitor);
 
   await recordAudit(context, 'visitor_logged', id, { name, isCameraDenied });
-  await notify(context, await staffWithRole(tx, 'sales', 'pr'), {
+  await notify(context, await staffOrOperations(tx, 'sales', 'pr'), {
     kind: 'visitor',
     refId: id,
     title: { en: 'A visitor has arrived', ar: 'وصل زائر' },
@@ -116,6 +116,6 @@ export async function removeVisitor(
   await unlistVisitor(context, visitorId);
 
   await recordAudit(context, 'visitor_removed', visitorId, { name, at: inAt });
-  await retractNotices(tx, await staffWithRole(tx, 'sales', 'pr'), visitorId);
+  await retractNotices(tx, await staffOrOperations(tx, 'sales', 'pr'), visitorId);
   await announceVisitors(tx);
 }
