@@ -37,7 +37,7 @@ export function createQueryCache(storage: Storage, account: SavedAccount): Persi
     persistOptions: {
       persister: createAsyncStoragePersister({ storage, key: accountStorageKey(account.id, 'cache') }),
       maxAge: KEEP_FOR_MS,
-      buster: `${REPLY_FORMAT} ${account.role}`,
+      buster: `${REPLY_FORMAT} ${account.role} ${account.clientId}`,
       dehydrateOptions: { shouldDehydrateQuery: isWorthSaving },
     },
   };

@@ -24,6 +24,7 @@ const login = z.object({
   hasOwnPassword: z.boolean(),
   department: named.nullable(),
   client: named.nullable(),
+  isClientInTrash: z.boolean(),
 });
 export type Login = z.infer<typeof login>;
 
@@ -31,12 +32,24 @@ const issuedPassword = z.object({ id, username: z.string(), password: z.string()
 export type IssuedPassword = z.infer<typeof issuedPassword>;
 
 const oneLogin = z.object({ userId: id });
-const loginFields = {
-  name: shortText,
-  username: newUsername,
-  role,
-  departmentId: id.nullable().default(null),
-};
+
+/** What creating a login and changing one both take. */
+export const loginDetails = z
+  .object({
+    name: shortText,
+    username: newUsername,
+    role,
+    departmentId: id.nullable().default(null),
+    clientId: id.nullable().default(null),
+  })
+  .refine(
+    (details) => details.role !== 'client' || details.clientId !== null,
+    explained(
+      { en: 'Choose the client that this login belongs to.', ar: 'اختر العميل صاحب هذا الحساب.' },
+      'clientId',
+    ),
+  );
+export type LoginDetails = z.input<typeof loginDetails>;
 
 export const listStaff = endpoint({
   method: 'GET',
@@ -74,25 +87,17 @@ export const createLogin = endpoint({
   summary: 'Create a staff or client login, with a one-use password',
   roles: ['management'],
   topics: ['people'],
-  input: z
-    .object({ id, ...loginFields, clientId: id.nullable().default(null) })
-    .refine(
-      (input) => input.role !== 'client' || input.clientId !== null,
-      explained(
-        { en: 'Choose the client that this login belongs to.', ar: 'اختر العميل صاحب هذا الحساب.' },
-        'clientId',
-      ),
-    ),
+  input: loginDetails.safeExtend({ id }),
   output: issuedPassword,
 });
 
 export const updateLogin = endpoint({
   method: 'PUT',
   path: '/logins/:userId',
-  summary: "Change a login's name, username, role or department",
+  summary: "Change a login's name, username, role, department or client. Another client ends its sign-ins",
   roles: ['management'],
   topics: ['people', 'episodes'],
-  input: oneLogin.extend(loginFields),
+  input: loginDetails.safeExtend(oneLogin.shape),
   output: noOutput,
 });
 

@@ -22,7 +22,11 @@ function LoginFacts({ login }: { login: Login }): ReactElement {
   );
 }
 
-function AccessButtons({ login: { id: userId, name, role, active } }: { login: Login }): ReactElement {
+function AccessButtons({
+  login: { id: userId, name, role, active, isClientInTrash },
+}: {
+  login: Login;
+}): ReactElement {
   const t = useText();
   const navigation = useNavigation();
 
@@ -30,6 +34,7 @@ function AccessButtons({ login: { id: userId, name, role, active } }: { login: L
     return (
       <WriteButton
         label={t('reactivate')}
+        disabledBecause={isClientInTrash ? t('clientInTrash') : undefined}
         endpoint={setLoginActive}
         input={{ userId, active: true }}
         question={{

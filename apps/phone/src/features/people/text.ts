@@ -40,4 +40,12 @@ export const useText = defineText({
     ar: 'سلّمها الآن فلن تظهر مرة أخرى. تعمل حتى {{time}}، وعند الدخول يطلب التطبيق اختيار كلمة مرور خاصة.',
   },
   copy: { en: 'Copy the sign-in details', ar: 'نسخ بيانات الدخول' },
+  moveHint: {
+    en: 'Choosing another client signs this person out and clears their notifications.',
+    ar: 'اختيار عميل آخر يسجّل خروج صاحب الحساب ويمسح إشعاراته.',
+  },
+  clientInTrash: {
+    en: 'Its client is in the trash. Restore the client, or edit the login to choose another.',
+    ar: 'عميل هذا الحساب في سلة المحذوفات. استعده، أو عدّل الحساب واختر عميلاً آخر.',
+  },
 });

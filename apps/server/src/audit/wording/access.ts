@@ -1,6 +1,7 @@
 export const ACCESS_ACTIONS = {
   login_created: { en: 'Login created', ar: 'إنشاء حساب دخول' },
   login_changed: { en: 'Login changed', ar: 'تعديل حساب دخول' },
+  login_moved: { en: 'Login moved to another client', ar: 'نقل حساب دخول إلى عميل آخر' },
   login_deactivated: { en: 'Login deactivated', ar: 'إيقاف حساب دخول' },
   login_reactivated: { en: 'Login reactivated', ar: 'إعادة تفعيل حساب دخول' },
   password_issued: { en: 'One-use password issued', ar: 'إصدار كلمة مرور لمرة واحدة' },

@@ -15,3 +15,10 @@ export async function retractNotices(tx: Tx, userIds: string[], refId: string): 
 
   await announce(tx, { topic: 'notifications' }, { userIds });
 }
+
+export async function retractEveryNotice(tx: Tx, userId: string): Promise<void> {
+  const notices = tx.selectFrom('notifications').select('id').where('userId', '=', userId);
+
+  await tx.deleteFrom('pushes').where('notificationId', 'in', notices).execute();
+  await tx.deleteFrom('notifications').where('userId', '=', userId).execute();
+}

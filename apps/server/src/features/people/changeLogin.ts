@@ -10,6 +10,7 @@ import { notFound } from '../../http/refusals.ts';
 import { announce, disconnect } from '../../live/announce.ts';
 import { issuePassword } from '../auth/issuePassword.ts';
 import { endSignInsOf } from '../auth/signIns.ts';
+import { cutOffFromFormerClient, requireLiveClient } from './clientLogins.ts';
 import { refusal } from './refusals.ts';
 
 /** Locks every manager, so that two cannot remove each other at the same moment. */
@@ -38,15 +39,19 @@ export async function updateLogin(
 ): Promise<void> {
   const { tx } = context;
   const isClient = changes.role === 'client';
+  const clientId = isClient ? changes.clientId : null;
 
   if (changes.role !== 'management') await refuseIfLastManager(tx, userId);
   const before = await tx
     .selectFrom('users')
-    .select(['name', 'username', 'role', 'departmentId'])
+    .select(['name', 'username', 'role', 'departmentId', 'clientId'])
     .where('id', '=', userId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(notFound);
   if ((before.role === 'client') !== isClient) throw refusal('account_type_fixed');
+
+  const isMoving = clientId !== null && clientId !== before.clientId;
+  if (isMoving) await requireLiveClient(tx, clientId);
 
   await tx
     .updateTable('users')
@@ -54,10 +59,13 @@ export async function updateLogin(
       ...changes,
       searchText: foldForSearch(changes.name),
       departmentId: isClient ? null : changes.departmentId,
+      clientId,
     })
     .where('id', '=', userId)
     .execute()
     .catch(onViolation('username_taken', refusal('username_taken')));
+
+  if (isMoving) await cutOffFromFormerClient(context, userId);
 
   await recordAudit(context, 'login_changed', userId, { from: before, to: changes });
   await announceChange(tx, userId);
@@ -71,15 +79,16 @@ export async function setLoginActive(
   const { tx } = context;
   if (!active) await refuseIfLastManager(tx, userId);
 
-  await tx
+  const { clientId } = await tx
     .updateTable('users')
     .set((user) => ({
       active,
       deactivatedAt: active ? null : user.fn.coalesce('deactivatedAt', user.val(context.now)),
     }))
     .where('id', '=', userId)
-    .returning('id')
+    .returning('clientId')
     .executeTakeFirstOrThrow(notFound);
+  if (active && clientId) await requireLiveClient(tx, clientId);
   if (!active) await endSignInsOf(context, userId);
 
   await recordAudit(context, active ? 'login_reactivated' : 'login_deactivated', userId);

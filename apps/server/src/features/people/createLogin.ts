@@ -6,9 +6,9 @@ import { recordAudit } from '../../audit/recordAudit.ts';
 import type { ChangeContext, WriteContext } from '../../context.ts';
 import { onViolation } from '../../database/constraints.ts';
 import { isRetry } from '../../database/isRetry.ts';
-import { notFound } from '../../http/refusals.ts';
 import { announce } from '../../live/announce.ts';
 import { issuePassword } from '../auth/issuePassword.ts';
+import { requireLiveClient } from './clientLogins.ts';
 import { refusal } from './refusals.ts';
 
 export type NewLogin = InputOf<typeof endpoints.createLogin>;
@@ -19,14 +19,7 @@ export async function insertLogin(context: ChangeContext, input: NewLogin): Prom
   const clientId = role === 'client' ? input.clientId : null;
   const departmentId = role === 'client' ? null : input.departmentId;
 
-  if (clientId) {
-    await tx
-      .selectFrom('clients')
-      .select('id')
-      .where('id', '=', clientId)
-      .where('deletedAt', 'is', null)
-      .executeTakeFirstOrThrow(notFound);
-  }
+  if (clientId) await requireLiveClient(tx, clientId);
 
   await tx
     .insertInto('users')

@@ -21,6 +21,9 @@ function logins(db: Database): SelectQueryBuilder<DB, 'users', endpoints.Login> 
       sql<boolean>`password_expires_at is null`.as('hasOwnPassword'),
       namedBy('departments', 'users.departmentId').as('department'),
       namedBy('clients', 'users.clientId').as('client'),
+      sql<boolean>`exists (select from clients where id = users.client_id and deleted_at is not null)`.as(
+        'isClientInTrash',
+      ),
     ]);
 }
 
