@@ -1,12 +1,14 @@
 -- Months are text, such as 2027-01.
 create table salaries (
+  id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users,
   from_month text not null,
   amount bigint not null check (amount > 0),
   currency currency not null,
   commission_basis_points integer not null,
-  primary key (user_id, from_month)
+  deleted_at timestamptz
 );
+create unique index one_salary_from_month on salaries (user_id, from_month) where deleted_at is null;
 
 create type pay_adjustment_kind as enum ('bonus', 'deduction');
 

@@ -9,9 +9,15 @@ import { useAccount } from '../accounts/hooks.ts';
 import type { DatePickerProps } from '../device/DatePicker.tsx';
 import { useDevice } from '../device/device.ts';
 import { useFormat } from '../language/useFormat.ts';
+import { Button } from '../ui/index.ts';
 import { PickedField, type FieldProps } from './Field.tsx';
 
-interface DateFieldProps<Values extends FieldValues> extends FieldProps<Values> {
+interface ClearableProps<Values extends FieldValues> extends FieldProps<Values> {
+  /** Names a button that sets the value back to null, since a date picker cannot. */
+  clearLabel?: string;
+}
+
+interface DateFieldProps<Values extends FieldValues> extends ClearableProps<Values> {
   mode: DatePickerProps['mode'];
   show(value: string): string;
   valueFrom(picked: Instant): string;
@@ -23,6 +29,7 @@ function DateField<Values extends FieldValues>({
   mode,
   show,
   valueFrom,
+  clearLabel,
   ...labelling
 }: DateFieldProps<Values>): ReactElement {
   const account = useAccount();
@@ -48,6 +55,9 @@ function DateField<Values extends FieldValues>({
         error={fieldState.error?.message}
         onPress={open}
       />
+      {clearLabel && field.value ? (
+        <Button look="plain" label={clearLabel} onPress={() => field.onChange(null)} />
+      ) : null}
       {opensAt ? (
         <DatePicker
           title={labelling.label}
@@ -63,7 +73,7 @@ function DateField<Values extends FieldValues>({
 }
 
 /** Its value is an instant, on a whole minute. */
-export function DateTimeField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
+export function DateTimeField<Values extends FieldValues>(props: ClearableProps<Values>): ReactElement {
   return (
     <DateField
       {...props}
@@ -75,7 +85,7 @@ export function DateTimeField<Values extends FieldValues>(props: FieldProps<Valu
 }
 
 /** Its value is a day in the company's time zone. */
-export function DayField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
+export function DayField<Values extends FieldValues>(props: ClearableProps<Values>): ReactElement {
   const { timeZone } = useAccount();
 
   return (
@@ -89,7 +99,7 @@ export function DayField<Values extends FieldValues>(props: FieldProps<Values>):
 }
 
 /** Its value is a time of day on the company's clock. */
-export function TimeField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
+export function TimeField<Values extends FieldValues>(props: ClearableProps<Values>): ReactElement {
   const { timeZone } = useAccount();
 
   return (

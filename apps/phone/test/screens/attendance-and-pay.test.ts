@@ -127,14 +127,16 @@ test('accounts marks the issued payroll as paid', async () => {
   await phone.see('Paid 1');
 });
 
-test('accounts removes a salary that was entered for the wrong month', async () => {
+test('accounts deletes a salary that was entered for the wrong month', async () => {
   const phone = await phoneAtStudio('accounts');
 
   await phone.tap('Tasks');
   await phone.tap('Salaries');
   await phone.tap(/Rania Adel/);
   await phone.tap(/From January 2027/);
-  await phone.tap('Remove this salary');
+  await phone.tap('Delete this salary');
+  await phone.type(/^Reason/, 'Wrong month');
+  await phone.tap(/^Move to/);
 
   await phone.see('No salary');
 });

@@ -1,6 +1,17 @@
 import { z } from 'zod';
 import { endpoint } from '../api/endpoint.ts';
-import { day, id, instant, longText, month, named, noInput, noOutput, searchText } from '../api/fields.ts';
+import {
+  day,
+  derivedDay,
+  id,
+  instant,
+  longText,
+  month,
+  named,
+  noInput,
+  noOutput,
+  searchText,
+} from '../api/fields.ts';
 import { pageOf, pageRequest } from '../api/paging.ts';
 import { HR_ROLES, OVERSEER_ROLES } from '../employment/employment.ts';
 import { personMonth } from '../employment/endpoints.ts';
@@ -31,6 +42,7 @@ const attendanceDay = z.object({
   name: z.string(),
   day,
   status: dayStatus,
+  isDayOff: z.boolean(),
   checkedInAt: instant.nullable(),
   checkedOutAt: instant.nullable(),
   source: z.enum(['phone', 'exception', 'hr']).nullable(),
@@ -66,7 +78,12 @@ export const getMyShift = endpoint({
   input: noInput,
   output: attendanceDay
     .pick({ day: true, status: true, checkedInAt: true, checkedOutAt: true, lateMinutes: true })
-    .extend({ shiftStartsAt: instant, shiftEndsAt: instant })
+    .extend({
+      shiftStartsAt: instant,
+      shiftEndsAt: instant,
+      /** The exception for this shift that management has still to decide. */
+      waitingExceptionId: id.nullable(),
+    })
     .nullable(),
 });
 
@@ -97,7 +114,23 @@ export const getAttendanceMonth = endpoint({
   roles: STAFF_ROLES,
   topics: ROLL_TOPICS,
   input: personMonth,
-  output: z.object({ name: z.string(), totals, days: z.array(attendanceDay) }),
+  output: z.object({
+    name: z.string(),
+    totals,
+    days: z.array(attendanceDay),
+    /** The latest day whose shift is over. */
+    lastFinishedDay: derivedDay,
+  }),
+});
+
+export const findAttendanceDay = endpoint({
+  method: 'GET',
+  path: '/attendance/records/:refId',
+  summary: 'Find whose day a notification about attendance belongs to',
+  roles: STAFF_ROLES,
+  topics: [],
+  input: z.object({ refId: id }),
+  output: personDay,
 });
 
 export const getAttendanceToday = endpoint({

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { endpoint } from '../api/endpoint.ts';
 import { created, id, named, noOutput, searchText, shortText } from '../api/fields.ts';
 import { pageOf, pageRequest } from '../api/paging.ts';
-import { deletion } from '../trash/endpoints.ts';
+import { deletion, deletionCheck } from '../trash/endpoints.ts';
 import { phoneNumber } from './phoneNumber.ts';
 
 const READERS = ['client', 'operations', 'sales', 'accounts', 'management'] as const;
@@ -62,6 +62,16 @@ export const updateClient = endpoint({
   topics: ['clients', 'episodes'],
   input: oneClient.extend(clientFields),
   output: noOutput,
+});
+
+/** The one obstacle to deleting a client that never goes away. */
+export const HAS_MONEY_HISTORY = 'has_money_history';
+
+export const checkClientDeletion = deletionCheck({
+  path: '/clients/:id/deletion-check',
+  summary: 'Read what keeps a client from being deleted, if anything',
+  roles: WRITERS,
+  topics: ['clientMoney', 'episodes', 'designTasks', 'appointments', 'people'],
 });
 
 export const trashClient = endpoint({

@@ -6,6 +6,7 @@ import { pageOf, pageRequest } from '../api/paging.ts';
 import { STAGES } from '../episodes/stages.ts';
 import { mediaLink } from '../media/endpoints.ts';
 import { STAFF_ROLES } from '../people/roles.ts';
+import { deletionCheck } from '../trash/endpoints.ts';
 
 export const STAMP_UPLOAD = 'company_stamp';
 
@@ -93,6 +94,13 @@ export const renameDepartment = endpoint({
   topics: ['company', 'people'],
   input: z.object({ departmentId: id, name: shortText }),
   output: noOutput,
+});
+
+export const checkDepartmentRemoval = deletionCheck({
+  path: '/departments/:id/deletion-check',
+  summary: 'Read what keeps a department from being removed, if anything',
+  roles: ['management'],
+  topics: ['people', 'dollarRates', 'expenses'],
 });
 
 export const removeDepartment = endpoint({

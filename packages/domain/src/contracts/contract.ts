@@ -52,6 +52,8 @@ export const contract = contractSummary.extend({
   terms: z.string(),
   voidReason: z.string().nullable(),
   replacementId: id.nullable(),
+  /** Money was paid on it, or is being paid, so it can be voided only into a replacement. */
+  holdsMoney: z.boolean(),
 });
 export type Contract = z.infer<typeof contract>;
 

@@ -6,7 +6,7 @@ import { PAY_ROLES } from '../employment/employment.ts';
 import { personMonth } from '../employment/endpoints.ts';
 import { positiveMoney } from '../money/money.ts';
 import { STAFF_ROLES } from '../people/roles.ts';
-import { deletion } from '../trash/endpoints.ts';
+import { deletion, deletionCheck } from '../trash/endpoints.ts';
 import { adjustmentKind } from './lines.ts';
 
 const salary = z.object({
@@ -21,7 +21,7 @@ const salary = z.object({
     ),
 });
 
-const salaried = named.extend({ role: z.enum(STAFF_ROLES), salaries: z.array(salary) });
+const salaried = named.extend({ role: z.enum(STAFF_ROLES), salaries: z.array(salary.extend({ id })) });
 export type Salaried = z.infer<typeof salaried>;
 
 export const listSalaries = endpoint({
@@ -54,13 +54,20 @@ export const setSalary = endpoint({
   output: noOutput,
 });
 
-export const removeSalary = endpoint({
-  method: 'POST',
-  path: '/salaries/:userId/:fromMonth/remove',
-  summary: 'Remove the salary that starts in a month, so that the one before it carries on',
+export const checkSalaryDeletion = deletionCheck({
+  path: '/salaries/:id/deletion-check',
+  summary: 'Read what keeps a salary from being deleted, if anything',
   roles: PAY_ROLES,
   topics: ['payroll'],
-  input: z.object({ userId: id, fromMonth: month }),
+});
+
+export const trashSalary = endpoint({
+  method: 'POST',
+  path: '/salaries/:id/trash',
+  summary: 'Move a salary to the trash, so that the one before it carries on',
+  roles: PAY_ROLES,
+  topics: ['payroll', 'trash'],
+  input: deletion,
   output: noOutput,
 });
 

@@ -73,11 +73,11 @@ export const listRequests = endpoint({
 export const getRequest = endpoint({
   method: 'GET',
   path: '/requests/:requestId',
-  summary: 'Read one request',
+  summary: "Read one request, and whether its person's last day of work has passed",
   roles: STAFF_ROLES,
   topics: ['requests', 'payroll'],
   input: oneRequest,
-  output: staffRequest,
+  output: staffRequest.extend({ hasLeft: z.boolean() }),
 });
 
 export const decideRequest = endpoint({
@@ -87,6 +87,16 @@ export const decideRequest = endpoint({
   roles: ['management'],
   topics: ['requests', 'attendance'],
   input: oneRequest.extend({ verdict: verdict.extract(['approved', 'rejected']), note }),
+  output: noOutput,
+});
+
+export const reopenRequest = endpoint({
+  method: 'POST',
+  path: '/requests/:requestId/reopen',
+  summary: 'Take a rejection back, so that the request waits for a decision again',
+  roles: ['management'],
+  topics: ['requests'],
+  input: oneRequest,
   output: noOutput,
 });
 

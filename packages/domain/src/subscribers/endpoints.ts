@@ -29,6 +29,8 @@ const subscription = subscriber.extend({
   contracts: z.array(contractSummary),
   /** What money paid today would be converted at. */
   rate: dollarRate.nullable(),
+  /** False on a server without a card gateway. */
+  takesCards: z.boolean(),
 });
 export type Subscription = z.infer<typeof subscription>;
 

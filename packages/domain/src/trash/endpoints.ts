@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { endpoint } from '../api/endpoint.ts';
+import { endpoint, errorBody, type Endpoint } from '../api/endpoint.ts';
 import { id, instant, longText, noOutput } from '../api/fields.ts';
 import { pageOf, pageRequest } from '../api/paging.ts';
 
@@ -11,6 +11,17 @@ export const deletionReason = longText.min(MIN_REASON_LENGTH);
 /** The input of every endpoint that moves a record to the trash. */
 export const deletion = z.object({ id, reason: deletionReason });
 export type Deletion = z.infer<typeof deletion>;
+
+const oneRecord = z.object({ id });
+const obstacleToDeleting = z.object({ obstacle: errorBody.nullable() });
+export type DeletionCheck = Endpoint<typeof oneRecord, typeof obstacleToDeleting>;
+
+/** A read that gives the refusal that deleting a record would meet, so that a screen can say so first. */
+export function deletionCheck(
+  declaration: Pick<Endpoint, 'path' | 'summary' | 'roles' | 'topics'>,
+): DeletionCheck {
+  return { ...declaration, method: 'GET', input: oneRecord, output: obstacleToDeleting };
+}
 
 /** Accounts' bin holds the money records. Management's holds those and all the rest. */
 const bin = z.enum(KEEPERS);

@@ -6,7 +6,7 @@ import { HR_ROLES } from '../employment/employment.ts';
 import { STAFF_ROLES } from '../people/roles.ts';
 import { place } from '../places/place.ts';
 import { timeOfDay } from '../time/timeOfDay.ts';
-import { deletion } from '../trash/endpoints.ts';
+import { deletion, deletionCheck } from '../trash/endpoints.ts';
 
 const zone = z.object({
   id,
@@ -42,6 +42,13 @@ export const saveZone = endpoint({
     ),
   ),
   output: noOutput,
+});
+
+export const checkZoneDeletion = deletionCheck({
+  path: '/zones/:id/deletion-check',
+  summary: 'Read what keeps a zone from being deleted, if anything',
+  roles: HR_ROLES,
+  topics: ['company', 'attendance', 'people'],
 });
 
 export const trashZone = endpoint({

@@ -1,15 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import { bookAppointment } from '@studio/domain/appointments/endpoints';
+import { getSubscription } from '@studio/domain/subscribers/endpoints';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useAccount } from '../../accounts/hooks.ts';
+import { useRead } from '../../api/queries.ts';
 import { FormScreen, TextField, useNewId, useWriteForm } from '../../forms/index.ts';
 import { useStack } from '../../navigation/useStack.ts';
+import { Button, EmptyState, Screen } from '../../ui/index.ts';
 import { ClientField } from '../clients/ClientField.tsx';
+import { payLink } from '../payments/links.ts';
 import { bookLink } from './links.ts';
 import { StartField } from './StartField.tsx';
 import { useText } from './text.ts';
 
-export function BookScreen(): ReactElement {
+function BookingForm(): ReactElement {
   const t = useText();
   const stack = useStack();
   const { clientId } = useAccount();
@@ -39,5 +44,25 @@ export function BookScreen(): ReactElement {
       />
       <TextField control={control} name="note" kind="paragraph" optional label={t('note')} />
     </FormScreen>
+  );
+}
+
+/** The studio can book for a client whose subscription has ended, but the client cannot. */
+export function BookScreen(): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const { clientId } = useAccount();
+  const subscription = useRead(getSubscription, clientId ? { clientId } : null).data;
+  if (subscription?.status !== 'expired') return <BookingForm />;
+
+  return (
+    <Screen title={t(bookLink.label)}>
+      <EmptyState
+        icon={bookLink.icon}
+        title={t('subscriptionEnded')}
+        hint={t('renewToBook')}
+        action={<Button label={t('renew')} onPress={() => payLink.open(navigation)} />}
+      />
+    </Screen>
   );
 }

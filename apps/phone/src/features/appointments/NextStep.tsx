@@ -29,6 +29,7 @@ function OperationsStep({ appointment }: { appointment: Appointment }): ReactEle
             endpoint={approvePostponement}
             input={{ appointmentId, requestedStart }}
             label={t('approve')}
+            disabledBecause={requestedStart <= now ? t('newTimePassed') : undefined}
           />
         </Stack>
         <Stack grow>

@@ -81,4 +81,11 @@ export const useText = defineText({
   removeSlot: { en: 'Remove the last one', ar: 'احذف الأخير' },
   studioPlace: { en: "The studio's location", ar: 'موقع الاستوديو' },
   emptyHint: { en: 'Shoots are listed here once they are booked.', ar: 'تظهر مواعيد التصوير هنا بعد حجزها.' },
+  subscriptionEnded: { en: 'Your subscription has ended', ar: 'انتهى اشتراكك' },
+  renewToBook: {
+    en: 'Renew it to book, or ask the studio to book for you.',
+    ar: 'جدّده لتحجز، أو اطلب من الاستوديو أن يحجز لك.',
+  },
+  renew: { en: 'Renew the subscription', ar: 'تجديد الاشتراك' },
+  newTimePassed: { en: 'The new time has passed.', ar: 'مضى الوقت الجديد.' },
 });

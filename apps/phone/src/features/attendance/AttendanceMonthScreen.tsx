@@ -4,7 +4,7 @@ import { setEmployment, type PersonMonth } from '@studio/domain/employment/endpo
 import { yearOf } from '@studio/domain/time/spans';
 import UserRoundCog from 'lucide-react-native/icons/user-round-cog';
 import { useState, type ReactElement } from 'react';
-import { useAccount, useMayCall } from '../../accounts/hooks.ts';
+import { useAccount } from '../../accounts/hooks.ts';
 import { useRead } from '../../api/queries.ts';
 import {
   Card,
@@ -18,6 +18,7 @@ import {
   Screen,
   Stack,
 } from '../../ui/index.ts';
+import { useMayActOn } from '../employment/useMayActOn.ts';
 import { WhoseMonth, type MonthParams } from '../employment/WhoseMonth.tsx';
 import { LeaveBalanceCard } from '../requests/LeaveBalanceCard.tsx';
 import { CountTile } from './CountTile.tsx';
@@ -54,7 +55,7 @@ function AttendanceMonth({ userId, month: firstMonth }: PersonMonth): ReactEleme
   const t = useText();
   const navigation = useNavigation();
   const isMine = useAccount().id === userId;
-  const maySetEmployment = useMayCall(setEmployment);
+  const maySetEmployment = useMayActOn(userId, setEmployment);
   const [month, setMonth] = useState(firstMonth);
   const attendance = useRead(getAttendanceMonth, { userId, month });
 

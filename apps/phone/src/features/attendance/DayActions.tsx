@@ -51,7 +51,13 @@ function TimesSheet({ entry, title, onClose }: SheetProps): ReactElement {
   return (
     <FormSheet title={title} form={form} onClose={onClose}>
       <TimeField control={form.control} name="arrival" label={t('arrival')} />
-      <TimeField control={form.control} name="departure" optional label={t('departure')} />
+      <TimeField
+        control={form.control}
+        name="departure"
+        optional
+        label={t('departure')}
+        clearLabel={t('removeDeparture')}
+      />
       <TextField control={form.control} name="reason" label={t('reason')} />
     </FormSheet>
   );
@@ -86,11 +92,18 @@ function StepSheet({ step, ...sheet }: SheetProps & { step: Step }): ReactElemen
 }
 
 /** What HR can do about one person's day. */
-export function DayActions({ entry }: { entry: AttendanceDay }): ReactElement {
+export function DayActions({
+  entry,
+  isShiftOver,
+}: {
+  entry: AttendanceDay;
+  isShiftOver: boolean;
+}): ReactElement {
   const t = useText();
   const [step, setStep] = useState<Step>();
   const { userId, day, status, checkedInAt, extraMinutes, overtimeMinutes } = entry;
   const offersOvertime = extraMinutes > 0 && overtimeMinutes === null;
+  const mayBeAbsent = isShiftOver && !entry.isDayOff && ['present', 'late', 'missing'].includes(status);
 
   function buttonFor(offered: Step, look: 'secondary' | 'danger' = 'secondary'): ReactElement {
     return <Button look={look} label={t(offered)} onPress={() => setStep(offered)} />;
@@ -109,7 +122,7 @@ export function DayActions({ entry }: { entry: AttendanceDay }): ReactElement {
       {['excused', 'absent'].includes(status) && buttonFor('takeBack')}
       {buttonFor(checkedInAt ? 'correctTimes' : 'addCheckIn')}
       {buttonFor('setOvertime')}
-      {['present', 'late', 'missing'].includes(status) && buttonFor('confirmAbsence', 'danger')}
+      {mayBeAbsent && buttonFor('confirmAbsence', 'danger')}
       {step && <StepSheet step={step} entry={entry} title={t(step)} onClose={() => setStep(undefined)} />}
     </Stack>
   );

@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { getAttendanceToday, type AttendanceTotals } from '@studio/domain/attendance/endpoints';
+import {
+  getAttendanceToday,
+  listDaysToSettle,
+  type AttendanceTotals,
+} from '@studio/domain/attendance/endpoints';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
+import { useAccount } from '../../accounts/hooks.ts';
 import { useRead } from '../../api/queries.ts';
 import {
   Badge,
@@ -16,10 +21,11 @@ import {
   Text,
 } from '../../ui/index.ts';
 import { CountTile } from './CountTile.tsx';
-import { STATUS_TONES } from './DayRow.tsx';
+import { DayRow, STATUS_TONES } from './DayRow.tsx';
 import { overtimeLink, settleLink } from './links.ts';
 import { useText } from './text.ts';
 
+const MISSING_DAYS_SHOWN = 3;
 const COUNTED = ['present', 'late', 'missing', 'leave'] as const;
 const WAITING = [
   { matter: 'missing', title: 'missingDays', icon: UserX },
@@ -63,6 +69,22 @@ export function AttendanceTodayCard(): ReactElement {
   );
 }
 
+/** Leaves out this person's own, which someone else must settle. */
+function OldestMissingDays(): ReactElement | null {
+  const { id: myId } = useAccount();
+  const missing = useRead(listDaysToSettle, { matter: 'missing' }).data?.items ?? [];
+  const shown = missing.filter((entry) => entry.userId !== myId).slice(0, MISSING_DAYS_SHOWN);
+  if (shown.length === 0) return null;
+
+  return (
+    <RowGroup>
+      {shown.map((entry) => (
+        <DayRow key={entry.id} entry={entry} shows="both" />
+      ))}
+    </RowGroup>
+  );
+}
+
 export function ToSettleCard(): ReactElement | null {
   const t = useText();
   const navigation = useNavigation();
@@ -84,6 +106,7 @@ export function ToSettleCard(): ReactElement | null {
           />
         ))}
       </RowGroup>
+      {counts.missing > 0 && <OldestMissingDays />}
     </Section>
   );
 }

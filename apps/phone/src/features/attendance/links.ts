@@ -28,12 +28,12 @@ export const overtimeLink: Link = {
   open: (navigation) => navigation.navigate('Settle', { matter: 'overtime' }),
 };
 
-const openMonth: OpenRecord = (navigation, refId) => navigation.navigate('AttendanceMonth', { refId });
+const openDay: OpenRecord = (navigation, refId) => navigation.navigate('NotifiedDay', { refId });
 
 export const attendanceNoticeTargets: Record<AttendanceNoticeKind, OpenRecord> = {
-  late_warning: openMonth,
+  late_warning: openDay,
   late_deduction: (navigation, refId) => navigation.navigate('SalaryCard', { refId }),
-  absence: openMonth,
-  attendance_corrected: openMonth,
-  overtime: openMonth,
+  absence: openDay,
+  attendance_corrected: openDay,
+  overtime: openDay,
 };

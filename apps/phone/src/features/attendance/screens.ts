@@ -1,4 +1,4 @@
-import { AttendanceDayScreen } from './AttendanceDayScreen.tsx';
+import { AttendanceDayScreen, NotifiedDayScreen } from './AttendanceDayScreen.tsx';
 import { AttendanceMonthScreen } from './AttendanceMonthScreen.tsx';
 import { AttendanceScreen } from './AttendanceScreen.tsx';
 import { SettleScreen } from './SettleScreen.tsx';
@@ -7,5 +7,6 @@ export const attendanceScreens = {
   Attendance: AttendanceScreen,
   AttendanceDay: AttendanceDayScreen,
   AttendanceMonth: AttendanceMonthScreen,
+  NotifiedDay: NotifiedDayScreen,
   Settle: SettleScreen,
 };

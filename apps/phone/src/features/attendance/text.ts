@@ -33,7 +33,6 @@ export const useText = defineText({
     en: 'Your position is too rough. Allow precise location, move near a window and try again.',
     ar: 'موقعك غير دقيق. اسمح بالموقع الدقيق واقترب من نافذة ثم حاول مجدداً.',
   },
-  askException: { en: 'Ask for an exception', ar: 'طلب استثناء' },
 
   present: { en: 'On time', ar: 'في الموعد' },
   late: { en: 'Late', ar: 'متأخر' },
@@ -80,4 +79,6 @@ export const useText = defineText({
   minutesToPay: { en: 'Minutes to pay', ar: 'الدقائق المعتمدة' },
   minutesToPayHint: { en: '0 declines it.', ar: 'أدخل 0 للرفض.' },
   wholeMonth: { en: 'See the whole month', ar: 'عرض الشهر كاملاً' },
+  opensAt: { en: 'Check-in opens at {{time}}.', ar: 'يبدأ تسجيل الحضور عند {{time}}.' },
+  removeDeparture: { en: 'Remove the departure', ar: 'إزالة وقت الانصراف' },
 });

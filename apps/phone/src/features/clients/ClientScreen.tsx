@@ -1,5 +1,12 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { getClient, trashClient, updateClient, type Client } from '@studio/domain/clients/endpoints';
+import {
+  checkClientDeletion,
+  getClient,
+  HAS_MONEY_HISTORY,
+  trashClient,
+  updateClient,
+  type Client,
+} from '@studio/domain/clients/endpoints';
 import { formatPhoneNumber } from '@studio/domain/clients/phoneNumber';
 import { createEpisodes } from '@studio/domain/episodes/endpoints';
 import { listPlatformAccounts } from '@studio/domain/platformAccounts/endpoints';
@@ -20,6 +27,7 @@ import { receiptsOfClientLink } from '../receipts/links.ts';
 import { journeyOfClientLink } from '../reports/links.ts';
 import { SubscriptionDetails } from '../subscribers/SubscriptionDetails.tsx';
 import { TrashButton } from '../trash/TrashButton.tsx';
+import { useObstacle } from '../trash/useObstacle.ts';
 import { useText } from './text.ts';
 
 function ContactCard({ client: { phone, email, salesperson } }: { client: Client }): ReactElement {
@@ -40,6 +48,24 @@ function ContactCard({ client: { phone, email, salesperson } }: { client: Client
   );
 }
 
+function DeleteButton({ clientId }: { clientId: string }): ReactElement | null {
+  const t = useText();
+  const navigation = useNavigation();
+  const obstacle = useObstacle(checkClientDeletion, clientId);
+  if (obstacle === undefined || obstacle?.code === HAS_MONEY_HISTORY) return null;
+
+  return (
+    <TrashButton
+      endpoint={trashClient}
+      id={clientId}
+      label={t('deleteClient')}
+      consequence={t('deleteClientHint')}
+      disabledBecause={obstacle?.message}
+      onTrashed={navigation.goBack}
+    />
+  );
+}
+
 export function ClientScreen({ route }: StaticScreenProps<{ clientId: string }>): ReactElement {
   const t = useText();
   const navigation = useNavigation();
@@ -51,7 +77,6 @@ export function ClientScreen({ route }: StaticScreenProps<{ clientId: string }>)
 
   const { clientId } = route.params;
   const links = [
-    receiptsOfClientLink(clientId),
     ...(maySeeAccounts ? [platformAccountsLink(clientId)] : []),
     ...(maySeeJourney ? [journeyOfClientLink(clientId)] : []),
   ];
@@ -74,18 +99,12 @@ export function ClientScreen({ route }: StaticScreenProps<{ clientId: string }>)
         {(client) => (
           <>
             <SubscriptionDetails clientId={clientId} />
-            <LinkMenu links={links} />
+            <LinkMenu links={[receiptsOfClientLink(client), ...links]} />
             <ContactCard client={client} />
             <ClientChats clientId={clientId} />
             <NotesSection clientId={clientId} />
             {mayPlanEpisodes && <ClientEpisodes client={client} />}
-            <TrashButton
-              endpoint={trashClient}
-              id={clientId}
-              label={t('deleteClient')}
-              consequence={t('deleteClientHint')}
-              onTrashed={navigation.goBack}
-            />
+            <DeleteButton clientId={clientId} />
           </>
         )}
       </QueryView>

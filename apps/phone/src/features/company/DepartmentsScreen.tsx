@@ -1,5 +1,6 @@
 import type { Named } from '@studio/domain/api/fields';
 import {
+  checkDepartmentRemoval,
   createDepartment,
   listDepartments,
   removeDepartment,
@@ -10,6 +11,7 @@ import { useState, type ReactElement } from 'react';
 import { useList } from '../../api/queries.ts';
 import { FormSheet, TextField, useNewId, useWriteForm } from '../../forms/index.ts';
 import { Button, EmptyState, QueryList, Row, Screen, WriteButton } from '../../ui/index.ts';
+import { useObstacle } from '../trash/useObstacle.ts';
 import { departmentsLink } from './links.ts';
 import { useText } from './text.ts';
 
@@ -26,6 +28,7 @@ function NewDepartmentSheet({ onClose }: { onClose(): void }): ReactElement {
 
 function RenameSheet({ department, onClose }: { department: Named; onClose(): void }): ReactElement {
   const t = useText();
+  const obstacle = useObstacle(checkDepartmentRemoval, department.id);
   const form = useWriteForm(renameDepartment, {
     defaults: { departmentId: department.id, name: department.name },
     onSaved: onClose,
@@ -39,6 +42,7 @@ function RenameSheet({ department, onClose }: { department: Named; onClose(): vo
         endpoint={removeDepartment}
         input={{ departmentId: department.id }}
         label={t('removeDepartment')}
+        disabledBecause={obstacle?.message}
         question={{ title: t('removeDepartmentTitle') }}
         onDone={onClose}
       />

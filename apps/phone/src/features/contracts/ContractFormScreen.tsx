@@ -21,6 +21,7 @@ import { useFormat } from '../../language/useFormat.ts';
 import { useStack } from '../../navigation/useStack.ts';
 import { Button, Card, Inline, Stack, Text } from '../../ui/index.ts';
 import { ClientField } from '../clients/ClientField.tsx';
+import { LetterheadWarning } from '../papers/LetterheadWarning.tsx';
 import { SignatureField } from '../papers/SignatureField.tsx';
 import { newContractLink } from './links.ts';
 import { useText } from './text.ts';
@@ -92,6 +93,7 @@ export function ContractFormScreen({
 
   return (
     <FormScreen title={t(newContractLink.label)} form={form}>
+      <LetterheadWarning />
       {mistaken ? (
         <>
           <Card tone="warning">

@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { Contract } from '@studio/domain/contracts/contract';
+import type { Contract, ContractSummary } from '@studio/domain/contracts/contract';
 import { getContract, voidContract } from '@studio/domain/contracts/endpoints';
 import { contractPaper } from '@studio/domain/papers/contractPaper';
 import { getSubscription } from '@studio/domain/subscribers/endpoints';
@@ -12,23 +12,25 @@ import { Button, SheetButton } from '../../ui/index.ts';
 import { PaperScreen } from '../papers/PaperScreen.tsx';
 import { useText } from './text.ts';
 
-function VoidSheet({
-  contract: { id: contractId, clientId },
-  onClose,
-}: {
+interface VoidSheetProps {
   contract: Contract;
+  /** The client's other standing contracts. */
+  others: ContractSummary[];
   onClose(): void;
-}): ReactElement {
+}
+
+function VoidSheet({
+  contract: { id: contractId, holdsMoney },
+  others,
+  onClose,
+}: VoidSheetProps): ReactElement {
   const t = useText();
   const form = useWriteForm(voidContract, {
-    defaults: { contractId, reason: '', replacementId: null },
+    defaults: { contractId, reason: '', replacementId: holdsMoney ? others.at(-1)?.id : null },
     onSaved: onClose,
   });
 
-  const contracts = useRead(getSubscription, { clientId }).data?.contracts ?? [];
-  const others = contracts
-    .filter(({ id, voidedAt }) => id !== contractId && !voidedAt)
-    .map(({ id, number }) => ({ value: id, label: number }));
+  const replacements = others.map(({ id, number }) => ({ value: id, label: number }));
 
   return (
     <FormSheet title={t('voidContract')} form={form} submitLabel={t('voidContract')} onClose={onClose}>
@@ -44,10 +46,26 @@ function VoidSheet({
           control={form.control}
           name="replacementId"
           label={t('moveTo')}
-          choices={[...others, { value: null, label: t('noContract') }]}
+          choices={holdsMoney ? replacements : [...replacements, { value: null, label: t('noContract') }]}
         />
       )}
     </FormSheet>
+  );
+}
+
+function VoidButton({ contract }: { contract: Contract }): ReactElement | null {
+  const t = useText();
+  const contracts = useRead(getSubscription, { clientId: contract.clientId }).data?.contracts;
+  if (!contracts) return null;
+
+  const others = contracts.filter(({ id, voidedAt }) => id !== contract.id && !voidedAt);
+  return (
+    <SheetButton
+      look="danger"
+      label={t('voidContract')}
+      disabledBecause={contract.holdsMoney && others.length === 0 ? t('needsReplacement') : undefined}
+      renderSheet={(close) => <VoidSheet contract={contract} others={others} onClose={close} />}
+    />
   );
 }
 
@@ -74,11 +92,7 @@ function Corrections({ contract }: { contract: Contract }): ReactElement | null 
         label={t('replace')}
         onPress={() => stack.replace('ContractForm', { mistaken: contract })}
       />
-      <SheetButton
-        look="danger"
-        label={t('voidContract')}
-        renderSheet={(close) => <VoidSheet contract={contract} onClose={close} />}
-      />
+      <VoidButton contract={contract} />
     </>
   );
 }

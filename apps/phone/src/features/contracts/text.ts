@@ -52,4 +52,8 @@ export const useText = defineText({
     en: 'Promotion money is kept apart from this balance.',
     ar: 'مبالغ الترويج لا تدخل في هذا الحساب.',
   },
+  needsReplacement: {
+    en: 'Money was paid on it, so replace it with a corrected contract instead.',
+    ar: 'عليه مبالغ مدفوعة، فاستبدله بعقد مصحّح بدل إلغائه.',
+  },
 });

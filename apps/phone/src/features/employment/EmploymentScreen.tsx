@@ -4,10 +4,8 @@ import type { Named } from '@studio/domain/api/fields';
 import { getEmployment, setEmployment } from '@studio/domain/employment/endpoints';
 import { listZones } from '@studio/domain/zones/endpoints';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useRead } from '../../api/queries.ts';
 import { DayField, FormScreen, LoadedForm, PickerField, useWriteForm } from '../../forms/index.ts';
-import { Button } from '../../ui/index.ts';
 import { useText } from './text.ts';
 
 function EmploymentForm({
@@ -22,7 +20,6 @@ function EmploymentForm({
     onSaved: () => navigation.goBack(),
   });
   const { control } = form;
-  const hasLastDay = useWatch({ control, name: 'leftOn' }) !== null;
 
   return (
     <FormScreen title={person.name} form={form}>
@@ -36,14 +33,14 @@ function EmploymentForm({
         initial={zone}
       />
       <DayField control={control} name="joinedOn" label={t('joinedOn')} />
-      <DayField control={control} name="leftOn" optional label={t('leftOn')} hint={t('leftOnHint')} />
-      {hasLastDay && (
-        <Button
-          look="plain"
-          label={t('isStaying')}
-          onPress={() => form.setValue('leftOn', null, { shouldDirty: true })}
-        />
-      )}
+      <DayField
+        control={control}
+        name="leftOn"
+        optional
+        label={t('leftOn')}
+        hint={t('leftOnHint')}
+        clearLabel={t('isStaying')}
+      />
     </FormScreen>
   );
 }

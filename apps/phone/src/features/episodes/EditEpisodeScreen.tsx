@@ -19,7 +19,8 @@ export function EditEpisodeScreen({ route }: StaticScreenProps<{ episode: Episod
   const t = useText();
   const stack = useStack();
   const update = useCall(updateEpisode);
-  const { id, clientId, contractId, title, dueAt, stage, team, completedAt } = route.params.episode;
+  const { id, clientId, contractId, title, dueAt, stage, team, completedAt, promoState } =
+    route.params.episode;
 
   const form = useSavingForm({
     schema: updateEpisode.input,
@@ -60,7 +61,12 @@ export function EditEpisodeScreen({ route }: StaticScreenProps<{ episode: Episod
           />
         ))}
       </Section>
-      <TrashButton endpoint={trashEpisode} id={id} onTrashed={() => stack.pop(THE_FORM_AND_ITS_EPISODE)} />
+      <TrashButton
+        endpoint={trashEpisode}
+        id={id}
+        disabledBecause={promoState === 'running' ? t('stillPromoted') : undefined}
+        onTrashed={() => stack.pop(THE_FORM_AND_ITS_EPISODE)}
+      />
     </FormScreen>
   );
 }

@@ -41,4 +41,8 @@ export const useText = defineText({
     en: 'Episodes appear here once operations creates them.',
     ar: 'تظهر الحلقات هنا بعد أن ينشئها قسم العمليات.',
   },
+  stillPromoted: {
+    en: 'Its promotion is running. Stop it first.',
+    ar: 'ترويج الحلقة ما زال جارياً. أوقفه أولاً.',
+  },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { DecisionsWaiting } from '../requests/DecisionsWaiting.tsx';
+import { DecisionsWaiting } from '../requests/homeCards.tsx';
 import { SetUpChecklist } from '../setUp/SetUpChecklist.tsx';
 
 export function WaitingForManagement(): ReactElement {

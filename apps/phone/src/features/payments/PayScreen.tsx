@@ -99,17 +99,17 @@ export function PayScreen(): ReactElement {
   const t = useText();
   const query = useRead(getSubscription, { clientId: useClientId() });
 
+  function renderOffers(subscription: Subscription): ReactElement {
+    if (subscription.status === 'no_contract')
+      return <EmptyState icon={payLink.icon} hint={t('noContract')} />;
+    if (!subscription.takesCards || !subscription.rate)
+      return <EmptyState icon={payLink.icon} title={t('notSetUp')} hint={t('payInPerson')} />;
+    return <Offers subscription={subscription} />;
+  }
+
   return (
     <Screen title={t(payLink.label)}>
-      <QueryView query={query}>
-        {(subscription) =>
-          subscription.status === 'no_contract' ? (
-            <EmptyState icon={payLink.icon} hint={t('noContract')} />
-          ) : (
-            <Offers subscription={subscription} />
-          )
-        }
-      </QueryView>
+      <QueryView query={query}>{renderOffers}</QueryView>
     </Screen>
   );
 }

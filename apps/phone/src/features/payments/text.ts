@@ -45,4 +45,6 @@ export const useText = defineText({
     en: 'Card payments made in the app are listed here.',
     ar: 'تظهر هنا الدفعات التي تتم بالبطاقة من التطبيق.',
   },
+  notSetUp: { en: 'Card payment is not set up yet', ar: 'الدفع بالبطاقة غير مفعّل بعد' },
+  payInPerson: { en: 'Please pay the sales team in person.', ar: 'يرجى الدفع لدى قسم المبيعات.' },
 });

@@ -21,15 +21,14 @@ import {
   RowGroup,
   Screen,
   Section,
-  SheetButton,
   Stack,
   Text,
 } from '../../ui/index.ts';
 import { useMayActOn } from '../employment/useMayActOn.ts';
 import { WhoseMonth, type MonthParams } from '../employment/WhoseMonth.tsx';
 import { AccountsActions } from './AccountsActions.tsx';
+import { DisputeButton } from './DisputeButton.tsx';
 import { DisputeCard } from './DisputeCard.tsx';
-import { DisputeSheet } from './DisputeSheet.tsx';
 import { disputesLink, salaryCardLink } from './links.ts';
 import { PayLineRow } from './PayLineRow.tsx';
 import { PayslipBadges } from './PayslipBadges.tsx';
@@ -110,15 +109,7 @@ function SalaryCard({ userId, month: firstMonth }: PersonMonth): ReactElement {
             ))}
           </Section>
         )}
-        {isMine && (
-          <SheetButton
-            look="secondary"
-            label={t('dispute')}
-            renderSheet={(close) => (
-              <DisputeSheet month={month} lines={figures?.lines ?? []} onClose={close} />
-            )}
-          />
-        )}
+        {isMine && <DisputeButton month={month} lines={figures?.lines ?? []} disputes={disputes} />}
       </>
     );
   }

@@ -47,10 +47,10 @@ export const useText = defineText({
 
   noSalary: { en: 'No salary', ar: 'بلا راتب' },
   setSalary: { en: 'Set the salary', ar: 'تحديد الراتب' },
-  removeSalary: { en: 'Remove this salary', ar: 'إزالة هذا الراتب' },
-  removeSalaryHint: {
-    en: 'Remove it if it was entered for the wrong month. The salary before it, if any, then carries on.',
-    ar: 'أزله إن أُدخل لشهر خاطئ، فيستمر الراتب الذي قبله إن وُجد.',
+  deleteSalary: { en: 'Delete this salary', ar: 'حذف هذا الراتب' },
+  deleteSalaryHint: {
+    en: 'The salary before it, if any, then carries on.',
+    ar: 'يستمر بعدها الراتب السابق له، إن وُجد.',
   },
   managerSetsYours: { en: 'A manager sets your salary.', ar: 'راتبك يحدده أحد المديرين.' },
   monthlyBase: { en: 'Monthly base', ar: 'الراتب الشهري' },

@@ -1,5 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { InputOf } from '@studio/domain/api/endpoint';
+import type { Named } from '@studio/domain/api/fields';
 import { analysePriceFile, confirmPriceFile, type PriceAnalysis } from '@studio/domain/programs/endpoints';
 import { MAX_PRICE_FILE_BYTES, MAX_PRICE_FILE_MEGABYTES } from '@studio/domain/programs/prices';
 import { useMutation } from '@tanstack/react-query';
@@ -11,6 +12,7 @@ import { ApiError } from '../../api/http.ts';
 import { useDevice } from '../../device/device.ts';
 import { Button, EmptyState, ErrorText, Screen, Stack, useToast, WriteButton } from '../../ui/index.ts';
 import { Analysis } from './Analysis.tsx';
+import { ProgramPicker } from './ProgramPicker.tsx';
 import { useText } from './text.ts';
 
 interface AnalysedFile {
@@ -18,19 +20,22 @@ interface AnalysedFile {
   confirmation: InputOf<typeof confirmPriceFile>;
 }
 
-export function PriceFileScreen({ route }: StaticScreenProps<{ programId: string }>): ReactElement {
+export function PriceFileScreen({ route }: StaticScreenProps<{ program?: Named }>): ReactElement {
   const t = useText();
   const api = useApi();
   const toast = useToast();
   const navigation = useNavigation();
   const { pickDocument } = useDevice();
-  const [analysed, setAnalysed] = useState<AnalysedFile>();
+  const [program, setProgram] = useState(route.params.program);
+  const [lastAnalysed, setLastAnalysed] = useState<AnalysedFile>();
+  // An analysis compares the file with one program's prices, so it is of no use for another.
+  const analysed = lastAnalysed?.confirmation.programId === program?.id ? lastAnalysed : undefined;
 
-  async function chooseAndAnalyse(): Promise<void> {
+  async function chooseAndAnalyse(programId: string): Promise<void> {
     const picked = await pickDocument();
     if (!picked) return;
 
-    setAnalysed(undefined);
+    setLastAnalysed(undefined);
     if (picked.size > MAX_PRICE_FILE_BYTES) {
       throw new ApiError(413, {
         code: 'too_large',
@@ -38,8 +43,8 @@ export function PriceFileScreen({ route }: StaticScreenProps<{ programId: string
       });
     }
 
-    const request = { ...route.params, file: await picked.bytes() };
-    setAnalysed({
+    const request = { programId, file: await picked.bytes() };
+    setLastAnalysed({
       analysis: await api.call(analysePriceFile, request),
       confirmation: { ...request, id: randomUUID(), fileName: picked.name },
     });
@@ -68,13 +73,15 @@ export function PriceFileScreen({ route }: StaticScreenProps<{ programId: string
         look={mayConfirm ? 'plain' : 'primary'}
         label={t(analysed ? 'chooseAnother' : 'chooseFile')}
         isBusy={choosing.isPending}
-        onPress={choosing.mutate}
+        disabledBecause={program ? undefined : t('chooseProgram')}
+        onPress={() => program && choosing.mutate(program.id)}
       />
     </Stack>
   );
 
   return (
     <Screen title={t('priceFile')} canRefresh={false} footer={footer}>
+      <ProgramPicker chosen={program} onPick={setProgram} />
       {analysed ? (
         <Analysis
           key={analysed.confirmation.id}

@@ -67,7 +67,7 @@ export function ProgramScreen({ route: { params } }: StaticScreenProps<{ program
           <Button
             icon={Upload}
             label={t('upload')}
-            onPress={() => navigation.navigate('PriceFile', params)}
+            onPress={() => navigation.navigate('PriceFile', { program })}
           />
         )
       }

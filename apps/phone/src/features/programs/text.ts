@@ -66,4 +66,7 @@ export const useText = defineText({
   was: { en: 'was {{price}}', ar: 'كان {{price}}' },
   confirm: { en: 'Confirm these prices', ar: 'اعتماد هذه الأسعار' },
   confirmed: { en: 'Prices confirmed', ar: 'تم اعتماد الأسعار' },
+  program: { en: 'Program', ar: 'البرنامج' },
+  chooseProgram: { en: 'Choose the program first.', ar: 'اختر البرنامج أولاً.' },
+  addProgramFirst: { en: 'Add one first, under Programs.', ar: 'أضف برنامجاً أولاً من «البرامج».' },
 });

@@ -6,7 +6,7 @@ import { useRead } from '../../api/queries.ts';
 import { useFormat } from '../../language/useFormat.ts';
 import { CountBadge, IconTile, Inline, Row, RowGroup } from '../../ui/index.ts';
 import { Deadline } from '../episodes/Deadline.tsx';
-import { openProtocolTask, protocolTasksLink } from './links.ts';
+import { myProtocolTasksLink, openProtocolTask } from './links.ts';
 import { useText } from './text.ts';
 
 /** The most pressing of this person's open tasks. It shows nothing to someone who has none. */
@@ -25,12 +25,10 @@ export function MyProtocolTasks(): ReactElement | null {
     <RowGroup>
       <Row
         title={format.line(t('task'), first.title)}
-        leading={<IconTile icon={protocolTasksLink.icon} tone="warning" size={36} />}
+        leading={<IconTile icon={myProtocolTasksLink.icon} tone="warning" size={36} />}
         trailing={hasSeveral ? <CountBadge count={tasks.length} /> : undefined}
         onPress={() =>
-          hasSeveral
-            ? navigation.navigate('ProtocolTasks', { mine: true })
-            : openProtocolTask(navigation, first.id)
+          hasSeveral ? myProtocolTasksLink.open(navigation) : openProtocolTask(navigation, first.id)
         }
       >
         <Inline wrap>

@@ -8,6 +8,12 @@ export const protocolTasksLink: Link = {
   open: (navigation) => navigation.navigate('ProtocolTasks', {}),
 };
 
+export const myProtocolTasksLink: Link = {
+  label: { en: 'My protocol tasks', ar: 'مهام البروتوكول المسندة إليّ' },
+  icon: ListChecks,
+  open: (navigation) => navigation.navigate('ProtocolTasks', { mine: true }),
+};
+
 export const openProtocolTask: OpenRecord = (navigation, taskId) =>
   navigation.navigate('ProtocolTask', { taskId });
 

@@ -12,6 +12,7 @@ import { useRead } from '../../api/queries.ts';
 import { ChoiceField, FormScreen, PickerField, useNewId, useWriteForm } from '../../forms/index.ts';
 import { useStack } from '../../navigation/useStack.ts';
 import { ClientField } from '../clients/ClientField.tsx';
+import { LetterheadWarning } from '../papers/LetterheadWarning.tsx';
 import { SignatureField } from '../papers/SignatureField.tsx';
 import { AmountFields } from './AmountFields.tsx';
 import { newReceiptLink } from './links.ts';
@@ -38,6 +39,7 @@ export function ReceiptFormScreen({ route }: StaticScreenProps<{ client?: Named 
 
   return (
     <FormScreen title={t(newReceiptLink.label)} form={form} submitLabel={t('issue')}>
+      <LetterheadWarning />
       <ClientField control={control} name="clientId" initial={client} />
       <ChoiceField
         control={control}

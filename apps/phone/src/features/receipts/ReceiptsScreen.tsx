@@ -1,4 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { Named } from '@studio/domain/api/fields';
 import { PURPOSE_NAMES } from '@studio/domain/contracts/pricing';
 import { issueReceipt, listCredits, type Credit } from '@studio/domain/receipts/endpoints';
 import Plus from 'lucide-react-native/icons/plus';
@@ -42,32 +43,32 @@ function CreditRow({ credit, namesClient }: { credit: Credit; namesClient: boole
   );
 }
 
-export function ReceiptsScreen({ route }: StaticScreenProps<{ clientId?: string }>): ReactElement {
+export function ReceiptsScreen({ route }: StaticScreenProps<{ client?: Named }>): ReactElement {
   const t = useText();
   const common = useCommonText();
   const navigation = useNavigation();
   const mayIssue = useMayCall(issueReceipt);
   const isClient = useAccount().role === 'client';
   const [search, setSearch] = useState<string>();
-  const coversAllClients = !isClient && !route.params.clientId;
+  const { client } = route.params;
+  const coversAllClients = !isClient && !client;
 
   return (
     <Screen
       holdsList
       title={t((isClient ? myReceiptsLink : receiptsLink).label)}
       footer={
-        mayIssue &&
-        coversAllClients && (
+        mayIssue && (
           <Button
             icon={Plus}
             label={t(newReceiptLink.label)}
-            onPress={() => newReceiptLink.open(navigation)}
+            onPress={() => navigation.navigate('ReceiptForm', { client })}
           />
         )
       }
     >
       <QueryList
-        query={useList(listCredits, { ...route.params, search })}
+        query={useList(listCredits, { clientId: client?.id, search })}
         header={coversAllClients && <SearchBar placeholder={t('searchHint')} onSearch={setSearch} />}
         empty={
           <EmptyState

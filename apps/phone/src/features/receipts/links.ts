@@ -1,3 +1,4 @@
+import type { Named } from '@studio/domain/api/fields';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { Link } from '../../navigation/links.ts';
@@ -10,8 +11,8 @@ export const receiptsLink: Link = {
 
 export const myReceiptsLink: Link = { ...receiptsLink, label: { en: 'My receipts', ar: 'وصولاتي' } };
 
-export function receiptsOfClientLink(clientId: string): Link {
-  return { ...receiptsLink, open: (navigation) => navigation.navigate('Receipts', { clientId }) };
+export function receiptsOfClientLink(client: Named): Link {
+  return { ...receiptsLink, open: (navigation) => navigation.navigate('Receipts', { client }) };
 }
 
 export const newReceiptLink: Link = {

@@ -1,5 +1,12 @@
-import { cancelRequest, decideRequest, payOutAdvance } from '@studio/domain/requests/endpoints';
-import { GRANTED, type StaffRequest } from '@studio/domain/requests/request';
+import type { OutputOf } from '@studio/domain/api/endpoint';
+import {
+  cancelRequest,
+  decideRequest,
+  payOutAdvance,
+  reopenRequest,
+  type getRequest,
+} from '@studio/domain/requests/endpoints';
+import { GRANTED } from '@studio/domain/requests/request';
 import type { ReactElement } from 'react';
 import { FormSheet, TextField, useWriteForm } from '../../forms/index.ts';
 import { SheetButton, Stack, WriteButton } from '../../ui/index.ts';
@@ -36,10 +43,11 @@ function CancelSheet({ requestId, onClose }: SheetProps): ReactElement {
   );
 }
 
-export function RequestActions({ request }: { request: StaffRequest }): ReactElement {
+export function RequestActions({ request }: { request: OutputOf<typeof getRequest> }): ReactElement {
   const t = useText();
-  const { id: requestId, person, kind, verdict, paidOutOn, mayCancel } = request;
+  const { id: requestId, person, kind, verdict, paidOutOn, mayCancel, hasLeft } = request;
   const mayDecide = useMayActOn(person.id, decideRequest) && verdict === 'referred';
+  const mayReopen = useMayActOn(person.id, reopenRequest) && verdict === 'rejected';
   const mayPayOut =
     useMayActOn(person.id, payOutAdvance) && kind === 'advance' && GRANTED.includes(verdict) && !paidOutOn;
 
@@ -60,9 +68,19 @@ export function RequestActions({ request }: { request: StaffRequest }): ReactEle
           />
         </>
       )}
+      {mayReopen && (
+        <WriteButton
+          look="secondary"
+          label={t('reopen')}
+          endpoint={reopenRequest}
+          input={{ requestId }}
+          question={{ title: t('reopenQuestion'), message: t('reopenConsequence') }}
+        />
+      )}
       {mayPayOut && (
         <WriteButton
           label={t('payOut')}
+          disabledBecause={hasLeft ? t('hasLeft') : undefined}
           endpoint={payOutAdvance}
           input={{ requestId }}
           question={{ title: t('payOutQuestion'), message: t('payOutConsequence') }}

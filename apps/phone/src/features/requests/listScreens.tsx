@@ -7,6 +7,7 @@ import { useAccount } from '../../accounts/hooks.ts';
 import { useList } from '../../api/queries.ts';
 import type { Link } from '../../navigation/links.ts';
 import { Button, EmptyState, FilterChips, QueryList, Screen, Segmented, Stack } from '../../ui/index.ts';
+import { ExceptionButton } from './ExceptionButton.tsx';
 import { MyLeaveBalance } from './LeaveBalanceCard.tsx';
 import { advancesLink, assistantPanelLink, myRequestsLink, requestsLink } from './links.ts';
 import { RequestRow } from './RequestRow.tsx';
@@ -29,7 +30,12 @@ export function MyRequestsScreen(): ReactElement {
     <Screen holdsList title={t(myRequestsLink.label)} footer={footer}>
       <QueryList
         query={useList(listRequests, { userId: useAccount().id })}
-        header={<MyLeaveBalance />}
+        header={
+          <>
+            <MyLeaveBalance />
+            <ExceptionButton />
+          </>
+        }
         empty={<EmptyState icon={assistantPanelLink.icon} hint={t('emptyHint')} />}
         renderRow={(request) => <RequestRow request={request} isMine />}
       />

@@ -3,6 +3,7 @@ import { defineText } from '../../language/defineText.ts';
 export const useText = defineText({
   askLeave: { en: 'Ask for leave', ar: 'طلب إجازة' },
   askAdvance: { en: 'Ask for an advance', ar: 'طلب سلفة' },
+  askException: { en: 'Ask for an exception', ar: 'طلب استثناء' },
   send: { en: 'Send', ar: 'إرسال' },
   firstDay: { en: 'First day', ar: 'اليوم الأول' },
   lastDay: { en: 'Last day', ar: 'اليوم الأخير' },
@@ -56,4 +57,16 @@ export const useText = defineText({
   add: { en: 'Add', ar: 'إضافة' },
   remove: { en: 'Take away', ar: 'خصم' },
   days: { en: 'Days', ar: 'عدد الأيام' },
+  reopen: { en: 'Reopen the request', ar: 'إعادة فتح الطلب' },
+  reopenQuestion: { en: 'Take the rejection back?', ar: 'هل تريد التراجع عن الرفض؟' },
+  reopenConsequence: {
+    en: 'The request then waits for a decision again.',
+    ar: 'يعود الطلب بعدها إلى انتظار القرار.',
+  },
+  hasLeft: {
+    en: 'Their last day has passed, so there is no salary to recover it from.',
+    ar: 'مضى آخر يوم عمل له، فلا يوجد راتب تُستقطع منه.',
+  },
+  advancesToPayOut: { en: 'Advances to pay out', ar: 'سلف تنتظر الصرف' },
+  seeException: { en: 'See your waiting exception', ar: 'عرض طلب الاستثناء المعلّق' },
 });

@@ -47,7 +47,10 @@ export function TrashSheet({
 }
 
 /** Asks for the reason, then moves the record to the trash. Shows nothing to a role that may not. */
-export function TrashButton(props: TrashProps): ReactElement | null {
+export function TrashButton({
+  disabledBecause,
+  ...props
+}: TrashProps & { disabledBecause?: string }): ReactElement | null {
   const t = useText();
   const mayTrash = useMayCall(props.endpoint);
   if (!mayTrash) return null;
@@ -56,6 +59,7 @@ export function TrashButton(props: TrashProps): ReactElement | null {
     <SheetButton
       look="danger"
       icon={Trash}
+      disabledBecause={disabledBecause}
       label={props.label ?? t('delete')}
       renderSheet={(close) => <TrashSheet {...props} onClose={close} />}
     />

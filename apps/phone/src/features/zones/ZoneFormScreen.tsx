@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { saveZone, trashZone, type Zone } from '@studio/domain/zones/endpoints';
+import { checkZoneDeletion, saveZone, trashZone, type Zone } from '@studio/domain/zones/endpoints';
 import type { ReactElement } from 'react';
 import {
   FormScreen,
@@ -11,9 +11,17 @@ import {
   useWriteForm,
 } from '../../forms/index.ts';
 import { TrashButton } from '../trash/TrashButton.tsx';
+import { useObstacle } from '../trash/useObstacle.ts';
 import { useText } from './text.ts';
 
 const NEW_ZONE = { name: '', radiusM: 100, shiftStart: '09:00', shiftEnd: '17:00' };
+
+function DeleteButton({ zoneId, onTrashed }: { zoneId: string; onTrashed(): void }): ReactElement {
+  const obstacle = useObstacle(checkZoneDeletion, zoneId);
+  return (
+    <TrashButton endpoint={trashZone} id={zoneId} disabledBecause={obstacle?.message} onTrashed={onTrashed} />
+  );
+}
 
 export function ZoneFormScreen({ route }: StaticScreenProps<{ zone?: Zone }>): ReactElement {
   const t = useText();
@@ -30,7 +38,7 @@ export function ZoneFormScreen({ route }: StaticScreenProps<{ zone?: Zone }>): R
       <NumberField control={control} name="radiusM" label={t('radius')} hint={t('radiusHint')} />
       <TimeField control={control} name="shiftStart" label={t('shiftStart')} />
       <TimeField control={control} name="shiftEnd" label={t('shiftEnd')} hint={zone && t('shiftHint')} />
-      {zone && <TrashButton endpoint={trashZone} id={zone.id} onTrashed={close} />}
+      {zone && <DeleteButton zoneId={zone.id} onTrashed={close} />}
     </FormScreen>
   );
 }

@@ -9,6 +9,7 @@ import { disputesLink, payrollLink, salariesLink } from '../../features/payroll/
 import { PayrollTasksCard } from '../../features/payroll/PayrollTasksCard.tsx';
 import { receiptsLink } from '../../features/receipts/links.ts';
 import { reportLinks } from '../../features/reports/links.ts';
+import { AdvancesToPayOut } from '../../features/requests/homeCards.tsx';
 import { advancesLink, requestsLink } from '../../features/requests/links.ts';
 import { debtsLink, subscribersLink } from '../../features/subscribers/links.ts';
 import { IncomeCard } from '../../features/subscribers/moneyCards.tsx';
@@ -18,7 +19,7 @@ import type { Panel } from '../panel.ts';
 export const accountsPanel: Panel = {
   lead: IncomeCard,
   shortcuts: [expensesLink, receiptsLink, debtsLink, dollarRatesLink],
-  cards: [PayrollTasksCard, TotalExpensesCard, TodaysRates],
+  cards: [AdvancesToPayOut, PayrollTasksCard, TotalExpensesCard, TodaysRates],
   tasks: {
     menu: [
       {

@@ -12,6 +12,7 @@ import { OverdueEpisodes } from '../../features/episodes/homeCards.tsx';
 import { episodesLink, newEpisodeLink } from '../../features/episodes/links.ts';
 import { ProductionCard } from '../../features/episodes/ProductionCard.tsx';
 import { hospitalityLink } from '../../features/hospitality/links.ts';
+import { paymentsLink } from '../../features/payments/links.ts';
 import { programsLink } from '../../features/programs/links.ts';
 import { openQuestionsLink, questionTemplatesLink } from '../../features/quickQuestions/links.ts';
 import { receiptsLink } from '../../features/receipts/links.ts';
@@ -39,7 +40,7 @@ export const operationsPanel: Panel = {
       },
       {
         title: { en: 'Clients', ar: 'العملاء' },
-        links: [clientsLink, subscribersLink, receiptsLink, programsLink],
+        links: [clientsLink, subscribersLink, receiptsLink, paymentsLink, programsLink],
       },
       { title: { en: 'Messages', ar: 'الرسائل' }, links: [openQuestionsLink, questionTemplatesLink] },
       { title: { en: 'Front office', ar: 'الاستقبال' }, links: [visitorsLink, hospitalityLink] },

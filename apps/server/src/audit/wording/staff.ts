@@ -6,6 +6,7 @@ export const STAFF_ACTIONS = {
   request_made: { en: 'Request made', ar: 'تقديم طلب' },
   request_approved: { en: 'Request approved', ar: 'الموافقة على طلب' },
   request_rejected: { en: 'Request rejected', ar: 'رفض طلب' },
+  request_reopened: { en: 'Request reopened', ar: 'إعادة فتح طلب' },
   request_cancelled: { en: 'Request cancelled', ar: 'إلغاء طلب' },
   past_leave_entered: { en: 'Past leave entered', ar: 'إدخال إجازة سابقة' },
   leave_balance_adjusted: { en: 'Leave balance adjusted', ar: 'تعديل رصيد الإجازات' },

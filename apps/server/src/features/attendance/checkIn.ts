@@ -3,7 +3,7 @@ import type * as endpoints from '@studio/domain/attendance/endpoints';
 import { judgePosition, type Judgement } from '@studio/domain/attendance/judgePosition';
 import { cutToMinute, shiftAt, type Shift } from '@studio/domain/attendance/shifts';
 import type { Position } from '@studio/domain/places/place';
-import { addDays, addTime, dayPeriod, type Instant } from '@studio/domain/time/calendar';
+import { addDays, addTime, dayOf, dayPeriod, type Day, type Instant } from '@studio/domain/time/calendar';
 import type { RequestContext, WriteContext } from '../../context.ts';
 import type { Database } from '../../database/connect.ts';
 import { announceAbout } from '../employment/access.ts';
@@ -42,6 +42,16 @@ async function presentShift(
   return { ...shift, checkedInAt: null, checkedOutAt: null };
 }
 
+export async function lastFinishedDayOf(
+  { db, now, timeZone }: RequestContext,
+  employee: Employee,
+): Promise<Day> {
+  if (!employee.zoneId) return addDays(dayOf(now, timeZone), -1);
+
+  const { day, shiftEndsAt } = await presentShift(db, employee, now, timeZone);
+  return now < shiftEndsAt ? addDays(day, -1) : day;
+}
+
 export async function getMyShift({
   db,
   actor,
@@ -53,7 +63,21 @@ export async function getMyShift({
 
   const shift = await presentShift(db, employee, now, timeZone);
   const entry = await rollEntryOf(db, actor.id, shift.day);
-  return { ...shift, status: entry?.status ?? 'off', lateMinutes: entry?.lateMinutes ?? 0 };
+  const waitingException = await db
+    .selectFrom('requests')
+    .select('id')
+    .where('userId', '=', actor.id)
+    .where('kind', '=', 'zone_exception')
+    .where('firstDay', '=', shift.day)
+    .where('verdict', '=', 'referred')
+    .executeTakeFirst();
+
+  return {
+    ...shift,
+    status: entry?.status ?? 'off',
+    lateMinutes: entry?.lateMinutes ?? 0,
+    waitingExceptionId: waitingException?.id ?? null,
+  };
 }
 
 export async function checkIn(context: WriteContext, position: Position): Promise<Judgement> {

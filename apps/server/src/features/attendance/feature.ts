@@ -3,6 +3,7 @@ import type { Feature } from '../../feature.ts';
 import { route, writeRoute } from '../../http/route.ts';
 import { checkIn, checkOut, getMyShift } from './checkIn.ts';
 import {
+  findAttendanceDay,
   getAttendanceMonth,
   getAttendanceToday,
   listAttendanceOfDay,
@@ -15,6 +16,7 @@ export const attendance: Feature = {
   routes: [
     route(endpoints.getMyShift, getMyShift),
     route(endpoints.getAttendanceMonth, getAttendanceMonth),
+    route(endpoints.findAttendanceDay, findAttendanceDay),
     route(endpoints.getAttendanceToday, getAttendanceToday),
     route(endpoints.listAttendanceOfDay, listAttendanceOfDay),
     route(endpoints.listAttendanceTotals, listAttendanceTotals),

@@ -9,8 +9,10 @@ import { sql, type RawBuilder } from 'kysely';
 import type { RequestContext } from '../../context.ts';
 import { matchesSearch } from '../../database/expressions.ts';
 import { fetchPage } from '../../database/paging.ts';
+import { notFound } from '../../http/refusals.ts';
 import { requireOwnOrRole } from '../employment/access.ts';
 import { readEmployee } from '../employment/employees.ts';
+import { lastFinishedDayOf } from './checkIn.ts';
 import { roll, rollOn, TOTALS } from './roll.ts';
 
 /** Nobody is missing from a day that has not come. */
@@ -35,13 +37,29 @@ export async function getAttendanceMonth(
 ): Promise<OutputOf<typeof endpoints.getAttendanceMonth>> {
   const { db, actor } = context;
   requireOwnOrRole(actor, userId, OVERSEER_ROLES);
+  const employee = await readEmployee(db, userId);
   const days = db.selectFrom(roll(upToToday(context, monthSpan(month)))).where('userId', '=', userId);
 
   return {
-    name: (await readEmployee(db, userId)).name,
+    name: employee.name,
+    lastFinishedDay: await lastFinishedDayOf(context, employee),
     totals: await days.select(TOTALS).executeTakeFirstOrThrow(),
     days: await days.selectAll().orderBy('day', 'desc').execute(),
   };
+}
+
+export async function findAttendanceDay(
+  { db, actor }: RequestContext,
+  { refId }: { refId: string },
+): Promise<OutputOf<typeof endpoints.findAttendanceDay>> {
+  const record = await db
+    .selectFrom('attendance')
+    .select(['userId', 'day'])
+    .where('id', '=', refId)
+    .executeTakeFirstOrThrow(notFound);
+
+  requireOwnOrRole(actor, record.userId, OVERSEER_ROLES);
+  return record;
 }
 
 export async function getAttendanceToday({

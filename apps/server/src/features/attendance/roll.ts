@@ -8,7 +8,6 @@ import { employees } from '../employment/employees.ts';
 
 interface RollEntry extends AttendanceDay {
   searchText: string;
-  isDayOff: boolean;
 }
 
 /** One row for each day of the span on which a person was employed, whether or not they came. */

@@ -25,6 +25,7 @@ export const subjectName = sql<string | null>`coalesce(
   (select ${clientName} from notes where id = audit_log.ref_id),
   (select ${userName} from attendance where id = audit_log.ref_id),
   (select ${userName} from requests where id = audit_log.ref_id),
+  (select ${userName} from salaries where id = audit_log.ref_id),
   (select ${userName} from payslips where id = audit_log.ref_id),
   (select ${userName} from pay_adjustments where id = audit_log.ref_id),
   (select ${userName} from disputes where id = audit_log.ref_id),

@@ -1,9 +1,10 @@
+import { HAS_MONEY_HISTORY } from '@studio/domain/clients/endpoints';
 import { untranslated } from '@studio/domain/language/language';
 import type { Deletion } from '@studio/domain/trash/endpoints';
 import { sql } from 'kysely';
 import type { WriteContext } from '../../context.ts';
-import type { Tx } from '../../database/connect.ts';
-import { defineRefusals } from '../../http/refusals.ts';
+import type { Database, Tx } from '../../database/connect.ts';
+import { defineRefusals, type Refusal } from '../../http/refusals.ts';
 import { announce } from '../../live/announce.ts';
 import { lockMoneyOf } from '../contracts/access.ts';
 import { setLoginActive } from '../people/changeLogin.ts';
@@ -12,7 +13,7 @@ import { moveToTrash, type TrashKind } from '../trash/moveToTrash.ts';
 import { audienceOfClient, lockVisibleClient } from './access.ts';
 
 const refusal = defineRefusals({
-  has_money_history: {
+  [HAS_MONEY_HISTORY]: {
     en: 'A client who has had a contract, a receipt or a payment cannot be deleted.',
     ar: 'لا يمكن حذف عميل له عقد أو وصل أو دفعة.',
   },
@@ -39,11 +40,15 @@ export async function refuseIfClientInTrash(tx: Tx, clientId: string): Promise<v
   if (deletedAt) throw refusal('client_in_trash');
 }
 
-async function refuseIfInUse({ tx, now }: WriteContext, clientId: string): Promise<void> {
+export async function obstacleToDeletingClient(
+  db: Database,
+  { actor, now }: Pick<WriteContext, 'actor' | 'now'>,
+  clientId: string,
+): Promise<Refusal | undefined> {
   const theirs = sql`where client_id = ${clientId}`;
 
   // Every receipt and payment belongs to a contract, and a voided contract is history too.
-  const { hasContract, hasWork, hasAppointment } = await tx
+  const { hasContract, hasWork, hasAppointment } = await db
     .selectNoFrom([
       sql<boolean>`exists (select from contracts ${theirs})`.as('hasContract'),
       sql<boolean>`exists (select from episodes ${theirs} and deleted_at is null)
@@ -54,9 +59,11 @@ async function refuseIfInUse({ tx, now }: WriteContext, clientId: string): Promi
     ])
     .executeTakeFirstOrThrow();
 
-  if (hasContract) throw refusal('has_money_history');
-  if (hasWork) throw refusal('has_work');
-  if (hasAppointment) throw refusal('has_appointment');
+  if (hasContract) return refusal(HAS_MONEY_HISTORY);
+  if (actor.role !== 'management' && (await loginsOfClient(db, clientId)).length > 0)
+    return refusal('has_login');
+  if (hasWork) return refusal('has_work');
+  return hasAppointment ? refusal('has_appointment') : undefined;
 }
 
 /** The client's chats and sales thread go and come back with them. */
@@ -75,11 +82,15 @@ export const trashedClient: TrashKind = {
     const { tx } = context;
     await tx.updateTable('clients').set({ deletedAt: null }).where('id', '=', id).execute();
 
+    // A login may have been moved to another client meanwhile.
     const logins = await tx
-      .deleteFrom('trashedClientLogins')
-      .where('clientId', '=', id)
-      .returning('userId')
+      .selectFrom('trashedClientLogins')
+      .innerJoin('users', 'users.id', 'trashedClientLogins.userId')
+      .select('userId')
+      .where('trashedClientLogins.clientId', '=', id)
+      .where('users.clientId', '=', id)
       .execute();
+    await tx.deleteFrom('trashedClientLogins').where('clientId', '=', id).execute();
     for (const { userId } of logins) await setLoginActive(context, { userId, active: true });
 
     await announceClient(tx, id);
@@ -89,13 +100,12 @@ export const trashedClient: TrashKind = {
 export async function trashClient(context: WriteContext, deletion: Deletion): Promise<void> {
   const { tx, actor, now } = context;
   const { id: clientId, name } = await lockVisibleClient(tx, actor, deletion.id);
-  const logins = await loginsOfClient(tx, clientId);
 
-  await refuseIfInUse(context, clientId);
-  if (logins.length > 0 && actor.role !== 'management') throw refusal('has_login');
+  const obstacle = await obstacleToDeletingClient(tx, context, clientId);
+  if (obstacle) throw obstacle;
 
   await tx.updateTable('clients').set({ deletedAt: now }).where('id', '=', clientId).execute();
-  for (const userId of logins) {
+  for (const userId of await loginsOfClient(tx, clientId)) {
     await setLoginActive(context, { userId, active: false });
     await tx.insertInto('trashedClientLogins').values({ userId, clientId }).execute();
   }

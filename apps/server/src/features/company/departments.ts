@@ -6,11 +6,12 @@ import { STAFF_ROLES } from '@studio/domain/people/roles';
 import { sql } from 'kysely';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { RequestContext, WriteContext } from '../../context.ts';
+import type { Database } from '../../database/connect.ts';
 import { onViolation } from '../../database/constraints.ts';
 import { matchesSearch } from '../../database/expressions.ts';
 import { isRetry } from '../../database/isRetry.ts';
 import { fetchPage } from '../../database/paging.ts';
-import { defineRefusals, notFound } from '../../http/refusals.ts';
+import { defineRefusals, notFound, type Refusal } from '../../http/refusals.ts';
 import { announce } from '../../live/announce.ts';
 
 const refusal = defineRefusals({
@@ -77,19 +78,43 @@ export async function renameDepartment(
   await announce(context.tx, { topic: 'company' }, { roles: STAFF_ROLES });
 }
 
+export async function obstacleToRemovingDepartment(
+  db: Database,
+  departmentId: string,
+): Promise<Refusal | undefined> {
+  const its = sql`where department_id = ${departmentId}`;
+  const { hasStaff, isSales, hasRecords } = await db
+    .selectNoFrom([
+      sql<boolean>`exists (select from users ${its})`.as('hasStaff'),
+      sql<boolean>`exists (select from dollar_rate_settings where sales_department_id = ${departmentId})`.as(
+        'isSales',
+      ),
+      sql<boolean>`exists (select from dollar_rates ${its}) or exists (select from expenses ${its})`.as(
+        'hasRecords',
+      ),
+    ])
+    .executeTakeFirstOrThrow();
+
+  if (hasStaff) return refusal('department_has_staff');
+  if (isSales) return refusal('department_is_sales');
+  return hasRecords ? refusal('department_has_records') : undefined;
+}
+
 export async function removeDepartment(
   context: WriteContext,
   { departmentId }: { departmentId: string },
 ): Promise<void> {
   const { name } = await context.tx
-    .deleteFrom('departments')
+    .selectFrom('departments')
+    .select('name')
     .where('id', '=', departmentId)
-    .returning('name')
-    .executeTakeFirstOrThrow(notFound)
-    .catch(onViolation('users_department_id_fkey', refusal('department_has_staff')))
-    .catch(onViolation('dollar_rate_settings_sales_department_id_fkey', refusal('department_is_sales')))
-    .catch(onViolation('dollar_rates_department_id_fkey', refusal('department_has_records')))
-    .catch(onViolation('expenses_department_id_fkey', refusal('department_has_records')));
+    .forUpdate()
+    .executeTakeFirstOrThrow(notFound);
+
+  const obstacle = await obstacleToRemovingDepartment(context.tx, departmentId);
+  if (obstacle) throw obstacle;
+
+  await context.tx.deleteFrom('departments').where('id', '=', departmentId).execute();
 
   await recordAudit(context, 'department_removed', departmentId, { name });
   await announce(context.tx, { topic: 'company' }, { roles: STAFF_ROLES });

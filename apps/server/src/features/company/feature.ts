@@ -1,7 +1,14 @@
 import * as endpoints from '@studio/domain/company/endpoints';
 import type { Feature } from '../../feature.ts';
 import { route, writeRoute } from '../../http/route.ts';
-import { createDepartment, listDepartments, removeDepartment, renameDepartment } from './departments.ts';
+import { deletionCheckRoute } from '../trash/deletionCheckRoute.ts';
+import {
+  createDepartment,
+  listDepartments,
+  obstacleToRemovingDepartment,
+  removeDepartment,
+  renameDepartment,
+} from './departments.ts';
 import { getSettings, updateSettings } from './settings.ts';
 import { stampPurpose } from './stamp.ts';
 
@@ -10,6 +17,9 @@ export const company: Feature = {
     route(endpoints.getSettings, getSettings),
     writeRoute(endpoints.updateSettings, updateSettings),
     route(endpoints.listDepartments, listDepartments),
+    deletionCheckRoute(endpoints.checkDepartmentRemoval, ({ db }, id) =>
+      obstacleToRemovingDepartment(db, id),
+    ),
     writeRoute(endpoints.createDepartment, createDepartment),
     writeRoute(endpoints.renameDepartment, renameDepartment),
     writeRoute(endpoints.removeDepartment, removeDepartment),

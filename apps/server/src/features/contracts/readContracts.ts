@@ -7,6 +7,7 @@ import { notFound } from '../../http/refusals.ts';
 import { linkToMedia } from '../../media/links.ts';
 import { visibleContracts } from './access.ts';
 import { visibleCredits } from './credits.ts';
+import { holdsMoney } from './voidContract.ts';
 
 export async function getContract(
   context: RequestContext,
@@ -18,7 +19,11 @@ export async function getContract(
     .where('id', '=', contractId)
     .executeTakeFirstOrThrow(notFound);
 
-  return { ...contract, stamp: linkToMedia(context, contract.stampId) };
+  return {
+    ...contract,
+    stamp: linkToMedia(context, contract.stampId),
+    holdsMoney: await holdsMoney(context.db, contractId),
+  };
 }
 
 async function readStatement(

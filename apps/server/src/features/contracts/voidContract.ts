@@ -11,7 +11,7 @@ import { contractsOf } from './figures.ts';
 import { lineOf, tellClient } from './notices.ts';
 import { refusal } from './refusals.ts';
 
-async function holdsMoney(db: Database, contractId: string): Promise<boolean> {
+export async function holdsMoney(db: Database, contractId: string): Promise<boolean> {
   const credits = db
     .selectFrom('credits')
     .select('id')

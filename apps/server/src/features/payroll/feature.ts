@@ -2,6 +2,7 @@ import * as endpoints from '@studio/domain/payroll/endpoints';
 import * as salaryEndpoints from '@studio/domain/payroll/salaryEndpoints';
 import type { Feature } from '../../feature.ts';
 import { route, writeRoute } from '../../http/route.ts';
+import { deletionCheckRoute } from '../trash/deletionCheckRoute.ts';
 import { addAdjustment, trashAdjustment, trashedAdjustment } from './adjustments.ts';
 import { answerDispute, listDisputes, raiseDispute, withdrawDispute } from './disputes.ts';
 import { exportPayroll } from './exportPayroll.ts';
@@ -10,7 +11,8 @@ import { issuePayroll, reissuePayslip } from './issuePayroll.ts';
 import { markPaid } from './markPaid.ts';
 import { getPayroll, getPayrollTasks, listPayslips } from './readPayroll.ts';
 import { runPayroll } from './runPayroll.ts';
-import { listSalaries, readSalaries, removeSalary, setSalary } from './salaries.ts';
+import { listSalaries, readSalaries, setSalary } from './salaries.ts';
+import { obstacleToDeletingSalary, trashedSalary, trashSalary } from './trashSalary.ts';
 
 export const payroll: Feature = {
   routes: [
@@ -29,11 +31,12 @@ export const payroll: Feature = {
 
     route(salaryEndpoints.listSalaries, listSalaries),
     route(salaryEndpoints.getSalaries, ({ db }, { userId }) => readSalaries(db, userId)),
+    deletionCheckRoute(salaryEndpoints.checkSalaryDeletion, ({ db }, id) => obstacleToDeletingSalary(db, id)),
     writeRoute(salaryEndpoints.setSalary, setSalary),
-    writeRoute(salaryEndpoints.removeSalary, removeSalary),
+    writeRoute(salaryEndpoints.trashSalary, trashSalary),
     writeRoute(salaryEndpoints.addAdjustment, addAdjustment),
     writeRoute(salaryEndpoints.trashAdjustment, trashAdjustment),
   ],
   jobs: [runPayroll],
-  trashKinds: [trashedAdjustment],
+  trashKinds: [trashedAdjustment, trashedSalary],
 };

@@ -55,7 +55,12 @@ export async function loadFacts(db: Database, today: Day, people: Employee[]): P
   const termsOf = await termsOn(db, today);
 
   const salariesOf = await byPerson(
-    db.selectFrom('salaries').selectAll().where('userId', '=', anyOfThem).orderBy('fromMonth'),
+    db
+      .selectFrom('salaries')
+      .selectAll()
+      .where('userId', '=', anyOfThem)
+      .where('deletedAt', 'is', null)
+      .orderBy('fromMonth'),
   );
   const attendanceOf = await byPerson(
     db

@@ -9,7 +9,11 @@ export const refusal = defineRefusals({
   },
   salary_needed: {
     en: 'A month that was paid would be left without a salary in its currency. Correct this salary instead.',
-    ar: 'سيبقى شهر مصروف بلا راتب بعملته. صحّح هذا الراتب بدل إزالته.',
+    ar: 'سيبقى شهر مصروف بلا راتب بعملته. صحّح هذا الراتب بدل حذفه.',
+  },
+  salary_replaced: {
+    en: 'Another salary now starts in that month. Delete that one first.',
+    ar: 'يوجد راتب آخر يبدأ من ذلك الشهر. احذفه أولاً.',
   },
   month_not_reached: { en: 'This month has not begun.', ar: 'لم يبدأ هذا الشهر بعد.' },
   month_not_over: {

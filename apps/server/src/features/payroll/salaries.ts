@@ -1,7 +1,6 @@
 import type { InputOf } from '@studio/domain/api/endpoint';
 import type { Page } from '@studio/domain/api/paging';
 import type { Money } from '@studio/domain/money/money';
-import type { Salary } from '@studio/domain/payroll/facts';
 import { figures } from '@studio/domain/payroll/lines';
 import { salaryIn } from '@studio/domain/payroll/rules';
 import type * as endpoints from '@studio/domain/payroll/salaryEndpoints';
@@ -9,7 +8,7 @@ import type { Month } from '@studio/domain/time/calendar';
 import { sql } from 'kysely';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { RequestContext, WriteContext } from '../../context.ts';
-import type { Database, Tx } from '../../database/connect.ts';
+import type { Database } from '../../database/connect.ts';
 import { matchesSearch } from '../../database/expressions.ts';
 import { fetchPage } from '../../database/paging.ts';
 import { notFound } from '../../http/refusals.ts';
@@ -20,13 +19,14 @@ import { announcePay } from './announcePay.ts';
 import { refusal } from './refusals.ts';
 
 /** For a row of `employees`. */
-const salaryHistory = sql<Salary[]>`(
+const salaryHistory = sql<endpoints.Salaried['salaries']>`(
   select coalesce(json_agg(json_build_object(
+    'id', salaries.id,
     'fromMonth', from_month,
     'base', json_build_object('amount', amount, 'currency', currency),
     'commissionBasisPoints', commission_basis_points
   ) order by from_month), '[]')
-  from salaries where salaries.user_id = employees.id
+  from salaries where salaries.user_id = employees.id and deleted_at is null
 )`.as('salaries');
 
 export function readSalaries(db: Database, userId: string): Promise<endpoints.Salaried> {
@@ -56,9 +56,12 @@ export function listSalaries(
   return fetchPage(staff, input, ['searchText', 'id']);
 }
 
-async function keepsPaidCurrencies(tx: Tx, userId: string): Promise<boolean> {
-  const { salaries } = await readSalaries(tx, userId);
-  const paid = await tx
+/** Whether, with these salaries, each paid month would still have one in the currency that it was paid in. */
+export async function keepsPaidCurrencies(
+  db: Database,
+  { id: userId, salaries }: endpoints.Salaried,
+): Promise<boolean> {
+  const paid = await db
     .selectFrom('payslips')
     .select(['month', 'figures'])
     .where('userId', '=', userId)
@@ -85,30 +88,12 @@ export async function setSalary(
   await tx
     .insertInto('salaries')
     .values({ userId, fromMonth, ...pay })
-    .onConflict((conflict) => conflict.columns(['userId', 'fromMonth']).doUpdateSet(pay))
+    .onConflict((conflict) =>
+      conflict.columns(['userId', 'fromMonth']).where('deletedAt', 'is', null).doUpdateSet(pay),
+    )
     .execute();
-  if (!(await keepsPaidCurrencies(tx, userId))) throw refusal('currency_fixed');
+  if (!(await keepsPaidCurrencies(tx, await readSalaries(tx, userId)))) throw refusal('currency_fixed');
 
   await recordAudit(context, 'salary_set', userId, input);
-  await announcePay(tx, [userId]);
-}
-
-export async function removeSalary(
-  context: WriteContext,
-  { userId, fromMonth }: InputOf<typeof endpoints.removeSalary>,
-): Promise<void> {
-  const { tx } = context;
-  await lockPayroll(tx);
-  await lockEmployee(tx, userId);
-  await requireSomeoneElse(context, userId);
-
-  const { salaries } = await readSalaries(tx, userId);
-  const salary = salaries.find((entry) => entry.fromMonth === fromMonth);
-  if (!salary) return;
-
-  await tx.deleteFrom('salaries').where('userId', '=', userId).where('fromMonth', '=', fromMonth).execute();
-  if (!(await keepsPaidCurrencies(tx, userId))) throw refusal('salary_needed');
-
-  await recordAudit(context, 'salary_removed', userId, { userId, ...salary });
   await announcePay(tx, [userId]);
 }

@@ -5,6 +5,7 @@ import type { StaffRequest, Verdict } from '@studio/domain/requests/request';
 import { dayOf } from '@studio/domain/time/calendar';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
+import type { Tx } from '../../database/connect.ts';
 import { announceAbout, requireSomeoneElse } from '../employment/access.ts';
 import { tellAsAssistant } from '../employment/assistant.ts';
 import { lockEmployee, readEmployee } from '../employment/employees.ts';
@@ -13,6 +14,8 @@ import { actOnVerdict } from './actOnVerdict.ts';
 import { awaitsPayingOut } from './advances.ts';
 import { readRequest } from './readRequests.ts';
 import { refusal } from './refusals.ts';
+import { countExceptions } from './requestException.ts';
+import { requireFreeWorkingDays } from './requestLeave.ts';
 
 /** Reads it again under its person's lock, since it may have changed during the wait. */
 async function lockRequest(context: WriteContext, requestId: string): Promise<StaffRequest> {
@@ -50,6 +53,37 @@ export async function decideRequest(
   if (request.verdict !== 'referred') throw refusal('already_decided');
 
   await setVerdict(context, requestId, verdict, note);
+}
+
+/** A rejection frees the request's days, so the person may have asked for them again. */
+async function refuseIfAskedAgain(tx: Tx, request: StaffRequest): Promise<void> {
+  const { kind, person } = request;
+
+  if (kind === 'leave') await requireFreeWorkingDays(tx, person.id, request);
+  if (kind === 'zone_exception' && (await countExceptions(tx, person.id, request)) > 0)
+    throw refusal('exception_replaced');
+}
+
+export async function reopenRequest(
+  context: WriteContext,
+  { requestId }: { requestId: string },
+): Promise<void> {
+  const { tx } = context;
+  const request = await lockRequest(context, requestId);
+
+  await requireSomeoneElse(context, request.person.id);
+  if (request.verdict !== 'rejected') throw refusal('not_rejected');
+  await refuseIfAskedAgain(tx, request);
+
+  const reopened = await tx
+    .updateTable('requests')
+    .set({ verdict: 'referred', decidedById: null, decisionNote: null })
+    .where('id', '=', requestId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+  await recordAudit(context, 'request_reopened', requestId);
+  await actOnVerdict(context, reopened);
 }
 
 export async function cancelRequest(

@@ -1,7 +1,7 @@
-import type { InputOf } from '@studio/domain/api/endpoint';
+import type { InputOf, OutputOf } from '@studio/domain/api/endpoint';
 import type { Named } from '@studio/domain/api/fields';
 import type { Page } from '@studio/domain/api/paging';
-import { HR_ROLES, OVERSEER_ROLES, PAY_ROLES } from '@studio/domain/employment/employment';
+import { hasLeftBy, HR_ROLES, OVERSEER_ROLES, PAY_ROLES } from '@studio/domain/employment/employment';
 import type * as endpoints from '@studio/domain/requests/endpoints';
 import { GRANTED, type StaffRequest } from '@studio/domain/requests/request';
 import { dayOf } from '@studio/domain/time/calendar';
@@ -13,6 +13,7 @@ import { fetchPage, mapPage } from '../../database/paging.ts';
 import type { DB } from '../../database/tables.ts';
 import { notFound } from '../../http/refusals.ts';
 import { hasRole, isSoleManager } from '../employment/access.ts';
+import { readEmployee } from '../employment/employees.ts';
 import { awaitsPayingOut, recovered } from './advances.ts';
 
 type RequestRow = Selectable<DB['requests']> & { name: string; decidedBy: Named | null; recovered: number };
@@ -81,6 +82,17 @@ export async function readRequest(db: Database, reader: Reader, requestId: strin
     .where('requests.id', '=', requestId)
     .executeTakeFirstOrThrow(notFound);
   return toRequest(row, reader, await isSoleManager(db, reader.actor));
+}
+
+export async function getRequest(
+  context: RequestContext,
+  { requestId }: { requestId: string },
+): Promise<OutputOf<typeof endpoints.getRequest>> {
+  const { db, now, timeZone } = context;
+  const request = await readRequest(db, context, requestId);
+  const employee = await readEmployee(db, request.person.id);
+
+  return { ...request, hasLeft: hasLeftBy(employee, dayOf(now, timeZone)) };
 }
 
 export async function listRequests(

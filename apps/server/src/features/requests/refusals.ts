@@ -22,6 +22,14 @@ export const refusal = defineRefusals({
     ar: 'طلب استثناء اليوم لدى المدير التنفيذي بالفعل.',
   },
   already_decided: { en: 'This request has already been decided.', ar: 'سبق البتّ في هذا الطلب.' },
+  not_rejected: {
+    en: 'Only a rejected request can be reopened.',
+    ar: 'لا يُعاد فتح الطلب إلا إذا كان مرفوضاً.',
+  },
+  exception_replaced: {
+    en: 'Another exception already stands for that day.',
+    ar: 'يوجد طلب استثناء آخر قائم لذلك اليوم.',
+  },
   cannot_cancel: { en: 'You cannot cancel this request now.', ar: 'لا يمكنك إلغاء هذا الطلب الآن.' },
   has_left: {
     en: 'The last day of work has passed, so there is no salary to recover an advance from.',

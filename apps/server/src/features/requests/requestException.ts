@@ -14,7 +14,7 @@ import { readRequest } from './readRequests.ts';
 import { refusal } from './refusals.ts';
 import { submitRequest } from './submitRequest.ts';
 
-async function countExceptions(tx: Tx, userId: string, { firstDay, lastDay }: Span): Promise<number> {
+export async function countExceptions(tx: Tx, userId: string, { firstDay, lastDay }: Span): Promise<number> {
   const exceptions = await tx
     .selectFrom('requests')
     .select('id')

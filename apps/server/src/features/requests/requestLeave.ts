@@ -16,7 +16,7 @@ import { readRequest } from './readRequests.ts';
 import { refusal } from './refusals.ts';
 import { submitRequest } from './submitRequest.ts';
 
-async function requireFreeWorkingDays(tx: Tx, userId: string, span: Span): Promise<void> {
+export async function requireFreeWorkingDays(tx: Tx, userId: string, span: Span): Promise<void> {
   if ((await workingDaysIn(tx, span)).length === 0) throw refusal('no_working_days');
 
   const overlapping = await tx

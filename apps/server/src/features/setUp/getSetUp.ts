@@ -7,7 +7,7 @@ import { salesRateOn } from '../dollarRates/rateOn.ts';
 
 // A manager may be the owner, who draws no salary.
 const staff = sql`users where users.active and users.role not in ('client', 'management')`;
-const hasSalary = sql`exists (select from salaries where salaries.user_id = users.id)`;
+const hasSalary = sql`exists (select from salaries where salaries.user_id = users.id and deleted_at is null)`;
 
 export async function getSetUp({ db, now, timeZone }: RequestContext): Promise<{ missing: SetUpStep[] }> {
   const found = await db

@@ -98,5 +98,6 @@ export async function getSubscription(
     ...toSubscriber(row, today),
     contracts: await contractsOf(db, clientId),
     rate: await salesRateOn(db, today),
+    takesCards: context.services.paymentGateway !== undefined,
   };
 }

@@ -1,11 +1,13 @@
 import * as endpoints from '@studio/domain/zones/endpoints';
 import type { Feature } from '../../feature.ts';
 import { route, writeRoute } from '../../http/route.ts';
-import { listZones, saveZone, trashedZone, trashZone } from './zones.ts';
+import { deletionCheckRoute } from '../trash/deletionCheckRoute.ts';
+import { listZones, obstacleToDeletingZone, saveZone, trashedZone, trashZone } from './zones.ts';
 
 export const zones: Feature = {
   routes: [
     route(endpoints.listZones, listZones),
+    deletionCheckRoute(endpoints.checkZoneDeletion, ({ db }, id) => obstacleToDeletingZone(db, id)),
     writeRoute(endpoints.saveZone, saveZone),
     writeRoute(endpoints.trashZone, trashZone),
   ],

@@ -7,10 +7,10 @@ import type * as endpoints from '@studio/domain/zones/endpoints';
 import { sql } from 'kysely';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { RequestContext, WriteContext } from '../../context.ts';
-import type { Tx } from '../../database/connect.ts';
+import type { Database, Tx } from '../../database/connect.ts';
 import { matchesSearch } from '../../database/expressions.ts';
 import { fetchPage, mapPage } from '../../database/paging.ts';
-import { defineRefusals, notFound } from '../../http/refusals.ts';
+import { defineRefusals, notFound, type Refusal } from '../../http/refusals.ts';
 import { announce } from '../../live/announce.ts';
 import { employees } from '../employment/employees.ts';
 import { moveToTrash, type TrashKind } from '../trash/moveToTrash.ts';
@@ -83,19 +83,25 @@ export const trashedZone: TrashKind = {
   },
 };
 
+export async function obstacleToDeletingZone(db: Database, zoneId: string): Promise<Refusal | undefined> {
+  const worker = await db
+    .selectFrom(employees)
+    .innerJoin('users', 'users.id', 'employees.id')
+    .select('employees.name')
+    .where('zoneId', '=', zoneId)
+    .where('active', 'is', true)
+    .orderBy('employees.searchText')
+    .executeTakeFirst();
+
+  return worker && refusal('zone_in_use', { name: worker.name });
+}
+
 export async function trashZone(context: WriteContext, deletion: Deletion): Promise<void> {
   const { tx, now } = context;
   const { name } = await lockZone(tx, deletion.id);
 
-  const worker = await tx
-    .selectFrom(employees)
-    .innerJoin('users', 'users.id', 'employees.id')
-    .select('employees.name')
-    .where('zoneId', '=', deletion.id)
-    .where('active', 'is', true)
-    .orderBy('employees.searchText')
-    .executeTakeFirst();
-  if (worker) throw refusal('zone_in_use', { name: worker.name });
+  const obstacle = await obstacleToDeletingZone(tx, deletion.id);
+  if (obstacle) throw obstacle;
 
   await tx.updateTable('zones').set({ deletedAt: now }).where('id', '=', deletion.id).execute();
 

@@ -31,7 +31,7 @@ function BudgetSheet({ episode, onClose }: { episode: Episode; onClose(): void }
   return (
     <FormSheet title={t('setBudget')} form={form} onClose={onClose}>
       <PromotionMoneyCard clientId={episode.clientId} />
-      <MoneyField control={form.control} name="budget" label={t('budget')} />
+      <MoneyField control={form.control} name="budget" optional label={t('budget')} />
     </FormSheet>
   );
 }

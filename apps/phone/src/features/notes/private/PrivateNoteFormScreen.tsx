@@ -13,7 +13,6 @@ import {
   useNewId,
   useSavingForm,
 } from '../../../forms/index.ts';
-import { Button } from '../../../ui/index.ts';
 import { EpisodeField } from '../../episodes/EpisodeField.tsx';
 import { useText } from './text.ts';
 
@@ -33,7 +32,7 @@ export function PrivateNoteFormScreen({
     onSaved: navigation.goBack,
   });
   const { control } = form;
-  const [clientId, remindAt] = useWatch({ control, name: ['clientId', 'remindAt'] });
+  const clientId = useWatch({ control, name: 'clientId' });
 
   return (
     <FormScreen title={t('privateNote')} form={form}>
@@ -50,14 +49,13 @@ export function PrivateNoteFormScreen({
         </>
       )}
       <TextField control={control} name="text" kind="paragraph" label={t('note')} hint={t('onlyYou')} />
-      <DateTimeField control={control} name="remindAt" optional label={t('reminder')} />
-      {remindAt ? (
-        <Button
-          look="plain"
-          label={t('removeReminder')}
-          onPress={() => form.setValue('remindAt', null, { shouldDirty: true, shouldValidate: true })}
-        />
-      ) : null}
+      <DateTimeField
+        control={control}
+        name="remindAt"
+        optional
+        label={t('reminder')}
+        clearLabel={t('removeReminder')}
+      />
     </FormScreen>
   );
 }
