@@ -6,13 +6,19 @@ import { testDevice } from './device/testDevice.tsx';
 import { startNetwork } from './network.ts';
 import { startApp, type RunningApp } from './runningApps.tsx';
 
-type Name = string | RegExp;
+export type Name = string | RegExp;
 type Credentials = { username: string; password: string; role: string };
 
 const TAPPABLE = /^(button|tab|radio|checkbox|switch|link)$/;
+const LOOK_OFTEN = { interval: 10 };
 
-/** One phone with the real app on it, used by what a person can see and tap. It starts with the app closed. */
-export async function newPhone(company: Company) {
+export const inEnglish = (name: Name) => name;
+
+/**
+ * One phone with the real app on it, used by what a person can see and tap. It starts with the app closed.
+ * Tests name things in English, and `asShown` gives those names in the language of the phone's screens.
+ */
+export async function newPhone(company: Company, asShown = inEnglish) {
   const network = await startNetwork(company.url);
   const device = testDevice(network);
   let app: RunningApp | undefined;
@@ -45,18 +51,27 @@ export async function newPhone(company: Company) {
     },
 
     /** Fails unless the text comes into view. */
-    see: async (text: Name) => (await phone.screen.findAllByText(text).catch(missing(text)))[0],
+    async see(text: Name) {
+      const [first] = await phone.screen.findAllByText(asShown(text), {}, LOOK_OFTEN).catch(missing(text));
+      return first;
+    },
+
+    seeLabelled: (label: Name) =>
+      phone.screen.findByLabelText(asShown(label), {}, LOOK_OFTEN).catch(missing(label)),
+
+    seeHeading: (name: Name) =>
+      phone.screen.findByRole('heading', { name: asShown(name) }, LOOK_OFTEN).catch(missing(name)),
 
     /** Of several with that name it takes the last, which is the one on a sheet that is open. */
     async tap(name: Name) {
       const matches = await phone.screen
-        .findAllByRole(TAPPABLE, { name, disabled: false })
+        .findAllByRole(TAPPABLE, { name: asShown(name), disabled: false }, LOOK_OFTEN)
         .catch(missing(name));
       await fireEvent.press(matches.at(-1));
     },
 
     async type(label: Name, text: string) {
-      await fireEvent.changeText(await phone.screen.findByLabelText(label).catch(missing(label)), text);
+      await fireEvent.changeText(await phone.seeLabelled(label), text);
     },
 
     async choose(field: Name, option: Name) {
@@ -76,9 +91,9 @@ export async function newPhone(company: Company) {
     },
 
     async signIn({ username, password, role }: Credentials) {
-      await fireEvent.press(
-        await phone.screen.findByRole('radio', { name: role === 'client' ? 'Client' : 'Staff' }),
-      );
+      const accountType = asShown(role === 'client' ? 'Client' : 'Staff');
+
+      await fireEvent.press(await phone.screen.findByRole('radio', { name: accountType }, LOOK_OFTEN));
       await phone.type('Username', username);
       await phone.type('Password', password);
       await phone.tap('Sign in');

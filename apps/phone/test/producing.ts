@@ -5,7 +5,7 @@ import type { Phone } from './phone.tsx';
 import { putImageInGallery, uploadFromGallery } from './uploading.ts';
 
 export function seeStage(phone: Phone, stage: string) {
-  return phone.screen.findByRole('heading', { name: `${stage}, current stage` });
+  return phone.seeHeading(`${stage}, current stage`);
 }
 
 export async function createEpisode(phone: Phone, clientName: string, team: { role: Role; name: string }[]) {
@@ -81,5 +81,5 @@ export async function deliverResults(phone: Phone) {
   await phone.tap('Move on to results');
   await phone.tap('Confirm');
   await phone.tap('Add the results image');
-  await phone.screen.findByRole('heading', { name: 'Results, finished' });
+  await phone.seeHeading('Results, finished');
 }

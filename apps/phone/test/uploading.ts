@@ -21,7 +21,7 @@ export async function openEditorsPhone(company: Company) {
 export async function uploadFromGallery(phone: Phone, bytes: Uint8Array) {
   phone.device.videos.pick.mockResolvedValueOnce(phone.device.files.add(bytes));
 
-  await phone.tap(/^Upload (the video|a new version)$/);
+  await phone.tap(/^(Upload the video|Upload a new version)$/);
   await phone.tap('From the gallery');
 }
 

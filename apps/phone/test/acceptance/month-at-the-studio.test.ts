@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import * as clientMoney from '../month/clientMoney.ts';
 import { setTheCompanyUp } from '../month/dayOne.ts';
 import { openNewStudio } from '../month/newStudio.ts';
@@ -8,8 +9,10 @@ import { film, prepare, publishAndPromote } from '../producing.ts';
 // Some thirty sign-ins, with room for a busy machine.
 jest.setTimeout(600_000);
 
-test('a new studio runs its first month through the screens alone, and the figures add up', async () => {
-  const studio = await openNewStudio();
+const language = Platform.OS === 'android' ? 'ar' : 'en';
+
+test(`a new studio runs its first month through the screens alone, and the figures add up (${language})`, async () => {
+  const studio = await openNewStudio(language);
   const { turnOf, waitUntil } = studio;
 
   await setTheCompanyUp(studio);

@@ -56,7 +56,7 @@ export async function takeADepositInDollars({ turnOf }: NewStudio) {
     await signOn(phone, 'Client’s signature');
     await signOn(phone, 'Salesperson’s signature');
     await phone.tap('Issue the receipt');
-    await phone.screen.findByLabelText('Company stamp');
+    await phone.seeLabelled('Company stamp');
   });
 }
 

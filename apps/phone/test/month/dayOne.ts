@@ -15,7 +15,7 @@ async function nameTheCompany(phone: Phone) {
   await phone.tap(/Company name and stamp/);
   await phone.type('Company name', 'Sumer Studio');
   await phone.tap('Choose an image');
-  await phone.screen.findByLabelText('Stamp');
+  await phone.seeLabelled('Stamp');
   await phone.tap('Save');
 }
 
@@ -29,10 +29,10 @@ async function addTheZone(phone: Phone) {
   await phone.goBack();
 }
 
-async function setTheDollarRate(phone: Phone) {
+async function setTheDollarRate(phone: Phone, { language }: NewStudio) {
   await phone.tap(/The dollar rate for sales/);
   await phone.tap('Departments');
-  await addDepartment(phone, 'Sales');
+  await addDepartment(phone, ROLE_NAMES.sales[language]);
   await phone.see('Sales');
   await phone.goBack();
 
@@ -84,7 +84,7 @@ export async function setTheCompanyUp(studio: NewStudio) {
   await studio.turnOf('management', async (phone) => {
     await nameTheCompany(phone);
     await addTheZone(phone);
-    await setTheDollarRate(phone);
+    await setTheDollarRate(phone, studio);
     await hireEachRole(phone, studio);
     await setEachSalary(phone);
     await placeTheStudio(phone);

@@ -1,0 +1,36 @@
+/** What the month expects to read in Arabic where the app fills in a figure, a date or a count. */
+export const ARABIC_SENTENCES: Record<string, string> = {
+  '9:00 AM': '9:00 ص',
+  '9:00 AM to 5:00 PM · within 100 m': 'من 9:00 ص إلى 5:00 م · ضمن 100 متر',
+  'In at 8:00 AM': 'الحضور 8:00 ص',
+  '12 min late': 'تأخير 12 د',
+
+  'Tue 5 Jan': 'الثلاثاء 5 كانون الثاني',
+  'Late, Tue 5 Jan': 'تأخير الثلاثاء 5 كانون الثاني',
+  'From Sat 2 Jan': 'اعتباراً من السبت 2 كانون الثاني',
+  'From January 2027': 'من كانون الثاني 2027',
+  'Until Mon 1 Feb': 'لغاية الاثنين 1 شباط',
+  'Until Mon 1 Mar': 'لغاية الاثنين 1 آذار',
+
+  'Create the episode': 'إنشاء الحلقة',
+  'Created by': 'أُنشئت بواسطة',
+  'Preparation, current stage': 'الإعداد, المرحلة الحالية',
+  'Filming, current stage': 'التصوير, المرحلة الحالية',
+  'Editing, current stage': 'المونتاج, المرحلة الحالية',
+  'Results, finished': 'النتائج, منتهية',
+  '1 open edit request': 'طلب تعديل مفتوح',
+  '1 of 16': '1 من 16',
+
+  '12 to pay': '12 للصرف',
+  'Paid 12': 'تم الصرف 12',
+  '1 to answer': '1 للرد',
+  '460,000 IQD is still due': 'بقي 460,000 د.ع',
+  'Mark 7,507,400 IQD as paid': 'تأكيد صرف 7,507,400 د.ع',
+  '−600 IQD': '−600 د.ع',
+  '−100,000 IQD': '−100,000 د.ع',
+  '40,000 IQD': '40,000 د.ع',
+  '523,400 IQD': '523,400 د.ع',
+  '624,600 IQD': '624,600 د.ع',
+  '2,510,000 IQD': '2,510,000 د.ع',
+  '2,550,000 IQD': '2,550,000 د.ع',
+};
