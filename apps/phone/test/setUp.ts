@@ -7,6 +7,10 @@ Object.assign(globalThis, globalThis.outside.networking);
 // The preset's clock is a mock, which would keep a record of every time that React reads it.
 performance.now = Date.now;
 
+// Node has these and Hermes does not, so the app must work without them.
+for (const name of ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'])
+  Reflect.deleteProperty(Intl, name);
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // Replies and live events arrive when they arrive, as on a phone, and not inside act().

@@ -3,11 +3,19 @@ import { CameraView } from 'expo-camera';
 import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { defineText } from '../language/defineText.ts';
 import { Button } from '../ui/Button.tsx';
 import { ErrorText } from '../ui/states.tsx';
 import { radius } from '../ui/theme.ts';
 import type { LocalFile } from './files.ts';
 import { compress } from './photos.ts';
+
+const useText = defineText({
+  didNotStart: {
+    en: 'The camera did not start. Close any other app that is using it, and try again.',
+    ar: 'تعذّر تشغيل الكاميرا. أغلق أي تطبيق آخر يستخدمها وحاول مجدداً.',
+  },
+});
 
 /** The camera inside a screen, with its shutter. Mount it only once the camera is permitted. */
 export interface ViewfinderProps {
@@ -16,7 +24,12 @@ export interface ViewfinderProps {
 }
 
 export function Viewfinder({ shutterLabel, onPhoto }: ViewfinderProps): ReactElement {
+  const t = useText();
   const [camera, setCamera] = useState<CameraView | null>(null);
+  // On Android a picture that is asked for too early never comes, and never fails.
+  const [isReady, setIsReady] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
+  const isStarting = !isReady && !hasFailed;
 
   const shutter = useMutation({
     async mutationFn() {
@@ -27,9 +40,20 @@ export function Viewfinder({ shutterLabel, onPhoto }: ViewfinderProps): ReactEle
   return (
     <>
       <View style={{ aspectRatio: 1, borderRadius: radius.card, overflow: 'hidden' }}>
-        <CameraView ref={setCamera} style={{ flex: 1 }} />
+        <CameraView
+          ref={setCamera}
+          onCameraReady={() => setIsReady(true)}
+          onMountError={() => setHasFailed(true)}
+          style={{ flex: 1 }}
+        />
       </View>
-      <Button icon={Camera} label={shutterLabel} isBusy={shutter.isPending} onPress={shutter.mutate} />
+      <Button
+        icon={Camera}
+        label={shutterLabel}
+        isBusy={isStarting || shutter.isPending}
+        disabledBecause={hasFailed ? t('didNotStart') : undefined}
+        onPress={shutter.mutate}
+      />
       <ErrorText error={shutter.error} />
     </>
   );

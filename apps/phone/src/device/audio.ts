@@ -42,7 +42,8 @@ let isRecordingAllowed = false;
 /** On an iPhone, taking this away stops any recording that is under way. */
 function allowRecording(allowsRecording: boolean): Promise<void> {
   isRecordingAllowed = allowsRecording;
-  return setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
+  // By default a voice note would play over other apps' sound, and on Android through a phone call.
+  return setAudioModeAsync({ allowsRecording, playsInSilentMode: true, interruptionMode: 'doNotMix' });
 }
 
 export const audio: Audio = {
