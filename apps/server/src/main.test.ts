@@ -17,6 +17,8 @@ import { createLog } from './startup/createLog.ts';
 const MAIN = path.join(import.meta.dirname, 'main.ts');
 const WORKER = path.join(import.meta.dirname, 'worker.ts');
 const MANAGER = path.join(import.meta.dirname, 'manager.ts');
+// Each test starts Node afresh, and with this only the first has to compile the server.
+const NODE_COMPILE_CACHE = path.join(tmpdir(), 'node-compile-cache');
 
 async function productionSettings() {
   const DATABASE_URL = throwawayDatabaseUrl();
@@ -25,7 +27,14 @@ async function productionSettings() {
   const MEDIA_DIR = await mkdtemp(path.join(tmpdir(), 'studio-test-'));
   onTestFinished(() => rm(MEDIA_DIR, { recursive: true }));
 
-  return { PATH: process.env.PATH, DATABASE_URL, MEDIA_DIR, SECRET_KEY: crypto.randomUUID(), PORT: '0' };
+  return {
+    PATH: process.env.PATH,
+    NODE_COMPILE_CACHE,
+    DATABASE_URL,
+    MEDIA_DIR,
+    SECRET_KEY: crypto.randomUUID(),
+    PORT: '0',
+  };
 }
 
 function run(env: NodeJS.ProcessEnv, ...command: string[]) {
