@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import * as fs from 'node:fs/promises';
 import path from 'node:path';
-import { FileStore } from '@tus/file-store';
 import { StartupProblem } from '../startup/StartupProblem.ts';
+import { DiskUploads } from './DiskUploads.ts';
 import type { MediaStore } from './MediaStore.ts';
 
 /** Left free, because the database may be on the same disk. */
@@ -65,7 +65,7 @@ export async function openDiskMediaStore(folder: string): Promise<MediaStore> {
   });
 
   return {
-    uploads: new FileStore({ directory: uploadsFolder }),
+    uploads: new DiskUploads({ directory: uploadsFolder }),
 
     async hasRoomFor(bytes) {
       const disk = await fs.statfs(uploadsFolder);
