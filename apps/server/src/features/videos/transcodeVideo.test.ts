@@ -112,6 +112,17 @@ test('an ordinary export plays at full quality before anything is encoded', asyn
   expect(await video.sizes()).toEqual(['1280x720']);
 });
 
+test.for([
+  ['stereo AAC is copied', '-ac 2 -ar 48000', '48000'],
+  ['surround sound is encoded as stereo', '-ac 6 -ar 48000', '44100'],
+])("an export's %s", async ([, sound, sampleRate], { company }) => {
+  const video = await transcode(company, { encoding: `${H264} -g 10 ${sound}` });
+
+  const [, track] = await streamsOf(await video.file('180p.m4s'));
+
+  expect(track).toMatchObject({ codec_name: 'aac', channels: 2, sample_rate: sampleRate });
+});
+
 test('a copied rendition and an encoded one share their segments', async ({ company }) => {
   const video = await transcode(company, { size: '640x360', seconds: 6, encoding: `${H264} -g 13` });
   const lengthsIn = async (playlist: string) => (await video.text(playlist)).match(/(?<=EXTINF:)\d+\.\d/g);
