@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Runtime } from './context.ts';
 import { features } from './features/index.ts';
@@ -9,6 +8,7 @@ import { serveHealth } from './http/health.ts';
 import { serveOpenApi } from './http/openApi.ts';
 import { logRequests } from './http/requestLog.ts';
 import { serveRoutes, type Route } from './http/route.ts';
+import { sendSecurityHeaders } from './http/securityHeaders.ts';
 import { serveFileRoutes } from './http/serveFileRoutes.ts';
 import { serveLiveSockets } from './live/sockets.ts';
 import { finishUploadRoute } from './media/finishUpload.ts';
@@ -40,8 +40,7 @@ export async function createServer(runtime: Runtime, options: ServerOptions): Pr
     trustProxy: options.trustedProxies ?? false,
   });
 
-  // Media links carry their own authority, so a page on another origin may show them.
-  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  sendSecurityHeaders(app);
   answerErrors(app, runtime.log);
   logRequests(app, runtime.log);
   finishRequestsOnClose(app);

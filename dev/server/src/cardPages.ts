@@ -43,8 +43,6 @@ export function serveCardPages(
     const order = gateway.orders.get(paymentId);
     if (!order) return reply.callNotFound();
 
-    // The server's policy would send this page's links to https, which the dev server does not speak.
-    reply.raw.removeHeader('content-security-policy');
     if (!outcome) return reply.type('text/html').send(cardPage(order));
 
     gateway.finish(paymentId, outcome);

@@ -21,7 +21,12 @@ function preparing(client: pg.PoolClient): PostgresPoolClient {
   function query<Row>(cursor: PostgresCursor<Row>): PostgresCursor<Row>;
   function query(text: string | PostgresCursor<unknown>, values: readonly unknown[] = []): unknown {
     if (typeof text !== 'string') throw new Error('Cursors are not supported. Page the query instead.');
-    return client.query({ name: nameFor(text, values.length), text, values: [...values] });
+    const statement = { name: nameFor(text, values.length), text, values: [...values] };
+
+    // With pg's own promise every result lives on until V8's next full collection, and the heap doubles under load.
+    return new Promise((resolve, reject) => {
+      client.query(statement, (error, result) => (error ? reject(error) : resolve(result)));
+    });
   }
 
   return { query, release: (destroy) => client.release(destroy) };

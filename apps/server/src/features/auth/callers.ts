@@ -1,6 +1,7 @@
 import type { Instant } from '@studio/domain/time/calendar';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../context.ts';
+import { batched } from '../../database/batched.ts';
 import { compileOnce, type Given } from '../../database/compileOnce.ts';
 import type { Database } from '../../database/connect.ts';
 import type { DB } from '../../database/tables.ts';
@@ -29,24 +30,31 @@ function activeCallers(db: Database): SelectQueryBuilder<DB, 'signIns' | 'users'
     .where('users.active', 'is', true);
 }
 
-const callersWithToken = compileOnce((db, given: Given<{ accessHash: string; now: Instant }>) =>
+const findTokenHolders = compileOnce((db, given: Given<{ accessHashes: readonly string[] }>) =>
   activeCallers(db)
     .innerJoin('tokens', 'tokens.signInId', 'signIns.id')
-    .where('tokens.accessHash', '=', given('accessHash'))
-    .where(
-      sql<Instant>`tokens.issued_at + make_interval(mins => ${ACCESS_TOKEN_MINUTES})`,
-      '>',
-      given('now'),
-    ),
+    .innerJoin(sql`unnest(${given('accessHashes')}::text[])`.as('shown'), (join) =>
+      join.on('tokens.accessHash', '=', sql.ref('shown')),
+    )
+    .select([
+      'tokens.accessHash',
+      sql<Instant>`tokens.issued_at + make_interval(mins => ${ACCESS_TOKEN_MINUTES})`.as('expiresAt'),
+    ]),
 );
+
+const holderOfToken = batched(async (db, accessHashes: readonly string[]) => {
+  const holders = await findTokenHolders(db, { accessHashes });
+  const byHash = new Map(holders.map((holder) => [holder.accessHash, holder]));
+  return accessHashes.map((accessHash) => byHash.get(accessHash));
+});
 
 export async function callerWithToken(
   db: Database,
   accessToken: string,
   now: Instant,
 ): Promise<Caller | undefined> {
-  const [caller] = await callersWithToken(db, { accessHash: hashToken(accessToken), now });
-  return caller;
+  const holder = await holderOfToken(db, hashToken(accessToken));
+  return holder && holder.expiresAt > now ? holder : undefined;
 }
 
 export function callerWithSignIn(db: Database, signInId: string): Promise<Caller | undefined> {
