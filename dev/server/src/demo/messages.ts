@@ -11,7 +11,7 @@ import { chatImage, chatVoice } from '@studio/server/features/chat/attachments';
 import { createGroup } from '@studio/server/features/chat/groups';
 import { markConversationRead } from '@studio/server/features/chat/markConversationRead';
 import { openConversation } from '@studio/server/features/chat/openConversation';
-import { sendMessage } from '@studio/server/features/chat/sendMessage';
+import { sendMessages } from '@studio/server/features/chat/sendMessages';
 import { askQuestion } from '@studio/server/features/quickQuestions/askQuestion';
 import { withScratchFolder } from '@studio/server/media/scratchFolder';
 import type { Demo } from './demo.ts';
@@ -39,9 +39,9 @@ export async function readAndSend(
   conversationId: string,
   content: Content,
 ): Promise<void> {
-  const message = { id: randomUUID(), conversationId, type: 'text' as const, body: '', ...content };
-  const { position } = await sendMessage(context, message, afterMessage);
-  await markConversationRead(context, { conversationId, position });
+  const input = { id: randomUUID(), conversationId, type: 'text' as const, body: '', ...content };
+  const sent = await sendMessages(context.tx, conversationId, [{ sender: context, input }], afterMessage);
+  for (const { position } of sent) await markConversationRead(context, { conversationId, position });
 }
 
 async function converse(

@@ -115,13 +115,17 @@ export async function lockConversation(tx: Tx, conversationId: string): Promise<
   return conversation;
 }
 
+export function requireReader({ readers }: LockedConversation, actor: Actor): void {
+  if (!readers.some((reader) => reader.id === actor.id)) throw notFound();
+}
+
 export async function lockVisibleConversation(
   tx: Tx,
   actor: Actor,
   conversationId: string,
 ): Promise<LockedConversation> {
   const conversation = await lockConversation(tx, conversationId);
-  if (!conversation.readers.some((reader) => reader.id === actor.id)) throw notFound();
+  requireReader(conversation, actor);
   return conversation;
 }
 

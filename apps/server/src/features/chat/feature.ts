@@ -1,5 +1,6 @@
 import * as endpoints from '@studio/domain/chat/endpoints';
 import * as messages from '@studio/domain/chat/messageEndpoints';
+import { sharingTransactions } from '../../database/sharingTransactions.ts';
 import type { Feature } from '../../feature.ts';
 import { route, writeRoute } from '../../http/route.ts';
 import { chatImage, chatVoice } from './attachments.ts';
@@ -10,9 +11,13 @@ import { openConversation } from './openConversation.ts';
 import { listOnlineConversations } from './presence.ts';
 import { countUnreadConversations, getConversation, listConversations } from './readConversations.ts';
 import { listMessages } from './readMessages.ts';
-import { sendMessage, type AfterMessage } from './sendMessage.ts';
+import { sendMessages, type AfterMessage, type Sending } from './sendMessages.ts';
 
 export function chat(afterMessage: AfterMessage): Feature {
+  const send = sharingTransactions((tx, conversationId, sendings: Sending[]) =>
+    sendMessages(tx, conversationId, sendings, afterMessage),
+  );
+
   return {
     routes: [
       route(endpoints.listConversations, listConversations),
@@ -24,7 +29,9 @@ export function chat(afterMessage: AfterMessage): Feature {
       writeRoute(endpoints.updateGroup, updateGroup),
       writeRoute(endpoints.leaveGroup, leaveGroup),
       route(messages.listMessages, listMessages),
-      writeRoute(messages.sendMessage, (context, input) => sendMessage(context, input, afterMessage)),
+      route(messages.sendMessage, ({ db, ...sender }, input) =>
+        send(db, input.conversationId, { sender, input }),
+      ),
       writeRoute(messages.editMessage, editMessage),
       writeRoute(messages.deleteMessage, deleteMessage),
       writeRoute(messages.markConversationRead, markConversationRead),

@@ -16,6 +16,9 @@ const ANSWERED_BY: Partial<Record<ConversationKind, Role>> = {
   preparation: 'preparer',
 };
 
+/** Who is told of a message in these is settled by their own features, after the message. */
+const TOLD_ELSEWHERE: ConversationKind[] = ['question', 'sales'];
+
 export function notifyOfMessage(
   context: ChangeContext,
   people: string[],
@@ -58,6 +61,8 @@ export async function tellRecipients(
   conversation: LockedConversation,
   message: MessageRow,
 ): Promise<void> {
+  if (TOLD_ELSEWHERE.includes(conversation.kind)) return;
+
   const involved = conversation.readers.filter((reader) => reader.isMember || reader.role === 'client');
   const recipients = [...idsOf(involved), ...(await whoAnswers(context, conversation))];
 

@@ -14,8 +14,7 @@ type NewMessage = Omit<
   'conversationId' | 'position' | 'revision' | 'createdAt' | 'editedAt' | 'deletedAt'
 >;
 
-interface Addition extends NewMessage, Pick<MessageRow, 'conversationId' | 'position' | 'createdAt'> {
-  previousPosition: number;
+interface Addition extends NewMessage, Pick<MessageRow, 'conversationId' | 'createdAt'> {
   announcement: string[];
 }
 
@@ -26,16 +25,17 @@ function changeIn({ id }: LockedConversation): LiveEvent {
 // A message that was queued offline must not mark as read what its sender has not seen yet.
 const add = compileOnce(
   (_tx, given: Given<Addition>) => sql<MessageRow>`
-    with added as (
+    with so_far as (select revision, last_position from conversations where id = ${given('conversationId')}),
+    added as (
       insert into messages (
         id, conversation_id, position, revision, created_at, sender_id, outside_sender, type, body, quote,
         media_id, voice_seconds, email_state, original_id
-      ) values (
-        ${given('id')}, ${given('conversationId')}, ${given('position')}, ${given('position')},
+      )
+      select ${given('id')}, ${given('conversationId')}, revision + 1, revision + 1,
         ${given('createdAt')}, ${given('senderId')}, ${given('outsideSender')},
         ${given('type')}, ${given('body')}, ${given('quote')},
         ${given('mediaId')}, ${given('voiceSeconds')}, ${given('emailState')}, ${given('originalId')}
-      )
+      from so_far
       on conflict (id) do nothing returning *
     ),
     moved_on as (
@@ -48,7 +48,8 @@ const add = compileOnce(
       on conflict (conversation_id, user_id) do update set
         is_member = true,
         read_position = case participants.read_position
-          when ${given('previousPosition')} then ${given('position')} else participants.read_position
+          when (select last_position from so_far) then (select position from added)
+          else participants.read_position
         end
     )
     select added.*, ${broadcasting(given('announcement'))} from added
@@ -57,7 +58,7 @@ const add = compileOnce(
 
 /**
  * Adds and announces the message, moves its conversation on and makes its sender a member, in one statement.
- * Gives undefined, and changes nothing, when the id is taken. Lock the conversation afresh for each message.
+ * Gives undefined, and changes nothing, when the id is taken.
  */
 export async function addMessage(
   { tx, now }: ChangeContext,
@@ -67,8 +68,6 @@ export async function addMessage(
   const [added] = await add(tx, {
     ...message,
     conversationId: conversation.id,
-    position: conversation.revision + 1,
-    previousPosition: conversation.lastPosition,
     createdAt: now,
     announcement: announcementOf(changeIn(conversation), { userIds: idsOf(conversation.readers) }),
   });
