@@ -23,4 +23,4 @@ create table videos (
   unique (episode_id, version),
   check ((released_at is not null) = (state in ('released', 'approved', 'final')))
 );
-create index on videos (uploaded_at);
+create index on videos (uploaded_at) include (editor_id, episode_id) where withdrawn_at is null;

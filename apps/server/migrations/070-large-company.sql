@@ -17,6 +17,7 @@ create index on design_tasks (due_at, id);
 create index on appointments (starts_at, id) where status in ('booked', 'custom_requested');
 create index on clients (id) where deleted_at is not null;
 create index on credits (position) where deleted_at is not null;
+create index on episodes (id) where deleted_at is not null;
 create index on design_tasks (due_at, id) where status in ('todo', 'returned');
 create index on users (search_text, id) where role <> 'client';
 
@@ -27,3 +28,4 @@ create index on conversations (client_id, kind);
 drop index attendance_day_idx;
 create index on attendance (day, user_id);
 create index on requests (user_id, last_day, first_day) where kind = 'leave';
+create index on attendance (day) where checked_out_at > shift_ends_at and overtime_minutes is null;

@@ -1,6 +1,6 @@
 import type { Named } from '@studio/domain/api/fields';
 import { foldForSearch } from '@studio/domain/language/search';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 
 export const EVERY_ROW = sql<SqlBool>`true`;
 export const NO_ROW = sql<SqlBool>`false`;
@@ -13,6 +13,11 @@ export function matchesSearch(column: string, search: string | undefined): RawBu
 /** Writes the code's own constants into the statement, where PostgreSQL can match them to a partial index. */
 export function isOneOf(column: string, constants: readonly string[]): RawBuilder<SqlBool> {
   return sql`${sql.ref(column)} in (${sql.join(constants.map((constant) => sql.lit(constant)))})`;
+}
+
+/** `is true` makes PostgreSQL run the subquery once. It would turn a plain `in` into a lookup for each row. */
+export function isAmong(column: string, subquery: Expression<unknown>): RawBuilder<SqlBool> {
+  return sql`(${sql.ref(column)} in ${subquery}) is true`;
 }
 
 /** The `{ id, name }` of the row that a nullable column points to. */

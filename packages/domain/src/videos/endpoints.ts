@@ -34,7 +34,7 @@ export const getReview = endpoint({
 export const listAwaitingReview = endpoint({
   method: 'GET',
   path: '/videos/awaiting-review',
-  summary: 'List the versions that wait for an approval or an edit request, oldest first',
+  summary: 'List the versions that wait for an approval or an edit request, by deadline',
   roles: REVIEWERS,
   topics: ['episodes'],
   input: pageRequest,

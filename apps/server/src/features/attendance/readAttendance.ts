@@ -4,7 +4,7 @@ import type * as endpoints from '@studio/domain/attendance/endpoints';
 import { OVERSEER_ROLES } from '@studio/domain/employment/employment';
 import type { PersonMonth } from '@studio/domain/employment/endpoints';
 import { addMonths, dayOf, monthOf, type Day } from '@studio/domain/time/calendar';
-import { monthSpan, type Span } from '@studio/domain/time/spans';
+import { daysIn, monthSpan, type Span } from '@studio/domain/time/spans';
 import { sql, type RawBuilder } from 'kysely';
 import type { RequestContext } from '../../context.ts';
 import { matchesSearch } from '../../database/expressions.ts';
@@ -27,8 +27,10 @@ function sinceLastMonth(today: Day): Span {
 
 function awaitsSettling(matter: endpoints.Matter, today: Day): RawBuilder<boolean> {
   if (matter === 'missing') return sql`status = 'missing' and day < ${today}`;
-  if (matter === 'overtime') return sql`extra_minutes > 0 and overtime_minutes is null`;
-  return sql`status = 'late'`;
+  if (matter === 'late') return sql`status = 'late'`;
+
+  // The last condition implies the first, which is there for the index.
+  return sql`checked_out_at > shift_ends_at and overtime_minutes is null and extra_minutes > 0`;
 }
 
 export async function getAttendanceMonth(
@@ -121,10 +123,17 @@ export function listDaysToSettle(
   input: InputOf<typeof endpoints.listDaysToSettle>,
 ): Promise<Page<endpoints.AttendanceDay>> {
   const today = dayOf(now, timeZone);
-  const query = db
-    .selectFrom(roll(sinceLastMonth(today)))
-    .selectAll()
-    .where(awaitsSettling(input.matter, today));
+  const dates = sql<{
+    date: Day;
+  }>`(select unnest(${daysIn(sinceLastMonth(today))}::date[]) as date order by date)`;
 
-  return fetchPage(query, input, ['day', 'searchText', 'userId']);
+  // Read a day at a time and in order, so that the days after a full page are never worked out.
+  const waiting = db
+    .selectFrom(rollOn(sql.ref('dates.date')))
+    .selectAll()
+    .where(awaitsSettling(input.matter, today))
+    .orderBy('searchText');
+
+  const query = db.selectFrom(dates.as('dates')).crossJoinLateral(waiting.as('waiting')).selectAll('waiting');
+  return fetchPage(query, input, ['date', 'searchText', 'userId']);
 }

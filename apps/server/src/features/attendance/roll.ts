@@ -2,7 +2,7 @@ import type { AttendanceDay, AttendanceTotals, DayStatus } from '@studio/domain/
 import { GRANTED } from '@studio/domain/requests/request';
 import type { Day } from '@studio/domain/time/calendar';
 import { daysIn, type Span } from '@studio/domain/time/spans';
-import { sql, type AliasedRawBuilder } from 'kysely';
+import { sql, type AliasedRawBuilder, type Expression } from 'kysely';
 import type { Database } from '../../database/connect.ts';
 import { employees } from '../employment/employees.ts';
 
@@ -10,12 +10,12 @@ interface RollEntry extends AttendanceDay {
   searchText: string;
 }
 
-/** One row for each day of the span on which a person was employed, whether or not they came. */
-export function roll(span: Span): AliasedRawBuilder<RollEntry, 'roll'> {
+/** One row for each of the days on which a person was employed, whether or not they came. */
+function rollOfDays(days: Day[] | Expression<Day[]>): AliasedRawBuilder<RollEntry, 'roll'> {
   // Sorting the days makes PostgreSQL work out `is_day_off` once for each, and not again for each person.
   return sql<RollEntry>`(
     select employees.id || '/' || days.day as id, employees.id as user_id, employees.name, employees.search_text,
-      days.day, days.is_day_off, checked_in_at, checked_out_at, source, ruling, reason, overtime_minutes,
+      days.day, days.is_day_off, shift_ends_at, checked_in_at, checked_out_at, source, ruling, reason, overtime_minutes,
       coalesce(late_minutes, 0) as late_minutes,
       case
         when checked_out_at is null or checked_out_at <= shift_ends_at then 0
@@ -42,14 +42,18 @@ export function roll(span: Span): AliasedRawBuilder<RollEntry, 'roll'> {
             (select weekdays_off from former_weeks where day <= last_day order by last_day limit 1),
             (select weekdays_off from company)
           )) as is_day_off
-      from unnest(${daysIn(span)}::date[]) as day order by day
+      from unnest(${days}::date[]) as day order by day
     ) as days on days.day between counts_from and coalesce(left_on, 'infinity')
     left join attendance on attendance.user_id = employees.id and attendance.day = days.day
   )`.as('roll');
 }
 
-export function rollOn(day: Day): AliasedRawBuilder<RollEntry, 'roll'> {
-  return roll({ firstDay: day, lastDay: day });
+export function roll(span: Span): AliasedRawBuilder<RollEntry, 'roll'> {
+  return rollOfDays(daysIn(span));
+}
+
+export function rollOn(day: Day | Expression<Day>): AliasedRawBuilder<RollEntry, 'roll'> {
+  return rollOfDays(sql`array[${day}]`);
 }
 
 export function rollEntryOf(db: Database, userId: string, day: Day): Promise<RollEntry | undefined> {

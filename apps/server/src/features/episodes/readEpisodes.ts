@@ -5,10 +5,11 @@ import type { Episode, EpisodeSummary } from '@studio/domain/episodes/episode';
 import { sum } from '@studio/domain/money/sum';
 import { sql } from 'kysely';
 import type { RequestContext } from '../../context.ts';
-import { matchesSearch } from '../../database/expressions.ts';
+import { isOneOf, matchesSearch } from '../../database/expressions.ts';
 import { fetchPage, mapPage } from '../../database/paging.ts';
 import { notFound } from '../../http/refusals.ts';
 import { linkToMedia } from '../../media/links.ts';
+import { isClientNamedLike } from '../clients/search.ts';
 import { maySeeResults, visibleEpisodes } from './access.ts';
 import { posterIdFor, posterOf } from './poster.ts';
 import { budgetOf } from './promotion.ts';
@@ -39,17 +40,16 @@ export async function listEpisodes(
     .select([...SUMMARY_COLUMNS, posterIdFor(actor).as('posterId')])
     .where('episodes.completedAt', input.completed ? 'is not' : 'is', null);
 
-  if (stage) query = query.where('episodes.stage', '=', stage);
+  if (stage) query = query.where(isOneOf('episodes.stage', [stage]));
   if (clientId) query = query.where('episodes.clientId', '=', clientId);
   if (input.overdue)
     query = query.where('episodes.dueAt', '<', now).where('episodes.completedAt', 'is', null);
   if (input.unassigned) query = query.where(lacksSomeone);
   if (search) {
-    const matchingClients = db.selectFrom('clients').select('id').where(matchesSearch('searchText', search));
     query = query.where((where) =>
       where.or([
         matchesSearch('episodes.searchText', search),
-        where('episodes.clientId', 'in', matchingClients),
+        isClientNamedLike('episodes.clientId', search),
       ]),
     );
   }

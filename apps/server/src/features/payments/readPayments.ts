@@ -3,10 +3,10 @@ import type { Page } from '@studio/domain/api/paging';
 import type * as endpoints from '@studio/domain/payments/endpoints';
 import { minutesBetween } from '@studio/domain/time/calendar';
 import type { RequestContext } from '../../context.ts';
-import { matchesSearch } from '../../database/expressions.ts';
 import { fetchPage } from '../../database/paging.ts';
 import { notFound } from '../../http/refusals.ts';
 import { CARD_PAGE_MINUTES } from '../../services/PaymentGateway.ts';
+import { isClientNamedLike } from '../clients/search.ts';
 import { visiblePayments } from './access.ts';
 
 const RENAMED_COLUMNS = ['clients.name as clientName', 'gatewayRef as ref'] as const;
@@ -18,8 +18,8 @@ export function listPayments(
   let query = visiblePayments(db, actor)
     .innerJoin('clients', 'clients.id', 'payments.clientId')
     .selectAll('payments')
-    .select(RENAMED_COLUMNS)
-    .where(matchesSearch('clients.searchText', input.search));
+    .select(RENAMED_COLUMNS);
+  if (input.search) query = query.where(isClientNamedLike('payments.clientId', input.search));
   if (input.status) query = query.where('status', '=', input.status);
 
   return fetchPage(query, input, ['payments.position'], 'desc');

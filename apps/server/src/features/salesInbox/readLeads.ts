@@ -8,6 +8,7 @@ import type { Instant } from '@studio/domain/time/calendar';
 import { sql, type Nullable, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Context, RequestContext } from '../../context.ts';
 import type { Database } from '../../database/connect.ts';
+import { isAmong } from '../../database/expressions.ts';
 import { fetchPage } from '../../database/paging.ts';
 import type { DB } from '../../database/tables.ts';
 import { notFound } from '../../http/refusals.ts';
@@ -58,14 +59,19 @@ function isFoundBy(search: string): RawBuilder<SqlBool> {
   // Numbers are stored as +964…, and typed with a leading 0 and spaces.
   const digits = folded.replace(/^0+(?=.)| /g, '');
 
-  return sql`(
-    strpos(coalesce(clients.search_text, leads.search_text), ${folded}) > 0
-    or strpos(${email}, ${folded}) > 0 or strpos(${phone}, ${digits}) > 0
+  const found = sql`(
+    select leads.id from leads left join clients on clients.id = leads.client_id
+    where strpos(coalesce(clients.search_text, leads.search_text), ${folded}) > 0
+      or strpos(${email}, ${folded}) > 0 or strpos(${phone}, ${digits}) > 0
   )`;
+  return isAmong('conversations.id', found);
 }
 
 function isOwnedBy(userId: string): RawBuilder<SqlBool> {
-  return sql`(clients.salesperson_id = ${userId} or (clients.salesperson_id is null and leads.owner_id = ${userId}))`;
+  return sql`(
+    leads.client_id = any(array(select id from clients where salesperson_id = ${userId}))
+    or (clients.salesperson_id is null and leads.owner_id = ${userId})
+  )`;
 }
 
 export function listLeads(

@@ -68,6 +68,6 @@ export async function listAwaitingReview(
     .where('videos.id', '=', newestReleasedId)
     .where(openRequestCount, '=', 0);
 
-  const page = await fetchPage(query, input, ['videos.stateChangedAt', 'videos.id']);
+  const page = await fetchPage(query, input, ['episodes.dueAt', 'episodes.position']);
   return mapPage(page, (version) => withLinks(context, version));
 }

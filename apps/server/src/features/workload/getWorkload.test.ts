@@ -62,3 +62,26 @@ test("an editor cannot list a colleague's videos", async ({ company }) => {
     editor.call(listUploadedVideos, { editorId: colleague.id, day: '2027-01-10' }),
   ).rejects.toMatchObject({ code: 'not_found' });
 });
+
+test("a trashed episode's videos do not count", async ({ company }) => {
+  const editor = await editorWithUploads(company, 'A', ['2027-01-10T06:00Z']);
+
+  await company.db.updateTable('episodes').set({ deletedAt: company.clock.now() }).execute();
+
+  expect((await editor.call(getWorkload, { day: '2027-01-10' })).editors).toMatchObject([{ uploaded: 0 }]);
+});
+
+test.for([
+  ['2027-01-10', ['A']],
+  ['2027-01-09', []],
+] as const)(
+  'an editor who has left is listed only for a day of their uploads: %s',
+  async ([day, names], { company }) => {
+    const editor = await editorWithUploads(company, 'A', ['2027-01-10T06:00Z']);
+    const operations = await company.hire('operations');
+
+    await company.db.updateTable('users').set({ active: false }).where('id', '=', editor.id).execute();
+
+    expect((await operations.call(getWorkload, { day })).editors.map(({ name }) => name)).toEqual(names);
+  },
+);

@@ -1,6 +1,6 @@
 import type { InputOf, OutputOf } from '@studio/domain/api/endpoint';
 import type { Page } from '@studio/domain/api/paging';
-import { dayPeriod, type Day, type Instant } from '@studio/domain/time/calendar';
+import type { Day, Instant } from '@studio/domain/time/calendar';
 import type * as endpoints from '@studio/domain/workload/endpoints';
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import type { Actor, RequestContext } from '../../context.ts';
@@ -15,27 +15,37 @@ function maySeeWorkOf(actor: Actor, editorId: string): boolean {
   return actor.role !== 'editor' || actor.id === editorId;
 }
 
+type Value<Type> = Type | Expression<Type>;
+
+interface Bounds {
+  from: Expression<Instant>;
+  until: Expression<Instant>;
+}
+
+/** PostgreSQL finds these many times faster than `dayPeriod`. As subqueries they are found once, not for each row. */
+function boundsOf(day: Value<Day>, timeZone: Value<string>): Bounds {
+  return {
+    from: sql`(select ${day}::timestamp at time zone ${timeZone})`,
+    until: sql`(select (${day}::timestamp + '1 day') at time zone ${timeZone})`,
+  };
+}
+
 /** A video counts for whoever uploaded it, even after its episode has gone to another editor. */
-function uploadsBetween(
-  db: Database,
-  from: Instant | Expression<Instant>,
-  until: Instant | Expression<Instant>,
-): SelectQueryBuilder<DB, 'videos' | 'episodes', object> {
+function uploadsWithin(db: Database, { from, until }: Bounds): SelectQueryBuilder<DB, 'videos', object> {
+  const trashed = db.selectFrom('episodes').select('id').where('deletedAt', 'is not', null);
+
   return db
     .selectFrom('videos')
-    .innerJoin('episodes', 'episodes.id', 'videos.episodeId')
     .where('videos.uploadedAt', '>=', from)
     .where('videos.uploadedAt', '<', until)
     .where('videos.withdrawnAt', 'is', null)
-    .where('episodes.deletedAt', 'is', null);
+    .where('videos.episodeId', 'not in', trashed);
 }
 
 const countPerEditor = compileOnce((db, given: Given<{ day: Day; timeZone: string; now: Instant }>) => {
-  // As subqueries these are worked out once, and not for each row.
-  const from = sql<Instant>`(select ${given('day')}::timestamp at time zone ${given('timeZone')})`;
-  const until = sql<Instant>`(select (${given('day')}::timestamp + '1 day') at time zone ${given('timeZone')})`;
+  const { from, until } = boundsOf(given('day'), given('timeZone'));
 
-  const uploads = uploadsBetween(db, from, until)
+  const uploads = uploadsWithin(db, { from, until })
     .select(({ fn }) => ['videos.editorId', fn.countAll().as('count')])
     .groupBy('videos.editorId');
 
@@ -48,11 +58,13 @@ const countPerEditor = compileOnce((db, given: Given<{ day: Day; timeZone: strin
     ])
     .where('stage', '=', sql.lit('editing'))
     .where('deletedAt', 'is', null)
+    .where('dueAt', '<', sql<Instant>`greatest(${until}, ${given('now')})`)
     .groupBy('editorId');
 
   return db
+    .with('uploads', () => uploads)
     .selectFrom('users')
-    .leftJoin(uploads.as('uploads'), 'uploads.editorId', 'users.id')
+    .leftJoin('uploads', 'uploads.editorId', 'users.id')
     .leftJoin(queues.as('queues'), 'queues.editorId', 'users.id')
     .select([
       'users.id',
@@ -61,8 +73,9 @@ const countPerEditor = compileOnce((db, given: Given<{ day: Day; timeZone: strin
       sql<number>`coalesce(queues.due, 0)`.as('due'),
       sql<number>`coalesce(queues.overdue, 0)`.as('overdue'),
     ])
-    .where('users.clientId', 'is', null)
-    .where(sql<boolean>`(users.role = 'editor' and users.active or uploads.count > 0)`)
+    .where(
+      sql<boolean>`(users.role = 'editor' and users.active or users.id = any(array(select editor_id from uploads)))`,
+    )
     .orderBy('users.name');
 });
 
@@ -79,9 +92,9 @@ export async function listUploadedVideos(
   input: InputOf<typeof endpoints.listUploadedVideos>,
 ): Promise<Page<endpoints.UploadedVideo>> {
   if (!maySeeWorkOf(context.actor, input.editorId)) throw notFound();
-  const { from, until } = dayPeriod(input.day, context.timeZone);
 
-  const query = uploadsBetween(context.db, from, until)
+  const query = uploadsWithin(context.db, boundsOf(input.day, context.timeZone))
+    .innerJoin('episodes', 'episodes.id', 'videos.episodeId')
     .innerJoin('clients', 'clients.id', 'episodes.clientId')
     .selectAll('videos')
     .select(['episodes.title', 'episodes.stage', 'clients.name as clientName'])
