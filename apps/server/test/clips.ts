@@ -51,14 +51,18 @@ export function flaggedAsTurned(clip: Buffer) {
   return flagged;
 }
 
-/** ffprobe's report on each stream of a video. */
-export function streamsOf(video: Uint8Array) {
+/** What a program prints about a video, which its options call "video". */
+function reportOn(video: Uint8Array, program: string, options: string) {
   return withScratchFolder(async (folder) => {
     await writeFile(path.join(folder, 'video'), video);
-
-    const { stdout } = await run('ffprobe', words('-v error -show_streams -count_packets -of json video'), {
-      cwd: folder,
-    });
-    return JSON.parse(stdout).streams;
+    return (await run(program, words(`-v error ${options}`), { cwd: folder })).stdout;
   });
+}
+
+export async function streamsOf(video: Uint8Array) {
+  return JSON.parse(await reportOn(video, 'ffprobe', '-show_streams -count_packets -of json video')).streams;
+}
+
+export function soundHashOf(video: Uint8Array) {
+  return reportOn(video, 'ffmpeg', '-i video -map 0:a -c copy -f md5 -');
 }
