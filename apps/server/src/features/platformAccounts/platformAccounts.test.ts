@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import * as endpoints from '@studio/domain/platformAccounts/endpoints';
+import { listPlatformAccounts } from '@studio/domain/platformAccounts/endpoints';
 import { expect } from 'vitest';
+import { addClient } from '../../../test/builders/clients.ts';
 import { addEpisode } from '../../../test/builders/episodes.ts';
 import { test } from '../../../test/companyTest.ts';
 import type { Company, Person } from '../../../test/startCompany.ts';
@@ -102,4 +104,13 @@ test('a saved password can be erased', async ({ company }) => {
   await owner.call(endpoints.changePlatformAccount, { accountId, ...ACCOUNT, password: null });
 
   await expect(reveal(owner)).rejects.toMatchObject({ code: 'no_platform_password' });
+});
+
+test('marketing no longer reaches the handles of a client in the trash', async ({ company }) => {
+  const marketing = await company.hire('marketing');
+  const { id: clientId } = await addClient(company, { deletedAt: company.clock.now() });
+
+  await expect(marketing.call(listPlatformAccounts, { clientId })).rejects.toMatchObject({
+    code: 'not_found',
+  });
 });

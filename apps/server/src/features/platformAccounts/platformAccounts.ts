@@ -54,8 +54,9 @@ export async function listPlatformAccounts(
   { clientId }: { clientId: string },
 ): Promise<endpoints.PlatformAccount[]> {
   // Marketing sees every client's handles, though none of their other details.
-  if (actor.role !== 'marketing')
-    await clientsWorkedFor(db, actor).where('clients.id', '=', clientId).executeTakeFirstOrThrow(notFound);
+  const everyClient = db.selectFrom('clients').select('clients.id').where('deletedAt', 'is', null);
+  const clients = actor.role === 'marketing' ? everyClient : clientsWorkedFor(db, actor);
+  await clients.where('clients.id', '=', clientId).executeTakeFirstOrThrow(notFound);
 
   return db
     .selectFrom('platformAccounts')
