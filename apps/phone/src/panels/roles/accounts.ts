@@ -19,7 +19,7 @@ import type { Panel } from '../panel.ts';
 export const accountsPanel: Panel = {
   lead: IncomeCard,
   shortcuts: [expensesLink, receiptsLink, debtsLink, dollarRatesLink],
-  cards: [AdvancesToPayOut, PayrollTasksCard, TotalExpensesCard, TodaysRates],
+  cards: [PayrollTasksCard, AdvancesToPayOut, TotalExpensesCard, TodaysRates],
   tasks: {
     menu: [
       {
