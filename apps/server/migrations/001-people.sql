@@ -21,6 +21,7 @@ create table clients (
   deleted_at timestamptz
 );
 create index on clients (search_text, id);
+create index on clients (id) where deleted_at is not null;
 
 create table users (
   id uuid primary key,
@@ -32,6 +33,7 @@ create table users (
   client_id uuid references clients,
   language language not null default 'ar',
   active boolean not null default true,
+  deactivated_at timestamptz,
   password_hash text,
   -- Set while the password is a one-use one that management issued.
   password_expires_at timestamptz,
@@ -42,8 +44,16 @@ create index on users (search_text, id);
 create index on users (role);
 create index on users (client_id);
 create index on users (department_id);
+create index on users (search_text, id) where role <> 'client';
 
 alter table clients add foreign key (salesperson_id) references users;
+
+-- The logins that were deactivated because their client was deleted, and that restoring it brings back.
+create table trashed_client_logins (
+  user_id uuid not null references users,
+  client_id uuid not null references clients,
+  primary key (client_id, user_id)
+);
 
 create table sign_ins (
   id uuid primary key default gen_random_uuid(),

@@ -8,6 +8,9 @@ create table audit_log (
   at timestamptz not null
 );
 create index on audit_log (ref_id, id);
+create index on audit_log (at, id);
+create index on audit_log (actor_id, at, id);
+create index on audit_log (action, at, id);
 
 -- Every phone-made id that has created something, so that a retry is recognised.
 create table creations (

@@ -44,6 +44,7 @@ create index on appointments (ends_at);
 create index on appointments (status, starts_at);
 create index on appointments (client_id, starts_at);
 create index on appointments (photographer_id, starts_at);
+create index on appointments (starts_at, id) where status in ('booked', 'custom_requested');
 
 create table appointment_episodes (
   episode_id uuid primary key references episodes,

@@ -32,6 +32,7 @@ create table requests (
 create index on requests (user_id, kind, first_day);
 create index on requests (kind, position);
 create index on requests (verdict, position);
+create index on requests (user_id, last_day, first_day) where kind = 'leave';
 
 create table leave_adjustments (
   id uuid primary key,

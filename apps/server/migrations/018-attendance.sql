@@ -27,8 +27,6 @@ create table zones (
   deleted_at timestamptz
 );
 
-alter table users add deactivated_at timestamptz;
-
 -- A person with no row here works in the first zone, from the day of their login until it is deactivated.
 create table employments (
   user_id uuid primary key references users,
@@ -59,6 +57,8 @@ create table attendance (
   reason text,
   unique (user_id, day)
 );
-create index on attendance (day);
 create index attendance_that_affects_pay on attendance (user_id, day)
   where late_minutes > 0 or overtime_minutes > 0 or ruling = 'absent';
+create index on attendance (day, user_id);
+-- Overtime that HR has yet to settle.
+create index on attendance (day) where checked_out_at > shift_ends_at and overtime_minutes is null;

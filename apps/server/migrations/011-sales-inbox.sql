@@ -21,6 +21,7 @@ create table leads (
 create unique index lead_email_taken on leads (email) where client_id is null;
 create index on leads (owner_id);
 create index on leads (remind_at, id) where remind_at is not null;
+create index on leads (created_at);
 
 -- From a lead's first unanswered message until a person's reply went out.
 create table lead_waits (

@@ -22,8 +22,10 @@ create table conversations (
   unique (kind, subject)
 );
 create index on conversations (active_at, id);
-create index on conversations (client_id);
 create index on conversations (episode_id);
+-- Inboxes, and the sales inbox, read one kind of conversation newest first.
+create index on conversations (kind, active_at, id);
+create index on conversations (client_id, kind);
 
 create table participants (
   conversation_id uuid not null references conversations,

@@ -31,6 +31,8 @@ create table contracts (
   check ((voided_at is null) = (void_reason is null))
 );
 create index on contracts (client_id, start_day, position);
+create index on contracts (signed_at);
+create index on contracts (ends_on, client_id) where voided_at is null;
 
 alter table episodes add contract_id uuid references contracts;
 create index on episodes (contract_id, stage) where deleted_at is null;
@@ -61,6 +63,9 @@ create index on credits (contract_id);
 create index on credits (paid_on, position);
 create index on credits (client_id, paid_on, position);
 create index on credits (salesperson_id, paid_on);
+-- A contract's balance is read from this index alone.
+create index on credits (contract_id, purpose) include (credited) where deleted_at is null;
+create index on credits (position) where deleted_at is not null;
 
 create table subscription_reminders (
   client_id uuid not null references clients,
