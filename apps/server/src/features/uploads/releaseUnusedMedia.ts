@@ -16,15 +16,12 @@ export const releaseUnusedMedia: Job = {
   async run({ db, now }) {
     const isInUse = await mediaInUse(db);
     const stored = db.updateTable('media').where('storedAt', 'is not', null);
+    const unused = stored.where(({ not }) => not(isInUse));
 
     await stored.set({ unusedSince: null }).where('unusedSince', 'is not', null).where(isInUse).execute();
-    await stored
-      .set({ unusedSince: now })
-      .where('unusedSince', 'is', null)
-      .where(({ not }) => not(isInUse))
-      .execute();
+    await unused.set({ unusedSince: now }).where('unusedSince', 'is', null).execute();
 
-    await stored
+    await unused
       .set({ storedAt: null, unusedSince: null })
       .where('unusedSince', '<', addTime(now, { days: -DAYS_KEPT_UNUSED }))
       .execute();
