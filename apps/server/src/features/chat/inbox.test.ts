@@ -142,3 +142,22 @@ test('someone on a server process that died stops showing as online', async ({ c
 
   expect(await huda.call(listOnlineConversations)).toEqual({ conversationIds: [] });
 });
+
+test('a login that has moved to another client stops showing as online in its former chat', async ({
+  company,
+}) => {
+  const { id, login } = await addClient(company);
+  const operations = await company.hire('operations');
+  const conversationId = await openChat(login, 'client', id);
+  await say(login, conversationId, 'Hello');
+  await say(operations, conversationId, 'Welcome');
+  await openSocket(company, login);
+  await expect
+    .poll(() => operations.call(listOnlineConversations))
+    .toEqual({ conversationIds: [conversationId] });
+
+  const other = await addClient(company);
+  await company.db.updateTable('users').set({ clientId: other.id }).where('id', '=', login.id).execute();
+
+  expect(await operations.call(listOnlineConversations)).toEqual({ conversationIds: [] });
+});

@@ -21,22 +21,28 @@ export function onlineContactsOf(
     .select('userId')
     .where('confirmedAt', '>=', oldestLiveConfirmation(now));
 
-  return visibleConversations(db, person)
-    .innerJoin('participants as theirs', 'theirs.conversationId', 'conversations.id')
-    .innerJoin('users as other', 'other.id', 'theirs.userId')
-    .select(['theirs.userId', 'theirs.conversationId'])
-    .where('participants.userId', '=', person.id)
-    .where('other.id', '<>', person.id)
-    .where('other.id', 'in', online)
-    .where((row) =>
-      row('conversations.kind', '=', 'direct').or(
-        'other.clientId',
-        'is distinct from',
-        row.ref('reader.clientId'),
-      ),
-    )
-    .$narrowType<{ userId: NotNull; conversationId: NotNull }>()
-    .execute();
+  return (
+    visibleConversations(db, person)
+      .innerJoin('participants as theirs', 'theirs.conversationId', 'conversations.id')
+      .innerJoin('users as other', 'other.id', 'theirs.userId')
+      .select(['theirs.userId', 'theirs.conversationId'])
+      .where('participants.userId', '=', person.id)
+      .where('other.id', '<>', person.id)
+      .where('other.id', 'in', online)
+      // A login that has moved to another client is no longer on the other side.
+      .where((row) =>
+        row('other.clientId', 'is', null).or('other.clientId', '=', row.ref('conversations.clientId')),
+      )
+      .where((row) =>
+        row('conversations.kind', '=', 'direct').or(
+          'other.clientId',
+          'is distinct from',
+          row.ref('reader.clientId'),
+        ),
+      )
+      .$narrowType<{ userId: NotNull; conversationId: NotNull }>()
+      .execute()
+  );
 }
 
 export async function listOnlineConversations({
