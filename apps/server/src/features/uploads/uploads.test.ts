@@ -6,6 +6,7 @@ import { ERRORS } from '@tus/server';
 import { sql } from 'kysely';
 import { expect, vi } from 'vitest';
 import { test } from '../../../test/companyTest.ts';
+import { countLockWaits } from '../../../test/locks.ts';
 import { picture } from '../../../test/pictures.ts';
 import type { Company } from '../../../test/startCompany.ts';
 import { bytesReceived } from '../../media/ownMedia.ts';
@@ -19,6 +20,7 @@ async function beginUpload(company: Company) {
 
   const creation = await manager.send(createUploadRequest({ id, purpose: STAMP_UPLOAD }, 100));
   return {
+    id,
     creation,
     sendAt: (offset: number) => manager.send(uploadChunkRequest(id, offset, TEN_BYTES)),
     offset: async () => (await manager.send(uploadOffsetRequest(id))).headers.get('upload-offset'),
@@ -48,6 +50,29 @@ test('a slow upload is never cleared', async ({ company }) => {
   }
 
   expect(await upload.offset()).toBe('30');
+});
+
+test('an upload that resumes while the sweep is clearing another is kept', async ({ company }) => {
+  const uploads = [await beginUpload(company), await beginUpload(company)];
+  let resumed;
+  vi.spyOn(company.services.media, 'removeAll').mockImplementationOnce(async (clearedId) => {
+    resumed = uploads.find((upload) => upload.id !== clearedId);
+    await resumed.sendAt(0);
+  });
+
+  await sweepAfter(company, 8);
+
+  expect(await resumed.offset()).toBe('10');
+});
+
+test('files that a sweep could not remove are removed by the next', async ({ company }) => {
+  await beginUpload(company);
+  const removeFiles = vi.spyOn(company.services.media, 'removeAll').mockRejectedValueOnce(new Error('Down'));
+  await expect(sweepAfter(company, 8)).rejects.toThrow('Down');
+
+  await sweepAfter(company, 0);
+
+  expect(removeFiles).toHaveBeenCalledTimes(2);
 });
 
 test('a finished upload does not count as abandoned', async ({ company }) => {
@@ -86,16 +111,11 @@ test("a second server process waits for an upload's lock", async ({ company }) =
   const lockers = [1, 2].map(() => openUploadLocker(company.databaseUrl, company.runtime.log));
   const [first, second] = lockers.map((locker) => locker.newLock('one-upload'));
   const { signal } = new AbortController();
-  const waiting = company.db
-    .selectFrom('pg_stat_activity')
-    .select('pid')
-    .where('waitEvent', '=', 'advisory')
-    .where('datname', '=', ({ fn }) => fn('current_database'));
 
   await first.lock(signal, vi.fn());
   const secondTurn = second.lock(signal, vi.fn());
 
-  await expect.poll(() => waiting.execute()).toHaveLength(1);
+  await expect.poll(() => countLockWaits(company)).toBe(1);
   await first.unlock();
   await secondTurn;
   await second.unlock();
