@@ -7,7 +7,7 @@ import { notFound } from '../../http/refusals.ts';
 import { linkToMedia } from '../../media/links.ts';
 import { visibleContracts } from './access.ts';
 import { visibleCredits } from './credits.ts';
-import { holdsMoney } from './voidContract.ts';
+import { holdsMoney } from './holdsMoney.ts';
 
 export async function getContract(
   context: RequestContext,

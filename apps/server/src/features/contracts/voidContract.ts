@@ -2,29 +2,14 @@ import type { InputOf } from '@studio/domain/api/endpoint';
 import type * as endpoints from '@studio/domain/contracts/endpoints';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
-import type { Database } from '../../database/connect.ts';
 import { notFound } from '../../http/refusals.ts';
 import { moveEpisodesOfContract } from '../episodes/contract.ts';
 import { announceMoney, lockMoneyOf, visibleContracts } from './access.ts';
 import { moveCredits } from './credits.ts';
 import { contractsOf } from './figures.ts';
+import { holdsMoney } from './holdsMoney.ts';
 import { lineOf, tellClient } from './notices.ts';
 import { refusal } from './refusals.ts';
-
-export async function holdsMoney(db: Database, contractId: string): Promise<boolean> {
-  const credits = db
-    .selectFrom('credits')
-    .select('id')
-    .where('contractId', '=', contractId)
-    .where('deletedAt', 'is', null);
-  const pending = db
-    .selectFrom('payments')
-    .select('id')
-    .where('contractId', '=', contractId)
-    .where('status', '=', 'pending');
-
-  return Boolean(await credits.unionAll(pending).executeTakeFirst());
-}
 
 export async function voidContract(
   context: WriteContext,

@@ -5,11 +5,21 @@ import type { Tx } from '../../database/connect.ts';
 import { notFound } from '../../http/refusals.ts';
 import { announceEpisode } from './access.ts';
 
-/** Checks the contract that was chosen. With no choice it is the client's current one. */
-export async function contractForEpisodes(
+/** The lock keeps the contract from being voided until the episodes are on it, so that they move with it. */
+export async function requireStandingContract(tx: Tx, clientId: string, contractId: string): Promise<void> {
+  await tx
+    .selectFrom('contracts')
+    .select('id')
+    .where('id', '=', contractId)
+    .where('clientId', '=', clientId)
+    .where('voidedAt', 'is', null)
+    .forShare()
+    .executeTakeFirstOrThrow(notFound);
+}
+
+export async function currentContractId(
   { tx, now, timeZone }: WriteContext,
   clientId: string,
-  chosenId: string | null | undefined,
 ): Promise<string | null> {
   const contracts = await tx
     .selectFrom('contracts')
@@ -20,8 +30,6 @@ export async function contractForEpisodes(
     .orderBy('position')
     .execute();
 
-  if (chosenId && !contracts.some((contract) => contract.id === chosenId)) throw notFound();
-  if (chosenId !== undefined) return chosenId;
   return currentContract(contracts, dayOf(now, timeZone))?.id ?? null;
 }
 

@@ -8,7 +8,7 @@ import { isRetry } from '../../database/isRetry.ts';
 import { lockVisibleClient } from '../clients/access.ts';
 import { notify } from '../notifications/notify.ts';
 import { announceEpisode } from './access.ts';
-import { contractForEpisodes } from './contract.ts';
+import { currentContractId, requireStandingContract } from './contract.ts';
 import { episodeNotice } from './notices.ts';
 import { lastTeamOf, seatColumns } from './team.ts';
 import { deadlineOnEntering, recordStageEvent } from './timeline.ts';
@@ -22,7 +22,9 @@ async function insertEpisodes(
   const { tx, actor, now } = context;
   await lockVisibleClient(tx, actor, clientId);
 
-  const contractId = await contractForEpisodes(context, clientId, chosenContractId);
+  if (chosenContractId) await requireStandingContract(tx, clientId, chosenContractId);
+  const contractId =
+    chosenContractId === undefined ? await currentContractId(context, clientId) : chosenContractId;
   const lastTeam = await lastTeamOf(tx, clientId);
   const lastSeating = Object.fromEntries(SEATS.map((seat) => [seat, lastTeam[seat]?.id]));
   const seats = await seatColumns(tx, { ...lastSeating, ...team });
