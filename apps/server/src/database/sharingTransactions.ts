@@ -22,11 +22,10 @@ export function sharingTransactions<Item, Result>(
       const results = await db.transaction().execute((tx) => write(tx, key, items));
       for (const [index, result] of results.entries()) turn[index]?.resolve(result);
     } catch (error) {
+      if (turn.length === 1) return turn[0]?.reject(error);
+
       // One refusal must not fail the others, so each is tried again by itself.
-      for (const waiting of turn) {
-        if (turn.length === 1) waiting.reject(error);
-        else await settle(db, key, [waiting]);
-      }
+      for (const waiting of turn) await settle(db, key, [waiting]);
     }
   }
 

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { listNotifications } from '@studio/domain/notifications/endpoints';
 import { expect } from 'vitest';
-import { addDirectChat, inboxOf, textsIn } from '../../../test/builders/chats.ts';
+import { addDirectChat, inboxOf, openChat, textsIn } from '../../../test/builders/chats.ts';
+import { addClient } from '../../../test/builders/clients.ts';
 import { test } from '../../../test/companyTest.ts';
 import type { Company, Person } from '../../../test/startCompany.ts';
 import { systemContext } from '../../context.ts';
@@ -49,6 +50,19 @@ test("of messages that share a transaction, each person is told of the other's l
 
   expect(await bellOf(huda)).toEqual([expect.stringContaining('Two')]);
   expect(await bellOf(omar)).toEqual([expect.stringContaining('Three')]);
+});
+
+test('someone who first writes in a shared transaction is told of the reply in it', async ({ company }) => {
+  const { id, login } = await addClient(company);
+  await company.hire('operations');
+  const manager = await company.hire('management');
+
+  await sendTogether(company, await openChat(manager, 'client', id), [
+    [manager, 'Welcome'],
+    [login, 'Thank you'],
+  ]);
+
+  expect(await bellOf(manager)).toEqual(['Thank you']);
 });
 
 test("a message stays unread when the reader's own follows it in the same transaction", async ({

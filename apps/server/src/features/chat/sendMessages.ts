@@ -24,6 +24,11 @@ export interface Sending {
   input: InputOf<typeof endpoints.sendMessage>;
 }
 
+interface Addition {
+  context: WriteContext;
+  added: MessageRow;
+}
+
 function findEarlierSend(
   { tx, actor }: WriteContext,
   conversationId: string,
@@ -52,6 +57,22 @@ async function checkAndAdd(
   return addMessage(context, conversation, { ...input, senderId: context.actor.id });
 }
 
+/** A chat's notification replaces the one before, so nobody would see those of a sender's earlier messages. */
+async function tellOfLastMessages(conversation: LockedConversation, additions: Addition[]): Promise<void> {
+  const lastBySender = new Map(additions.map(({ added }) => [added.senderId, added]));
+  // Writing has made each sender a member since the readers were read.
+  const readers = conversation.readers.map((reader) => ({
+    ...reader,
+    isMember: reader.isMember || lastBySender.has(reader.id),
+  }));
+
+  for (const { context, added } of additions) {
+    if (added === lastBySender.get(added.senderId)) {
+      await tellRecipients(context, { ...conversation, readers }, added);
+    }
+  }
+}
+
 /** Adds messages to one conversation, in order. */
 export async function sendMessages(
   tx: Tx,
@@ -61,7 +82,7 @@ export async function sendMessages(
 ): Promise<Message[]> {
   const conversation = await lockConversation(tx, conversationId);
   const messages: Message[] = [];
-  const lastBySender = new Map<string, { context: WriteContext; added: MessageRow }>();
+  const additions: Addition[] = [];
 
   for (const { sender, input } of sendings) {
     const context = { ...sender, tx };
@@ -69,18 +90,13 @@ export async function sendMessages(
 
     if (added) {
       await afterMessage[conversation.kind]?.(context, conversation, added);
-      lastBySender.set(sender.actor.id, { context, added });
+      additions.push({ context, added });
     }
 
     const message = added ?? (await findEarlierSend(context, conversationId, input.id));
     messages.push(withMediaLink(context, { ...message, senderName: sender.actor.name }));
   }
 
-  // A chat's notification replaces the one before, so nobody would see those of a sender's earlier messages.
-  const toTell = [...lastBySender.values()].sort(
-    (first, second) => first.added.position - second.added.position,
-  );
-  for (const { context, added } of toTell) await tellRecipients(context, conversation, added);
-
+  await tellOfLastMessages(conversation, additions);
   return messages;
 }
