@@ -28,7 +28,7 @@ const seenPosition = sql<number>`(
   select coalesce(max(theirs.read_position), 0)
   from participants as theirs join users as other on other.id = theirs.user_id
   where theirs.conversation_id = conversations.id and other.id <> reader.id
-    and (conversations.kind in ('direct', 'group') or other.client_id is distinct from reader.client_id)
+    and (conversations.kind in ('direct', 'group') or (other.role = 'client') <> (reader.role = 'client'))
 )`;
 
 export const lastMessageOfConversation = sql<ConversationSummary['lastMessage']>`(

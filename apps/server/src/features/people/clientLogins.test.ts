@@ -1,10 +1,11 @@
 import { CLOSE_UNAUTHENTICATED } from '@studio/domain/api/live';
 import { getProfile, signIn } from '@studio/domain/auth/endpoints';
+import { listMessages, markConversationRead } from '@studio/domain/chat/messageEndpoints';
 import { trashClient } from '@studio/domain/clients/endpoints';
 import { getLogin, setLoginActive, updateLogin } from '@studio/domain/people/endpoints';
 import { registerPushToken } from '@studio/domain/push/endpoints';
 import { restoreFromTrash } from '@studio/domain/trash/endpoints';
-import { expect, vi } from 'vitest';
+import { expect } from 'vitest';
 import { inboxOf, openChat, say } from '../../../test/builders/chats.ts';
 import { addClient } from '../../../test/builders/clients.ts';
 import { callerAt } from '../../../test/caller.ts';
@@ -68,14 +69,13 @@ test('moving a login closes its socket', async ({ company }) => {
 
 test('a push that was waiting is not sent after the move', async ({ company }) => {
   const { login, rightId, moveTo, messageWrongClient } = await addMisplacedLogin(company);
-  const sendPushes = vi.spyOn(company.services.push, 'send');
   await login.call(registerPushToken, { token: 'a-phone' });
   await messageWrongClient();
 
   await moveTo(rightId);
   await company.runQueuedJobs();
 
-  expect(sendPushes).not.toHaveBeenCalled();
+  expect(company.services.push.sent).toEqual([]);
 });
 
 test("a moved login keeps none of the former client's notifications", async ({ company }) => {
@@ -94,6 +94,18 @@ test("a moved login loses the former client's chat, although it wrote there", as
   await moveTo(rightId);
 
   expect(await inboxOf(await signInAgain())).toEqual([]);
+});
+
+test('what a moved login had read does not come to show as seen by the studio', async ({ company }) => {
+  const { login, wrongId, rightId, moveTo } = await addMisplacedLogin(company);
+  const owner = await company.hire('client', { clientId: wrongId });
+  const conversationId = await openChat(owner, 'client', wrongId);
+  const { position } = await say(owner, conversationId, 'When do we film?');
+  await login.call(markConversationRead, { conversationId, position });
+
+  await moveTo(rightId);
+
+  expect(await owner.call(listMessages, { conversationId })).toMatchObject({ seenPosition: 0 });
 });
 
 test('saving a login with the same client leaves it signed in', async ({ company }) => {
