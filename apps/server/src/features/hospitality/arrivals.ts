@@ -29,21 +29,22 @@ export async function followAppointment(
   await announceGuests(tx);
 }
 
-/** Lists a visitor who has just come in, or corrects the name of one who is listed. */
-export async function followVisitor(
+export async function addVisitorAsGuest(
   { tx }: ChangeContext,
   { id, name, inAt }: Named & { inAt: Instant },
 ): Promise<void> {
-  await tx
-    .insertInto('guests')
-    .values({ id, source: 'visitor', name, at: inAt })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet({ name }))
-    .execute();
+  await tx.insertInto('guests').values({ id, source: 'visitor', name, at: inAt }).execute();
 
   await announceGuests(tx);
 }
 
-export async function unlistVisitor({ tx }: ChangeContext, visitorId: string): Promise<void> {
+export async function renameVisitorAsGuest({ tx }: ChangeContext, { id, name }: Named): Promise<void> {
+  await tx.updateTable('guests').set({ name }).where('id', '=', id).where('source', '=', 'visitor').execute();
+
+  await announceGuests(tx);
+}
+
+export async function removeVisitorAsGuest({ tx }: ChangeContext, visitorId: string): Promise<void> {
   await tx.deleteFrom('guests').where('id', '=', visitorId).where('source', '=', 'visitor').execute();
 
   await announceGuests(tx);

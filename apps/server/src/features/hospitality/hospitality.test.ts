@@ -70,6 +70,17 @@ test('a visitor is listed once, under their corrected name', async ({ company })
   ]);
 });
 
+test("correcting a visitor's name does not put them back on the list", async ({ company }) => {
+  const guard = await company.hire('guard');
+  const pr = await company.hire('pr');
+  const { id } = await guard.call(logVisitor, { id: randomUUID(), name: 'Ahmd', isCameraDenied: true });
+  await pr.call(removeGuest, { id });
+
+  await guard.call(renameVisitor, { visitorId: id, name: 'Ahmed' });
+
+  expect(await guestsOn('2027-01-10', pr)).toEqual([]);
+});
+
 test('a visitor whom the guard removes leaves the list', async ({ company }) => {
   const guard = await company.hire('guard');
   const { id } = await guard.call(logVisitor, { id: randomUUID(), name: 'Ahmed', isCameraDenied: true });

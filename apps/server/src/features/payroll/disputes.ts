@@ -103,7 +103,7 @@ export async function withdrawDispute(
   await tx.deleteFrom('disputes').where('id', '=', disputeId).execute();
 
   await recordAudit(context, 'dispute_withdrawn', disputeId, { month });
-  await retractNotices(tx, await payHandlersOf(tx, actor.id), disputeId);
+  await retractNotices(tx, { kind: 'dispute', refId: disputeId });
   await announcePay(tx, [actor.id]);
 }
 

@@ -3,7 +3,7 @@ import type { WriteContext } from '../../context.ts';
 import type { Tx } from '../../database/connect.ts';
 import { notFound } from '../../http/refusals.ts';
 import { endSignInsOf } from '../auth/signIns.ts';
-import { retractEveryNotice } from '../notifications/retractNotices.ts';
+import { retractNotices } from '../notifications/retractNotices.ts';
 import { refusal } from './refusals.ts';
 
 /** The lock keeps the client out of the trash until the login is saved. */
@@ -21,6 +21,6 @@ export async function requireLiveClient(tx: Tx, clientId: string): Promise<void>
 /** Sockets, media links and pushes end with the sign-ins. Notifications go too, since they quote records. */
 export async function cutOffFromFormerClient(context: WriteContext, userId: string): Promise<void> {
   await endSignInsOf(context, userId);
-  await retractEveryNotice(context.tx, userId);
+  await retractNotices(context.tx, { userId });
   await recordAudit(context, 'login_moved', userId);
 }

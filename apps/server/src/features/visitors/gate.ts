@@ -10,7 +10,7 @@ import type { DB } from '../../database/tables.ts';
 import { defineRefusals, notFound } from '../../http/refusals.ts';
 import { announce } from '../../live/announce.ts';
 import { requireOwnUpload } from '../../media/ownMedia.ts';
-import { followVisitor, unlistVisitor } from '../hospitality/arrivals.ts';
+import { addVisitorAsGuest, removeVisitorAsGuest, renameVisitorAsGuest } from '../hospitality/arrivals.ts';
 import { notify } from '../notifications/notify.ts';
 import { retractNotices } from '../notifications/retractNotices.ts';
 import { staffOrOperations } from '../people/directory.ts';
@@ -50,7 +50,7 @@ export async function logVisitor(
 
   const visitor = { id, name, photoId, inAt: now, loggedById: actor.id };
   await tx.insertInto('visitors').values(visitor).execute();
-  await followVisitor(context, visitor);
+  await addVisitorAsGuest(context, visitor);
 
   await recordAudit(context, 'visitor_logged', id, { name, isCameraDenied });
   await notify(context, await staffOrOperations(tx, 'sales', 'pr'), {
@@ -99,7 +99,7 @@ export async function renameVisitor(
   const visitor = await lockVisitor(tx, visitorId);
 
   await tx.updateTable('visitors').set({ name }).where('id', '=', visitorId).execute();
-  await followVisitor(context, { ...visitor, name });
+  await renameVisitorAsGuest(context, { id: visitorId, name });
 
   await recordAudit(context, 'visitor_renamed', visitorId, { from: visitor.name, to: name });
   await announceVisitors(tx);
@@ -113,9 +113,9 @@ export async function removeVisitor(
   const { name, inAt } = await lockVisitor(tx, visitorId);
 
   await tx.deleteFrom('visitors').where('id', '=', visitorId).execute();
-  await unlistVisitor(context, visitorId);
+  await removeVisitorAsGuest(context, visitorId);
 
   await recordAudit(context, 'visitor_removed', visitorId, { name, at: inAt });
-  await retractNotices(tx, await staffOrOperations(tx, 'sales', 'pr'), visitorId);
+  await retractNotices(tx, { kind: 'visitor', refId: visitorId });
   await announceVisitors(tx);
 }

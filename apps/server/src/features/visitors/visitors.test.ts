@@ -120,6 +120,18 @@ test('removing a visitor takes back the notification about them alone', async ({
   expect(await noticeKindsOf(sales)).toEqual(['visitor']);
 });
 
+test('removing a visitor takes back the notification from someone who has stopped standing in', async ({
+  company,
+}) => {
+  const operations = await company.hire('operations');
+  const { guard, visitorId } = await withVisitor(company);
+  await company.hire('sales');
+
+  await guard.call(removeVisitor, { visitorId });
+
+  expect(await noticeKindsOf(operations)).toEqual([]);
+});
+
 test('sales cannot remove a visitor', async ({ company }) => {
   const sales = await company.hire('sales');
   const { visitorId } = await withVisitor(company);
