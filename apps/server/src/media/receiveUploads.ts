@@ -1,9 +1,10 @@
+import type { IncomingMessage } from 'node:http';
 import { finishUpload } from '@studio/domain/media/endpoints';
 import { UPLOADS_PATH, uploadTarget } from '@studio/domain/media/tus';
 import { ALL_ROLES } from '@studio/domain/people/roles';
 import { addTime } from '@studio/domain/time/calendar';
 import { ERRORS, Metadata, Server } from '@tus/server';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { RequestContext, Runtime } from '../context.ts';
 import { authorize } from '../http/authorize.ts';
@@ -40,6 +41,28 @@ function refusalFor(error: Error | { status_code: number }): Refusal {
   return [404, 410].includes(error.status_code) ? notFound() : refusal('bad_request');
 }
 
+/** Ends quietly when the phone hangs up, so that what has arrived is kept. */
+async function* bodyOf(request: IncomingMessage): AsyncGenerator<Buffer> {
+  try {
+    yield* request;
+  } catch {
+    return;
+  }
+}
+
+/**
+ * Tus's own conversion copies every byte. Tus takes the upload's id from the end of the whole address, so it is
+ * given only the path that was checked.
+ */
+function asWebRequest({ method, headers, raw }: FastifyRequest, checkedPath: string): Request {
+  return new Request(new URL(checkedPath, 'http://localhost'), {
+    method,
+    headers: Object.entries(headers).map(([name, value]) => [name, String(value)]),
+    body: method === 'PATCH' ? ReadableStream.from(bodyOf(raw)) : null,
+    duplex: 'half',
+  });
+}
+
 async function noteActivity({ db, now }: RequestContext, media: Media): Promise<void> {
   const isNoted = (media.lastChunkAt ?? media.createdAt) > addTime(now, { hours: -1 });
   if (!isNoted) await db.updateTable('media').set({ lastChunkAt: now }).where('id', '=', media.id).execute();
@@ -73,34 +96,22 @@ export function receiveUploads(
     },
   });
 
-  // Tus takes the upload's id from the end of the whole address, so it is given only the path that was checked.
-  function handOver(request: FastifyRequest, reply: FastifyReply, checkedPath: string): void {
-    request.raw.url = checkedPath;
-    request.raw.setTimeout(SILENCE_LIMIT_MS);
-    reply.hijack();
-
-    // Not awaited, because it never settles once the phone has hung up.
-    tus
-      .handle(request.raw, reply.raw)
-      .catch((error) => runtime.log.warn({ err: error }, 'upload chunk failed'));
-  }
-
   // Tus streams the body to the store itself.
   app.addContentTypeParser('application/offset+octet-stream', (_request, _body, done) => done(null));
 
-  app.post(UPLOADS_PATH, async (request, reply) => {
+  app.post(UPLOADS_PATH, async (request) => {
     const context = await authorize(runtime, request, ALL_ROLES);
     const headers = validate(creationHeaders, request.headers, context.language);
     const target = validate(uploadTarget, readMetadata(headers['upload-metadata']), context.language);
 
     await beginUpload(context, purposeNamed(purposes, target.purpose), target, headers['upload-length']);
-    handOver(request, reply, UPLOADS_PATH);
+    return tus.handleWeb(asWebRequest(request, UPLOADS_PATH));
   });
 
   app.route({
     method: ['HEAD', 'PATCH', 'DELETE'],
     url: `${UPLOADS_PATH}/:mediaId`,
-    async handler(request, reply) {
+    async handler(request) {
       const context = await authorize(runtime, request, ALL_ROLES);
       const { mediaId } = validate(finishUpload.input, request.params, context.language);
 
@@ -108,7 +119,8 @@ export function receiveUploads(
       if (!media || media.storedAt) throw notFound();
 
       await noteActivity(context, media);
-      handOver(request, reply, `${UPLOADS_PATH}/${media.id}`);
+      request.raw.setTimeout(SILENCE_LIMIT_MS);
+      return tus.handleWeb(asWebRequest(request, `${UPLOADS_PATH}/${media.id}`));
     },
   });
 }

@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
+import { request } from 'node:http';
 import { STAMP_UPLOAD } from '@studio/domain/company/endpoints';
 import { finishUpload } from '@studio/domain/media/endpoints';
 import { createUploadRequest, uploadChunkRequest, uploadOffsetRequest } from '@studio/domain/media/tus';
@@ -6,6 +9,7 @@ import { expect } from 'vitest';
 import { test } from '../../test/companyTest.ts';
 import { picture } from '../../test/pictures.ts';
 import type { Company } from '../../test/startCompany.ts';
+import { bytesReceived } from './ownMedia.ts';
 
 const jpeg = await picture().jpeg().toBuffer();
 
@@ -20,6 +24,49 @@ async function sendFirstBytes(company: Company, byteCount: number) {
     (await manager.send(uploadOffsetRequest(target.id))).headers.get('upload-offset');
   return { manager, target, mediaId: target.id, offset };
 }
+
+/** After the first 100 bytes, begins a chunk with all the rest, and goes silent 50 bytes into it. */
+async function stallInSecondChunk(company: Company) {
+  const upload = await sendFirstBytes(company, 100);
+  const { method, path, headers, body } = uploadChunkRequest(upload.mediaId, 100, jpeg.subarray(100));
+
+  const stalled = request(company.url + path, {
+    method,
+    headers: {
+      ...headers,
+      authorization: `Bearer ${upload.manager.accessToken}`,
+      'content-length': body.length,
+    },
+  });
+  stalled.write(body.subarray(0, 50));
+  await expect.poll(() => bytesReceived(company.services.media, upload.mediaId)).toBe(150);
+
+  return { ...upload, stalled };
+}
+
+test('what arrived before the phone hung up is kept', async ({ company }) => {
+  const { stalled, offset } = await stallInSecondChunk(company);
+
+  await once(stalled.destroy(), 'error');
+
+  expect(await offset()).toBe('150');
+});
+
+test('a chunk that has stalled gives way to its retry', async ({ company }) => {
+  const { manager, mediaId } = await stallInSecondChunk(company);
+
+  await manager.send(uploadChunkRequest(mediaId, 150, jpeg.subarray(150)));
+
+  expect(await company.services.media.withUpload(mediaId, (file) => readFile(file))).toEqual(jpeg);
+});
+
+test('a large chunk that runs past the end of the file is refused', async ({ company }) => {
+  const { manager, mediaId } = await sendFirstBytes(company, 100);
+
+  const response = await manager.send(uploadChunkRequest(mediaId, 100, Buffer.alloc(16 * 1024 * 1024)));
+
+  expect(await response.json()).toMatchObject({ code: 'too_large' });
+});
 
 test('the server tells how many bytes it holds', async ({ company }) => {
   const { offset } = await sendFirstBytes(company, 100);
