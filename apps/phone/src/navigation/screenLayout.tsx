@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from '../ui/ErrorBoundary.tsx';
+import { FailedParts } from '../ui/FailedParts.tsx';
 
 function ScreenBoundary({ children }: { children: ReactNode }): ReactElement {
   const client = useQueryClient();
@@ -13,5 +14,9 @@ function ScreenBoundary({ children }: { children: ReactNode }): ReactElement {
 
 /** A screen that cannot be drawn fails alone, so the back button and the tabs still work. */
 export function screenLayout({ children }: { children: ReactNode }): ReactElement {
-  return <ScreenBoundary>{children}</ScreenBoundary>;
+  return (
+    <ScreenBoundary>
+      <FailedParts>{children}</FailedParts>
+    </ScreenBoundary>
+  );
 }

@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { isRefusal } from '../api/http.ts';
-import { FailedState, Skeleton } from './states.tsx';
+import { useIsSaidAbove } from './FailedParts.tsx';
+import { FailedState, NotLoaded, Skeleton, useErrorMessage } from './states.tsx';
 
 export interface ShownQuery<Data> {
   data: Data | undefined;
@@ -21,13 +22,17 @@ export function QueryView<Data>({
   skeletonRows,
 }: QueryViewProps<Data>): ReactNode {
   const client = useQueryClient();
+  const messageOf = useErrorMessage();
+  const mayShow = data !== undefined && !isRefusal(error);
+  const isSaidAbove = useIsSaidAbove(error && !mayShow ? messageOf(error) : undefined);
 
   // The parts of a screen tend to fail together, so one tap tries them all again.
   function retry(): void {
     void client.refetchQueries({ type: 'active', predicate: ({ state }) => state.status === 'error' });
   }
 
-  if (data !== undefined && !isRefusal(error)) return children(data);
+  if (mayShow) return children(data);
+  if (isSaidAbove) return <NotLoaded />;
   if (error) return <FailedState error={error} onRetry={retry} />;
   return <Skeleton rows={skeletonRows} />;
 }

@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button.tsx';
 import { useCommonText } from './commonText.ts';
+import { FailedParts } from './FailedParts.tsx';
 import { FloatingBarClearance } from './Page.tsx';
 import { Text } from './Text.tsx';
 import { FLOATING_SHADOW, radius, space, useColors } from './theme.ts';
@@ -48,21 +49,23 @@ export function Sheet({ title, onClose, children, holdsList }: SheetProps): Reac
             ]}
           >
             <View style={styles.header}>
-              <Text variant="heading" role="heading">
+              <Text variant="heading" role="heading" lines={2}>
                 {title}
               </Text>
               <IconButton icon={Cross} label={t('close')} color="muted" onPress={onClose} />
             </View>
-            {holdsList ? (
-              <FloatingBarClearance value={0}>{children}</FloatingBarClearance>
-            ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
-              >
-                {children}
-              </ScrollView>
-            )}
+            <FailedParts>
+              {holdsList ? (
+                <FloatingBarClearance value={0}>{children}</FloatingBarClearance>
+              ) : (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
+                >
+                  {children}
+                </ScrollView>
+              )}
+            </FailedParts>
           </View>
         </KeyboardAvoidingView>
         <Toast />

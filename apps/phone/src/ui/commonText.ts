@@ -17,6 +17,7 @@ export const useCommonText = defineText({
   copied: { en: 'Copied', ar: 'تم النسخ' },
   optional: { en: 'Optional', ar: 'اختياري' },
   loading: { en: 'Loading', ar: 'جارٍ التحميل' },
+  notLoaded: { en: 'Not loaded', ar: 'لم يُحمَّل' },
   nothingYet: { en: 'Nothing yet', ar: 'لا شيء بعد' },
   nothingFound: { en: 'Nothing matches', ar: 'لا نتائج مطابقة' },
   today: { en: 'Today', ar: 'اليوم' },

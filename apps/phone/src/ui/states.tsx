@@ -13,7 +13,7 @@ import { Inline, Stack } from './layout.tsx';
 import { Text } from './Text.tsx';
 import { radius, space, useColors } from './theme.ts';
 
-function useErrorMessage(): (error: unknown) => string {
+export function useErrorMessage(): (error: unknown) => string {
   const t = useCommonText();
 
   return (error) => {
@@ -70,6 +70,19 @@ export function FailedState({ error, onRetry }: { error: unknown; onRetry(): voi
       title={messageOf(error)}
       action={!isRefusal(error) && <Button look="secondary" label={t('retry')} onPress={onRetry} />}
     />
+  );
+}
+
+/** Keeps the place of a part whose failure another part has already explained. */
+export function NotLoaded(): ReactElement {
+  const t = useCommonText();
+
+  return (
+    <Card tone="muted">
+      <Text variant="secondary" color="muted" centered>
+        {t('notLoaded')}
+      </Text>
+    </Card>
   );
 }
 
