@@ -24,7 +24,7 @@ interface FormProps extends SubmitProps {
   children: ReactNode;
 }
 
-export function useMayDiscard(): () => Promise<boolean> {
+function useMayDiscard(): () => Promise<boolean> {
   const t = useCommonText();
   const confirm = useConfirm();
 
@@ -64,13 +64,10 @@ export function FormScreen({ title, children, form, submitLabel }: FormProps): R
   );
 }
 
-/** Closes a form's sheet, after asking if that would lose what was typed. */
-export function useGuardedClose(form: Submission, onClose: () => void): () => Promise<void> {
-  const mayDiscard = useMayDiscard();
-
-  return async () => {
-    if (!form.hasUnsavedChanges || (await mayDiscard())) onClose();
-  };
+interface FormSheetProps extends FormProps {
+  onClose(): void;
+  /** Shown in the form's place while it is given, because iOS cannot open a sheet as another closes. */
+  stepBefore?: ReactNode;
 }
 
 /** For a form of a field or two, over the screen that it belongs to. */
@@ -80,11 +77,22 @@ export function FormSheet({
   form,
   submitLabel,
   onClose,
-}: FormProps & { onClose(): void }): ReactElement {
+  stepBefore,
+}: FormSheetProps): ReactElement {
+  const mayDiscard = useMayDiscard();
+
+  async function close(): Promise<void> {
+    if (!form.hasUnsavedChanges || (await mayDiscard())) onClose();
+  }
+
   return (
-    <Sheet title={title} onClose={useGuardedClose(form, onClose)}>
-      {children}
-      <SubmitButton form={form} submitLabel={submitLabel} />
+    <Sheet title={title} onClose={() => void close()}>
+      {stepBefore || (
+        <>
+          {children}
+          <SubmitButton form={form} submitLabel={submitLabel} />
+        </>
+      )}
     </Sheet>
   );
 }

@@ -2,15 +2,13 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { trashEpisode, updateEpisode } from '@studio/domain/episodes/endpoints';
 import type { Episode } from '@studio/domain/episodes/episode';
 import { SEATS, STAGE_NAMES } from '@studio/domain/episodes/stages';
-import { ROLE_NAMES } from '@studio/domain/people/roles';
 import type { ReactElement } from 'react';
 import { useCall } from '../../api/queries.ts';
 import { DateTimeField, FormScreen, TextField, useSavingForm } from '../../forms/index.ts';
 import { useStack } from '../../navigation/useStack.ts';
-import { Section } from '../../ui/index.ts';
 import { ContractField } from '../contracts/ContractField.tsx';
-import { StaffField } from '../people/StaffField.tsx';
 import { TrashButton } from '../trash/TrashButton.tsx';
+import { TeamFields } from './TeamFields.tsx';
 import { useText } from './text.ts';
 
 const THE_FORM_AND_ITS_EPISODE = 2;
@@ -48,19 +46,7 @@ export function EditEpisodeScreen({ route }: StaticScreenProps<{ episode: Episod
         />
       )}
       <ContractField control={control} name="contractId" clientId={clientId} />
-      <Section title={t('team')}>
-        {SEATS.map((seat) => (
-          <StaffField
-            key={seat}
-            control={control}
-            name={`team.${seat}`}
-            role={seat}
-            optional
-            initial={team[seat]}
-            label={t(ROLE_NAMES[seat])}
-          />
-        ))}
-      </Section>
+      <TeamFields control={control} nameOf={(seat) => `team.${seat}`} initial={team} />
       <TrashButton
         endpoint={trashEpisode}
         id={id}

@@ -2,7 +2,6 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { Named } from '@studio/domain/api/fields';
 import { createEpisodes, getLastTeam, MAX_EPISODES_AT_ONCE } from '@studio/domain/episodes/endpoints';
 import { SEATS } from '@studio/domain/episodes/stages';
-import { ROLE_NAMES } from '@studio/domain/people/roles';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, type ReactElement } from 'react';
@@ -10,11 +9,11 @@ import { useWatch } from 'react-hook-form';
 import { useRead } from '../../api/queries.ts';
 import { FormScreen, TextField, useNewId, useWriteForm } from '../../forms/index.ts';
 import { useStack } from '../../navigation/useStack.ts';
-import { Chip, Inline, Section } from '../../ui/index.ts';
+import { Chip, Inline } from '../../ui/index.ts';
 import { ClientField } from '../clients/ClientField.tsx';
 import { ContractField } from '../contracts/ContractField.tsx';
-import { StaffField } from '../people/StaffField.tsx';
 import { newEpisodeLink } from './links.ts';
+import { TeamFields } from './TeamFields.tsx';
 import { useText } from './text.ts';
 
 export function NewEpisodesScreen({ route }: StaticScreenProps<{ client?: Named }>): ReactElement {
@@ -74,19 +73,7 @@ export function NewEpisodesScreen({ route }: StaticScreenProps<{ client?: Named 
 
       {clientId ? <ContractField control={control} name="contractId" clientId={clientId} /> : null}
 
-      <Section title={t('team')}>
-        {SEATS.map((seat) => (
-          <StaffField
-            key={seat}
-            control={control}
-            name={`team.${seat}`}
-            role={seat}
-            optional
-            initial={lastTeam?.[seat]}
-            label={t(ROLE_NAMES[seat])}
-          />
-        ))}
-      </Section>
+      <TeamFields control={control} nameOf={(seat) => `team.${seat}`} initial={lastTeam} />
     </FormScreen>
   );
 }

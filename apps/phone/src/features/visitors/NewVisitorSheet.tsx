@@ -1,13 +1,11 @@
 import { logVisitor, VISITOR_PHOTO_UPLOAD } from '@studio/domain/visitors/endpoints';
 import { Image } from 'expo-image';
-import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCall } from '../../api/queries.ts';
 import { useDevice } from '../../device/device.ts';
-import { useGuardedClose } from '../../forms/FormScreen.tsx';
-import { SubmitButton, TextField, useNewId, useSavingForm } from '../../forms/index.ts';
-import { Button, Inline, radius, Sheet, Stack, useToast } from '../../ui/index.ts';
+import { FormSheet, TextField, useNewId, useSavingForm } from '../../forms/index.ts';
+import { Button, Inline, radius, Stack, useToast } from '../../ui/index.ts';
 import { attach, useSendAttachments, type Attachment } from '../attachments/attachment.ts';
 import { useText } from './text.ts';
 
@@ -37,19 +35,16 @@ export function NewVisitorSheet({ isCameraDenied, onClose }: NewVisitorSheetProp
     },
   });
 
-  const close = useGuardedClose(form, onClose);
-
-  // Both steps are the same sheet, because iOS cannot open one while another is closing.
-  if (!photo && !isCameraDenied) {
-    return (
-      <Sheet title={t('newVisitor')} onClose={close}>
-        <Viewfinder shutterLabel={t('takePhoto')} onPhoto={(file) => setPhoto(attach(file))} />
-      </Sheet>
-    );
-  }
+  const viewfinder = <Viewfinder shutterLabel={t('takePhoto')} onPhoto={(file) => setPhoto(attach(file))} />;
 
   return (
-    <Sheet title={t('newVisitor')} onClose={close}>
+    <FormSheet
+      title={t('newVisitor')}
+      form={form}
+      submitLabel={t('send')}
+      onClose={onClose}
+      stepBefore={!photo && !isCameraDenied && viewfinder}
+    >
       {photo && (
         <Inline>
           <Image
@@ -59,13 +54,12 @@ export function NewVisitorSheet({ isCameraDenied, onClose }: NewVisitorSheetProp
             style={styles.photo}
           />
           <Stack grow>
-            <Button look="plain" icon={Camera} label={t('retake')} onPress={() => setPhoto(undefined)} />
+            <Button look="plain" label={t('retake')} onPress={() => setPhoto(undefined)} />
           </Stack>
         </Inline>
       )}
       <TextField control={form.control} name="name" kind="name" label={t('name')} onSubmit={form.submit} />
-      <SubmitButton form={form} submitLabel={t('send')} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

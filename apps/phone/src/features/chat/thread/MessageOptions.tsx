@@ -6,10 +6,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useAccount } from '../../../accounts/hooks.ts';
-import { useMayDiscard } from '../../../forms/FormScreen.tsx';
-import { SubmitButton, TextField, useWriteForm } from '../../../forms/index.ts';
+import { FormSheet, TextField, useWriteForm } from '../../../forms/index.ts';
 import { useFormat } from '../../../language/useFormat.ts';
-import { Button, Sheet, Stack, Text, useCommonText, useToast, WriteButton } from '../../../ui/index.ts';
+import { Button, Stack, Text, useCommonText, useToast, WriteButton } from '../../../ui/index.ts';
 import { useText } from '../text.ts';
 
 interface OptionsProps {
@@ -59,30 +58,24 @@ function Choices({ message, onClose, onEdit }: OptionsProps & { onEdit(): void }
   );
 }
 
-/** Editing stays in the same sheet, because an iPhone will not open one while another is closing. */
 export function MessageOptions({ message, onClose }: OptionsProps): ReactElement {
   const t = useText();
-  const mayDiscard = useMayDiscard();
   const [isEditing, setIsEditing] = useState(false);
   const form = useWriteForm(editMessage, {
     defaults: { messageId: message.id, body: message.body },
     onSaved: onClose,
   });
 
-  async function close(): Promise<void> {
-    if (!form.hasUnsavedChanges || (await mayDiscard())) onClose();
-  }
-
   return (
-    <Sheet title={t(isEditing ? 'editMessage' : 'messageOptions')} onClose={() => void close()}>
-      {isEditing ? (
-        <>
-          <TextField control={form.control} name="body" kind="paragraph" label={t('newText')} />
-          <SubmitButton form={form} />
-        </>
-      ) : (
-        <Choices message={message} onClose={onClose} onEdit={() => setIsEditing(true)} />
-      )}
-    </Sheet>
+    <FormSheet
+      title={t(isEditing ? 'editMessage' : 'messageOptions')}
+      form={form}
+      onClose={onClose}
+      stepBefore={
+        !isEditing && <Choices message={message} onClose={onClose} onEdit={() => setIsEditing(true)} />
+      }
+    >
+      <TextField control={form.control} name="body" kind="paragraph" label={t('newText')} />
+    </FormSheet>
   );
 }
