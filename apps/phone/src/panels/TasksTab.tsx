@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { MyProtocolTasks } from '../features/protocolTasks/MyProtocolTasks.tsx';
 import { LinkChips, LinkMenu } from '../navigation/LinkMenu.tsx';
-import { Screen, Section, space } from '../ui/index.ts';
+import { Screen, Section } from '../ui/index.ts';
 import { usePanelRole } from './panelRole.ts';
 import { PANELS } from './panels.ts';
 import { useText } from './text.ts';
@@ -26,11 +25,14 @@ export function PanelTasks({ title, above }: { title?: string; above?: ReactNode
 
   return (
     <Screen holdsList title={title}>
-      <View style={{ gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xs }}>
-        {above}
-        {tasks.links.length > 0 && <LinkChips links={tasks.links} />}
-      </View>
-      <tasks.list />
+      <tasks.list
+        above={
+          <>
+            {above}
+            {tasks.links.length > 0 && <LinkChips links={tasks.links} />}
+          </>
+        }
+      />
     </Screen>
   );
 }

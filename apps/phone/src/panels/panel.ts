@@ -1,5 +1,5 @@
 import type { Bilingual } from '@studio/domain/language/language';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import type { Link } from '../navigation/links.ts';
 
 export interface LinkGroup {
@@ -16,5 +16,5 @@ export interface Panel {
   /** The rest of Home. */
   cards: ComponentType[];
   /** Tasks is either the role's one list, with a few links above it, or a menu. */
-  tasks: { list: ComponentType; links: Link[] } | { menu: LinkGroup[] };
+  tasks: { list: ComponentType<{ above?: ReactNode }>; links: Link[] } | { menu: LinkGroup[] };
 }

@@ -1,6 +1,6 @@
 import { listEpisodes, updateEpisode } from '@studio/domain/episodes/endpoints';
 import { STAGE_NAMES, STAGE_OWNERS, STAGES } from '@studio/domain/episodes/stages';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useMayCall } from '../../accounts/hooks.ts';
 import { useList } from '../../api/queries.ts';
 import { usePanelRole } from '../../panels/panelRole.ts';
@@ -57,37 +57,46 @@ function FilterChips({ filters, onChange }: FilterChipsProps): ReactElement {
   );
 }
 
-export function EpisodeList({ clientId, ...initialFilters }: EpisodeFilters): ReactElement {
+function NoEpisodes({ filters, search }: { filters: EpisodeFilters; search?: string }): ReactElement {
   const t = useText();
   const common = useCommonText();
+  const { stage, ...otherFilters } = filters;
+  const { icon } = episodesLink;
+
+  if (search || Object.values(otherFilters).some(Boolean))
+    return <EmptyState icon={icon} title={common('nothingFound')} />;
+  if (stage) return <EmptyState icon={icon} title={t('allClear', { stage: t(STAGE_NAMES[stage]) })} />;
+  return <EmptyState icon={icon} hint={t('emptyHint')} />;
+}
+
+export function EpisodeList({
+  above,
+  clientId,
+  ...initialFilters
+}: EpisodeFilters & { above?: ReactNode }): ReactElement {
+  const t = useText();
   const [filters, setFilters] = useState<EpisodeFilters>(initialFilters);
   const [search, setSearch] = useState<string>();
   const episodes = useList(listEpisodes, { ...filters, clientId, search });
   const isOfOneClient = usePanelRole() === 'client' || clientId !== undefined;
-  const isNarrowed = search || Object.values(filters).some(Boolean);
 
   return (
     <QueryList
       query={episodes}
       header={
         <>
+          {above}
           <SearchBar placeholder={isOfOneClient ? undefined : t('searchHint')} onSearch={setSearch} />
           <FilterChips filters={filters} onChange={setFilters} />
         </>
       }
-      empty={
-        <EmptyState
-          icon={episodesLink.icon}
-          title={common(isNarrowed ? 'nothingFound' : 'nothingYet')}
-          hint={isNarrowed ? undefined : t('emptyHint')}
-        />
-      }
+      empty={<NoEpisodes filters={filters} search={search} />}
       renderRow={(episode) => <EpisodeRow episode={episode} />}
     />
   );
 }
 
 /** Opens on the episodes that are waiting for this person. */
-export function MyEpisodeQueue(): ReactElement {
-  return <EpisodeList stage={firstStageOf(usePanelRole())} />;
+export function MyEpisodeQueue({ above }: { above?: ReactNode }): ReactElement {
+  return <EpisodeList above={above} stage={firstStageOf(usePanelRole())} />;
 }

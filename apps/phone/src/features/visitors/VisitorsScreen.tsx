@@ -1,5 +1,5 @@
 import { listVisitors, logVisitor } from '@studio/domain/visitors/endpoints';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useToday } from '../../accounts/clock.ts';
 import { useMayCall } from '../../accounts/hooks.ts';
 import { useList } from '../../api/queries.ts';
@@ -9,7 +9,7 @@ import { NewVisitorCard } from './NewVisitorCard.tsx';
 import { useText } from './text.ts';
 import { VisitorRow } from './VisitorRow.tsx';
 
-export function VisitorList(): ReactElement {
+export function VisitorList({ above }: { above?: ReactNode }): ReactElement {
   const t = useText();
   const today = useToday();
   const mayLog = useMayCall(logVisitor);
@@ -22,6 +22,7 @@ export function VisitorList(): ReactElement {
       query={useList(listVisitors, { day })}
       header={
         <>
+          {above}
           {mayLog && <NewVisitorCard />}
           <DayStepper day={day} onChange={(chosen) => setOtherDay(chosen === today ? undefined : chosen)} />
         </>
