@@ -40,10 +40,12 @@ export function Field({
 
   return (
     <Stack gap="xs">
-      <Inline spread>
-        <Text variant="secondary" weight="medium">
-          {label}
-        </Text>
+      <Inline>
+        <Stack grow>
+          <Text variant="secondary" weight="medium">
+            {label}
+          </Text>
+        </Stack>
         {optional && (
           <Text variant="caption" color="muted">
             {t('optional')}
@@ -96,7 +98,9 @@ export function PickedField({ shown, icon, onPress, ...field }: PickedFieldProps
     <Field {...field}>
       <FieldBox hasError={Boolean(field.error)}>
         <Touchable aria-label={field.label} aria-valuetext={shown} onPress={press} style={styles.picked}>
-          <Text color={shown ? 'text' : 'muted'}>{shown ?? t('choose')}</Text>
+          <Text color={shown ? 'text' : 'muted'} lines={2}>
+            {shown ?? t('choose')}
+          </Text>
           <Icon icon={icon} color="muted" size={20} />
         </Touchable>
       </FieldBox>

@@ -54,7 +54,7 @@ export function FloatingBar({ state, navigation, insets }: BottomTabBarProps): R
                 <CountBadge count={count} />
               </View>
             </View>
-            <Text variant="caption" weight="medium" color={color} lines={1} maxScale={1.2}>
+            <Text variant="caption" weight="medium" color={color} lines={1} room="tight">
               {t(name)}
             </Text>
           </Touchable>

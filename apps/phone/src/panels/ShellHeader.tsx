@@ -27,12 +27,12 @@ export function ShellHeader(): ReactElement {
         <Avatar name={name} size={44} />
         <Stack gap="none" grow>
           <Inline gap="xs">
-            <Text weight="semibold" lines={1} direction={directionOf(name)}>
+            <Text weight="semibold" lines={1} room="tight" direction={directionOf(name)}>
               {name}
             </Text>
             <Icon icon={ChevronDown} color="muted" size={16} />
           </Inline>
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" room="tight">
             {t(ROLE_NAMES[role])}
           </Text>
         </Stack>

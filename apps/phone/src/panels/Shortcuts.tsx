@@ -17,7 +17,7 @@ export function Shortcuts({ links }: { links: Link[] }): ReactElement {
           style={{ flex: 1, alignItems: 'center', gap: space.xs }}
         >
           <IconTile icon={icon} size={52} />
-          <Text variant="caption" weight="medium" centered maxScale={1.3}>
+          <Text variant="caption" weight="medium" centered room="tight">
             {t(label)}
           </Text>
         </Touchable>

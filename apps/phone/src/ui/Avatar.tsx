@@ -20,7 +20,7 @@ export function Avatar({ name, size = 40 }: { name: string; size?: number }): Re
         justifyContent: 'center',
       }}
     >
-      <Text variant={size > 48 ? 'title' : 'body'} weight="semibold" color="accent" maxScale={1}>
+      <Text variant={size > 48 ? 'title' : 'body'} weight="semibold" color="accent" room="fixed">
         {initial.toUpperCase()}
       </Text>
     </View>

@@ -10,7 +10,7 @@ export function Badge({ label, tone = 'muted' }: { label: string; tone?: Tone })
 
   return (
     <View style={[styles.badge, { backgroundColor: colors[TINTS[tone]] }]}>
-      <Text variant="caption" weight="medium" color={tone}>
+      <Text variant="caption" weight="medium" color={tone} lines={2}>
         {label}
       </Text>
     </View>
@@ -24,7 +24,7 @@ export function CountBadge({ count }: { count: number }): ReactElement | null {
 
   return (
     <View style={[styles.count, { backgroundColor: colors.danger }]}>
-      <Text variant="caption" weight="semibold" color="onAccent" maxScale={1.2}>
+      <Text variant="caption" weight="semibold" color="onAccent" room="tight">
         {count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
       </Text>
     </View>

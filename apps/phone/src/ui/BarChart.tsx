@@ -25,7 +25,7 @@ function shareOfLargest({ value }: Bar, bars: Bar[]): number {
 }
 
 interface BarChartProps {
-  /** Up to about seven, so that each is wide enough for a thumb. */
+  /** Up to six, so that each is wide enough for a thumb. */
   bars: Bar[];
   /** The one that was tapped, or else the last, unless it is given. */
   selectedKey?: string;
@@ -62,7 +62,7 @@ export function BarChart({ bars, selectedKey, onSelect }: BarChartProps): ReactE
           color={isSelected ? 'text' : 'muted'}
           weight={isSelected ? 'semibold' : 'regular'}
           lines={1}
-          maxScale={1.2}
+          room="tight"
           centered
         >
           {bar.shortLabel ?? bar.label}
@@ -79,9 +79,7 @@ export function BarChart({ bars, selectedKey, onSelect }: BarChartProps): ReactE
         </Text>
         <Text variant="title">{selected?.valueText}</Text>
       </Stack>
-      <Inline gap="none" align="flex-start">
-        {bars.map(renderColumn)}
-      </Inline>
+      <View style={styles.columns}>{bars.map(renderColumn)}</View>
     </Stack>
   );
 }
@@ -115,6 +113,8 @@ export function BarList({ bars }: { bars: Bar[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // The extra width makes six columns a thumb wide each on the narrowest phone.
+  columns: { flexDirection: 'row', marginHorizontal: -space.sm },
   column: { flex: 1, gap: space.xs },
   plot: { height: PLOT_HEIGHT + 1, alignItems: 'center', justifyContent: 'flex-end', borderBottomWidth: 1 },
   upright: { width: '60%', maxWidth: 40, borderTopStartRadius: 6, borderTopEndRadius: 6 },

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useDirection } from '../language/language.ts';
-import { fontFamily, radius, space, TOUCH_TARGET, typography, useColors } from './theme.ts';
+import { fontFamily, maxTextScale, radius, space, TOUCH_TARGET, typography, useColors } from './theme.ts';
 
 /** Bare text entry in the app's type and colours. What holds it draws the box. */
 export function Input({ style, ...props }: ComponentProps<typeof TextInput>): ReactElement {
@@ -12,6 +12,7 @@ export function Input({ style, ...props }: ComponentProps<typeof TextInput>): Re
   return (
     <TextInput
       placeholderTextColor={colors.muted}
+      maxFontSizeMultiplier={maxTextScale.body}
       cursorColor={colors.accent}
       style={[styles.input, { color: colors.text, textAlign }, style]}
       {...props}

@@ -37,7 +37,7 @@ function Strip(): ReactElement {
     <View
       style={{ paddingVertical: space.xs, paddingHorizontal: space.lg, backgroundColor: colors.warningTint }}
     >
-      <Text role="alert" variant="caption" weight="medium" color="warning" centered>
+      <Text role="alert" variant="caption" weight="medium" color="warning" room="tight" centered>
         {fetchedAt
           ? t('offlineSince', { time: format.dateTime(serverNow(account, fetchedAt)) })
           : t('offline')}

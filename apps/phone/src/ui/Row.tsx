@@ -2,10 +2,15 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon.tsx';
-import { Inline, Stack } from './layout.tsx';
 import { Text } from './Text.tsx';
-import { space, useColors, type ColorName } from './theme.ts';
+import { space, useColors, useIsTextLarge, type ColorName } from './theme.ts';
 import { Touchable } from './Touchable.tsx';
+
+/** What trails goes under the text when it would leave the text less than its share of the width. */
+const TEXT_ROOM = {
+  usual: { share: '40%', titleLines: 2, subtitleLines: 3 },
+  large: { share: '70%', titleLines: 4, subtitleLines: 6 },
+} as const;
 
 interface RowProps {
   title: string;
@@ -30,6 +35,7 @@ export function Row({
   children,
   onPress,
 }: RowProps): ReactElement {
+  const { share, titleLines, subtitleLines } = TEXT_ROOM[useIsTextLarge() ? 'large' : 'usual'];
   const line = { borderTopWidth: StyleSheet.hairlineWidth, borderColor: useColors().hairline };
   const style = [styles.row, action ? styles.besideAction : line];
   const arrow = onPress && !action && <Icon icon={ChevronRight} color="outline" size={18} directional />;
@@ -37,18 +43,21 @@ export function Row({
   const content = (
     <>
       {leading}
-      <Stack gap="none" grow>
-        <Text weight="medium" lines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="secondary" color="muted" lines={3}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={{ flexGrow: 1, flexBasis: share }}>
+          <Text weight="medium" lines={titleLines}>
+            {title}
           </Text>
-        ) : null}
-        {children}
-      </Stack>
-      {trailing === undefined ? arrow : trailing}
+          {subtitle ? (
+            <Text variant="secondary" color="muted" lines={subtitleLines}>
+              {subtitle}
+            </Text>
+          ) : null}
+          {children}
+        </View>
+        {trailing}
+      </View>
+      {trailing === undefined && arrow}
     </>
   );
 
@@ -80,15 +89,13 @@ export function Fact({
   color?: ColorName;
 }): ReactElement {
   return (
-    <View accessible>
-      <Inline spread wrap gap="xs">
-        <Text variant="secondary" color="muted">
-          {label}
-        </Text>
-        <Text weight="medium" color={color}>
-          {value}
-        </Text>
-      </Inline>
+    <View accessible style={styles.fact}>
+      <Text variant="secondary" color="muted">
+        {label}
+      </Text>
+      <Text weight="medium" color={color}>
+        {value}
+      </Text>
     </View>
   );
 }
@@ -102,7 +109,22 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  withAction: { flexDirection: 'row', alignItems: 'center' },
-  besideAction: { flex: 1, paddingEnd: space.sm },
-  action: { maxWidth: '45%', paddingEnd: space.md, paddingVertical: space.sm },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
+  withAction: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  besideAction: { flexGrow: 1, flexBasis: '60%', paddingEnd: space.sm },
+  action: { maxWidth: '90%', paddingEnd: space.md, paddingVertical: space.sm },
+  fact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
 });

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
 import { useDirection } from '../language/language.ts';
-import { fontFamily, typography, useColors, type ColorName } from './theme.ts';
+import { fontFamily, maxTextScale, typography, useColors, type ColorName } from './theme.ts';
 
-const MAX_TEXT_SCALE = 2;
+const MAX_SCALE_IN = { tight: 1.25, fixed: 1 };
 
 interface TextProps {
   children: ReactNode;
@@ -15,8 +15,8 @@ interface TextProps {
   lines?: number;
   selectable?: boolean;
   role?: 'heading' | 'alert';
-  /** Limits the system's text size where the room is fixed, as in the floating bar. */
-  maxScale?: number;
+  /** Limits the system's text size where the layout cannot grow with it, as in the floating bar. */
+  room?: keyof typeof MAX_SCALE_IN;
   /** That of the app's language unless it is given. */
   direction?: 'ltr' | 'rtl';
 }
@@ -30,7 +30,7 @@ export function Text({
   lines,
   selectable,
   role,
-  maxScale = MAX_TEXT_SCALE,
+  room,
   direction,
 }: TextProps): ReactElement {
   const colors = useColors();
@@ -41,7 +41,7 @@ export function Text({
       role={role}
       numberOfLines={lines}
       selectable={selectable}
-      maxFontSizeMultiplier={maxScale}
+      maxFontSizeMultiplier={room ? MAX_SCALE_IN[room] : maxTextScale[variant]}
       style={[
         typography[variant],
         { color: colors[color], writingDirection: direction ?? appDirection, flexShrink: 1 },

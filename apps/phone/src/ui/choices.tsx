@@ -83,6 +83,7 @@ export function Segmented<const Value>({ choices, value, onChange }: SegmentedPr
               variant="secondary"
               weight={isChosen ? 'semibold' : 'medium'}
               color={isChosen ? 'accent' : 'muted'}
+              room="tight"
               centered
             >
               {choice.label}

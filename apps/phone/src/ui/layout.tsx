@@ -36,7 +36,7 @@ export function Inline({
         { flexDirection: 'row', gap: space[gap], alignItems: align },
         grow && { flex: 1 },
         spread && { justifyContent: 'space-between' },
-        wrap && { flexWrap: 'wrap' },
+        wrap && { flexWrap: 'wrap', maxWidth: '100%' },
       ]}
     >
       {children}

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 
 const light = {
   canvas: '#F5F6F8',
@@ -73,6 +73,15 @@ export const typography = {
   secondary: { fontSize: 14, lineHeight: 22, fontFamily: fontFamily.regular },
   caption: { fontSize: 12, lineHeight: 18, fontFamily: fontFamily.regular },
 };
+
+/** How far each follows the system's text size. What is large already grows less, as the system's own does. */
+export const maxTextScale = { figure: 1.2, title: 1.5, heading: 1.8, body: 2, secondary: 2, caption: 2 };
+
+const LARGE_TEXT_SCALE = 1.3;
+
+export function useIsTextLarge(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_TEXT_SCALE;
+}
 
 type Scheme = 'light' | 'dark';
 

@@ -17,10 +17,10 @@ function DateTile({ instant }: { instant: Instant }): ReactElement {
 
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor: useColors().accentTint }]}>
-      <Text variant="heading" color="accent" maxScale={1.3}>
+      <Text variant="heading" color="accent" room="tight">
         {inZone(instant, timeZone).day}
       </Text>
-      <Text variant="caption" color="accent" maxScale={1.3}>
+      <Text variant="caption" color="accent" room="tight">
         {format.shortMonth(monthOf(dayOf(instant, timeZone)))}
       </Text>
     </View>

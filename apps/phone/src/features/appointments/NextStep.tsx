@@ -10,7 +10,7 @@ import {
 import type { ReactElement } from 'react';
 import { useNow } from '../../accounts/clock.ts';
 import { useMayCall } from '../../accounts/hooks.ts';
-import { Button, Inline, Stack, WriteButton } from '../../ui/index.ts';
+import { Button, ButtonRow, WriteButton } from '../../ui/index.ts';
 import { ReasonButton } from './ReasonButton.tsx';
 import { useText } from './text.ts';
 
@@ -23,24 +23,20 @@ function OperationsStep({ appointment }: { appointment: Appointment }): ReactEle
 
   if (requestedStart) {
     return (
-      <Inline align="flex-start">
-        <Stack grow>
-          <WriteButton
-            endpoint={approvePostponement}
-            input={{ appointmentId, requestedStart }}
-            label={t('approve')}
-            disabledBecause={requestedStart <= now ? t('newTimePassed') : undefined}
-          />
-        </Stack>
-        <Stack grow>
-          <ReasonButton
-            endpoint={rejectPostponement}
-            appointmentId={appointmentId}
-            label={t('reject')}
-            consequence={t('rejectHint')}
-          />
-        </Stack>
-      </Inline>
+      <ButtonRow>
+        <WriteButton
+          endpoint={approvePostponement}
+          input={{ appointmentId, requestedStart }}
+          label={t('approve')}
+          disabledBecause={requestedStart <= now ? t('newTimePassed') : undefined}
+        />
+        <ReasonButton
+          endpoint={rejectPostponement}
+          appointmentId={appointmentId}
+          label={t('reject')}
+          consequence={t('rejectHint')}
+        />
+      </ButtonRow>
     );
   }
 

@@ -42,7 +42,9 @@ export function UnpreparedShootsCard(): ReactElement {
                 <Text variant="title" lines={2}>
                   {next.title}
                 </Text>
-                <Text color="muted">{next.clientName}</Text>
+                <Text color="muted" lines={2}>
+                  {next.clientName}
+                </Text>
               </Stack>
               <ShootBadge shootAt={next.shootAt} />
               <Button label={t('openEpisode')} onPress={() => openEpisode(navigation, next.id)} />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
-import { Button, Inline, Stack, Text } from '../../ui/index.ts';
+import { Linking, View } from 'react-native';
+import { Button, Inline, Text } from '../../ui/index.ts';
 import { useText } from './text.ts';
 import type { PermissionState } from './usePermission.ts';
 
@@ -10,12 +10,12 @@ export function PermissionNotice({ permission }: { permission: PermissionState }
   if (!permission.isDenied) return null;
 
   return (
-    <Inline>
-      <Stack grow>
+    <Inline wrap>
+      <View style={{ flexGrow: 1, flexBasis: '40%' }}>
         <Text variant="caption" color="muted">
           {t(`${permission.name}Denied`)}
         </Text>
-      </Stack>
+      </View>
       <Button look="plain" label={t('openSettings')} onPress={() => void Linking.openSettings()} />
     </Inline>
   );

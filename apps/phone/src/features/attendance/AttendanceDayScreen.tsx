@@ -37,10 +37,10 @@ function DayCard({ entry }: { entry: AttendanceDay }): ReactElement {
     <Card>
       <Inline gap="md">
         <Avatar name={name} />
-        <Stack grow>
+        <Stack gap="xs" align="flex-start" grow>
           <Text weight="semibold">{name}</Text>
+          <DayBadge entry={entry} />
         </Stack>
-        <DayBadge entry={entry} />
       </Inline>
       {checkedInAt !== null && <Fact label={t('arrival')} value={format.time(checkedInAt)} />}
       {checkedOutAt !== null && <Fact label={t('departure')} value={format.time(checkedOutAt)} />}

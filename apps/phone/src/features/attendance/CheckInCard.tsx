@@ -19,10 +19,10 @@ import {
   QueryView,
   radius,
   space,
-  Stack,
   Text,
   useColors,
   useCommonText,
+  useIsTextLarge,
   WriteButton,
 } from '../../ui/index.ts';
 import { PermissionNotice } from '../attachments/PermissionNotice.tsx';
@@ -38,15 +38,18 @@ function Strip({ children }: { children: ReactNode }): ReactElement {
 }
 
 function Lines({ title, caption }: { title: string; caption: string }): ReactElement {
+  // Large text takes the whole line, which moves the button to the next.
+  const flexBasis = useIsTextLarge() ? '70%' : '25%';
+
   return (
-    <Stack gap="none" grow>
+    <View style={{ flexGrow: 1, flexBasis }}>
       <Text variant="secondary" weight="semibold">
         {title}
       </Text>
       <Text variant="caption" color="muted">
         {caption}
       </Text>
-    </Stack>
+    </View>
   );
 }
 
@@ -85,7 +88,7 @@ function NotCheckedIn({ shift }: { shift: MyShift }): ReactElement {
 
   return (
     <Strip>
-      <Inline gap="md">
+      <Inline gap="md" wrap>
         <IconTile icon={MapPin} tone="muted" />
         <Lines title={t('myShift')} caption={obstacle ?? caption} />
         {!obstacle && (
@@ -117,7 +120,7 @@ function CheckedIn({ shift, at }: { shift: MyShift; at: string }): ReactElement 
 
   return (
     <Strip>
-      <Inline gap="md">
+      <Inline gap="md" wrap>
         <IconTile icon={MapPinCheck} tone={status === 'late' ? 'warning' : 'success'} />
         <Lines
           title={t('checkedIn', { time: format.time(at) })}
@@ -176,5 +179,5 @@ export function CheckInCard(): ReactElement {
 
 const styles = StyleSheet.create({
   strip: { padding: space.md, gap: space.sm, borderRadius: radius.card },
-  checkOut: { maxWidth: '50%' },
+  checkOut: { maxWidth: '100%' },
 });

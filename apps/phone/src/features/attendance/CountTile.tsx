@@ -18,7 +18,7 @@ export function CountTile({ label, count, tone, onPress }: CountTileProps): Reac
       <Text variant="heading" color={count > 0 ? tone : 'muted'}>
         {formatNumber(count)}
       </Text>
-      <Text variant="caption" color="muted" maxScale={1.3} centered>
+      <Text variant="caption" color="muted" room="tight" centered>
         {label}
       </Text>
     </>

@@ -25,10 +25,10 @@ export function ChatTitle({ conversation }: { conversation: Conversation }): Rea
 
   return (
     <View style={{ maxWidth: width - ROOM_FOR_BUTTONS }}>
-      <Text role="heading" weight="semibold" lines={1} maxScale={1}>
+      <Text role="heading" weight="semibold" lines={1} room="fixed">
         {title}
       </Text>
-      <Text variant="caption" color={isOnline ? 'success' : 'muted'} lines={1} maxScale={1}>
+      <Text variant="caption" color={isOnline ? 'success' : 'muted'} lines={1} room="fixed">
         {format.line(isOnline && t('online'), detail, ...others)}
       </Text>
     </View>

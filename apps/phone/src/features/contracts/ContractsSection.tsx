@@ -5,7 +5,18 @@ import { useState, type ReactElement } from 'react';
 import { useToday } from '../../accounts/clock.ts';
 import { useAccount } from '../../accounts/hooks.ts';
 import { useFormat } from '../../language/useFormat.ts';
-import { Badge, Button, Card, Fact, Inline, ProgressBar, Section, Stack, Text } from '../../ui/index.ts';
+import {
+  Badge,
+  Button,
+  ButtonRow,
+  Card,
+  Fact,
+  Inline,
+  ProgressBar,
+  Section,
+  Stack,
+  Text,
+} from '../../ui/index.ts';
 import { openContract } from './links.ts';
 import { useText } from './text.ts';
 
@@ -49,20 +60,16 @@ function ContractCard({ contract }: { contract: ContractSummary }): ReactElement
           <PostsProgress contract={contract} />
         </>
       )}
-      <Inline align="stretch">
-        <Stack grow>
-          <Button look="secondary" label={t('contract')} onPress={() => openContract(navigation, id)} />
-        </Stack>
+      <ButtonRow>
+        <Button look="secondary" label={t('contract')} onPress={() => openContract(navigation, id)} />
         {!voidedAt && (
-          <Stack grow>
-            <Button
-              look="secondary"
-              label={t('statement')}
-              onPress={() => navigation.navigate('Statement', { contractId: id })}
-            />
-          </Stack>
+          <Button
+            look="secondary"
+            label={t('statement')}
+            onPress={() => navigation.navigate('Statement', { contractId: id })}
+          />
         )}
-      </Inline>
+      </ButtonRow>
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { listEpisodes } from '@studio/domain/episodes/endpoints';
 import type { ReactElement } from 'react';
 import { useRead } from '../../api/queries.ts';
-import { EmptyState, Section, ShortList } from '../../ui/index.ts';
+import { EmptyRow, Section, ShortList, useCommonText } from '../../ui/index.ts';
 import { EpisodeRow } from './EpisodeRow.tsx';
 import type { EpisodeFilters } from './filters.ts';
 import { episodesLink } from './links.ts';
@@ -17,6 +17,7 @@ interface EpisodeSectionProps {
 
 /** The first few episodes of a list, with a way to the rest. */
 export function EpisodeSection({ title, filters, emptyTitle }: EpisodeSectionProps): ReactElement {
+  const common = useCommonText();
   const navigation = useNavigation();
   const query = useRead(listEpisodes, { ...filters, limit: ROWS_SHOWN });
 
@@ -25,7 +26,7 @@ export function EpisodeSection({ title, filters, emptyTitle }: EpisodeSectionPro
       <ShortList
         query={query}
         renderRow={(episode) => <EpisodeRow episode={episode} />}
-        empty={<EmptyState icon={episodesLink.icon} title={emptyTitle} />}
+        empty={<EmptyRow icon={episodesLink.icon} title={emptyTitle ?? common('nothingYet')} />}
       />
     </Section>
   );

@@ -20,6 +20,7 @@ import {
   Text,
   Touchable,
   useColors,
+  useIsTextLarge,
 } from '../../ui/index.ts';
 import { STAGE_ICONS } from './stageIcons.ts';
 import { useText } from './text.ts';
@@ -48,6 +49,7 @@ function Trouble({
 function Counts({ byStage, overdue, unassigned }: OutputOf<typeof countEpisodes>): ReactElement {
   const t = useText();
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const navigation = useNavigation();
   const mayAssign = useMayCall(updateEpisode);
 
@@ -59,7 +61,7 @@ function Counts({ byStage, overdue, unassigned }: OutputOf<typeof countEpisodes>
         </Text>
         <Inline spread wrap>
           <Text variant="figure">{formatNumber(sum(Object.values(byStage)))}</Text>
-          <Inline>
+          <Inline wrap>
             <Trouble filter="overdue" count={overdue} />
             {mayAssign && <Trouble filter="unassigned" count={unassigned} />}
           </Inline>
@@ -69,7 +71,7 @@ function Counts({ byStage, overdue, unassigned }: OutputOf<typeof countEpisodes>
         {STAGES.map((stage) => (
           <Touchable
             key={stage}
-            style={[styles.stage, { backgroundColor: colors.canvas }]}
+            style={[styles.stage, { flexBasis: isTextLarge ? '45%' : '30%', backgroundColor: colors.canvas }]}
             onPress={() => navigation.navigate('Episodes', { stage })}
           >
             <Inline spread gap="xs">
@@ -92,5 +94,5 @@ export function ProductionCard(): ReactElement {
 
 const styles = StyleSheet.create({
   trouble: { paddingVertical: space.md },
-  stage: { flexGrow: 1, flexBasis: '30%', padding: space.sm, borderRadius: radius.control },
+  stage: { flexGrow: 1, padding: space.sm, borderRadius: radius.control },
 });

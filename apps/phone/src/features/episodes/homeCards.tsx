@@ -29,7 +29,9 @@ function UpNext({ episode }: { episode: EpisodeSummary }): ReactElement {
         <Text variant="title" lines={2}>
           {episode.title}
         </Text>
-        <Text color="muted">{episode.clientName}</Text>
+        <Text color="muted" lines={2}>
+          {episode.clientName}
+        </Text>
       </Stack>
       <Inline wrap>
         <Deadline work={episode} />

@@ -39,7 +39,7 @@ function Page({ paper }: { paper: Paper }): ReactElement {
     <View style={{ direction }}>
       <Card>
         <View style={[styles.letterhead, { borderColor: colors.accent }]}>
-          <Inline spread>
+          <Inline spread wrap>
             <Text variant="heading">{isolateIn(language, companyName)}</Text>
             <Stack gap="none" align="flex-end">
               <Text variant="secondary" weight="semibold">
@@ -62,7 +62,9 @@ function Page({ paper }: { paper: Paper }): ReactElement {
           <Text variant="secondary" color="muted">
             {amount.label}
           </Text>
-          <Text variant="figure">{amount.value}</Text>
+          <Text variant="figure" centered>
+            {amount.value}
+          </Text>
         </Stack>
         {facts.map((fact) => (
           <Fact key={fact.label} {...fact} />

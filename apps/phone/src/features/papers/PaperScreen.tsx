@@ -11,7 +11,7 @@ import { useApi } from '../../api/api.ts';
 import { isRefusal, Unreachable } from '../../api/http.ts';
 import { useDevice } from '../../device/device.ts';
 import { LANGUAGE_CHOICES, useLanguage } from '../../language/language.ts';
-import { Button, ErrorText, Inline, QueryView, Screen, Segmented, Stack } from '../../ui/index.ts';
+import { Button, ButtonRow, ErrorText, QueryView, Screen, Segmented } from '../../ui/index.ts';
 import { PaperPreview } from './PaperPreview.tsx';
 import { useText } from './text.ts';
 
@@ -44,18 +44,17 @@ function OutputButtons({ paper }: { paper: Paper }): ReactElement {
   return (
     <>
       <ErrorText error={output.error} />
-      <Inline>
+      <ButtonRow>
         {OUTPUTS.map(({ name, ...button }) => (
-          <Stack key={name} grow>
-            <Button
-              {...button}
-              label={t(name)}
-              isBusy={output.isPending && output.variables === name}
-              onPress={() => output.mutate(name)}
-            />
-          </Stack>
+          <Button
+            key={name}
+            {...button}
+            label={t(name)}
+            isBusy={output.isPending && output.variables === name}
+            onPress={() => output.mutate(name)}
+          />
         ))}
-      </Inline>
+      </ButtonRow>
     </>
   );
 }

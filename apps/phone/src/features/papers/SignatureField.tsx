@@ -62,7 +62,7 @@ function Pad({ label, hasError, onChange }: PadProps): ReactElement {
       ]}
     >
       <View style={[styles.line, { borderColor: colors.hairline }]}>
-        <Text variant="caption" color="muted" centered>
+        <Text variant="caption" color="muted" room="tight" centered>
           {path ? '' : t('signHere')}
         </Text>
       </View>

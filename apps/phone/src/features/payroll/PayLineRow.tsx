@@ -39,7 +39,7 @@ export function PayLineRow({
 
   const trailing = (
     <Inline gap="xs">
-      <Text weight="semibold" color={color} maxScale={1.4}>
+      <Text weight="semibold" color={color}>
         {signed}
       </Text>
       <Icon icon={isOpen ? ChevronUp : ChevronDown} color="outline" size={18} />

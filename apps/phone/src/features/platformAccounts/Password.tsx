@@ -8,7 +8,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useEffect, useState, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { useApi } from '../../api/api.ts';
-import { Button, ErrorText, Inline, Stack, Text, useCommonText, useToast } from '../../ui/index.ts';
+import { Button, ButtonRow, ErrorText, Stack, Text, useCommonText, useToast } from '../../ui/index.ts';
 import { useText } from './text.ts';
 
 const REVEALED_FOR_MS = 30_000;
@@ -61,26 +61,22 @@ export function Password({ accountId }: { accountId: string }): ReactElement {
           </Text>
         ) : null}
       </Stack>
-      <Inline>
-        <Stack grow>
-          <Button
-            look="secondary"
-            icon={revealed ? EyeOff : Eye}
-            label={t(revealed ? 'hide' : 'reveal')}
-            isBusy={busyWith === 'reveal'}
-            onPress={() => (revealed ? setRevealed(undefined) : take.mutate('reveal'))}
-          />
-        </Stack>
-        <Stack grow>
-          <Button
-            look="secondary"
-            icon={Copy}
-            label={t('copy')}
-            isBusy={busyWith === 'copy'}
-            onPress={() => take.mutate('copy')}
-          />
-        </Stack>
-      </Inline>
+      <ButtonRow>
+        <Button
+          look="secondary"
+          icon={revealed ? EyeOff : Eye}
+          label={t(revealed ? 'hide' : 'reveal')}
+          isBusy={busyWith === 'reveal'}
+          onPress={() => (revealed ? setRevealed(undefined) : take.mutate('reveal'))}
+        />
+        <Button
+          look="secondary"
+          icon={Copy}
+          label={t('copy')}
+          isBusy={busyWith === 'copy'}
+          onPress={() => take.mutate('copy')}
+        />
+      </ButtonRow>
       <ErrorText error={take.error} />
     </>
   );

@@ -1,7 +1,7 @@
 import type { ResponseTimes } from '@studio/domain/salesInbox/monitoring';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../language/useFormat.ts';
-import { Figure, Inline, Stack } from '../../ui/index.ts';
+import { Figure, Inline } from '../../ui/index.ts';
 import { useText } from './text.ts';
 
 export function ResponseFigures({ times }: { times: ResponseTimes }): ReactElement {
@@ -17,11 +17,9 @@ export function ResponseFigures({ times }: { times: ResponseTimes }): ReactEleme
   ];
 
   return (
-    <Inline align="flex-start">
+    <Inline gap="md" align="flex-start" spread wrap>
       {figures.map(({ label, value, isPressing }) => (
-        <Stack key={label} grow>
-          <Figure label={label} value={value} color={isPressing ? 'warning' : 'text'} />
-        </Stack>
+        <Figure key={label} label={label} value={value} color={isPressing ? 'warning' : 'text'} />
       ))}
     </Inline>
   );

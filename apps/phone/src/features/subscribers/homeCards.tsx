@@ -4,7 +4,7 @@ import { getSubscription, listSubscribers } from '@studio/domain/subscribers/end
 import type { ReactElement } from 'react';
 import { useToday } from '../../accounts/clock.ts';
 import { useRead } from '../../api/queries.ts';
-import { EmptyState, QueryView, Section, ShortList } from '../../ui/index.ts';
+import { EmptyRow, QueryView, Section, ShortList } from '../../ui/index.ts';
 import { useClientId } from '../clients/useClientId.ts';
 import { PostsProgress } from '../contracts/ContractsSection.tsx';
 import { renewalsLink } from './links.ts';
@@ -40,7 +40,7 @@ export function ExpiringSubscribers(): ReactElement {
         query={useRead(listSubscribers, { filter: 'expiring', limit: ROWS_SHOWN })}
         skeletonRows={2}
         renderRow={(subscriber) => <SubscriberRow subscriber={subscriber} />}
-        empty={<EmptyState icon={renewalsLink.icon} title={t('noneExpiring')} />}
+        empty={<EmptyRow icon={renewalsLink.icon} title={t('noneExpiring')} />}
       />
     </Section>
   );

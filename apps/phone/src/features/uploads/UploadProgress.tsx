@@ -35,7 +35,7 @@ export function UploadStatus({ upload: { state, fraction } }: { upload: VideoUpl
   const t = useText();
 
   return (
-    <Text variant="secondary" weight="medium" color={UPLOAD_TONES[state]}>
+    <Text variant="secondary" weight="medium" color={UPLOAD_TONES[state]} room="tight">
       {t(state, { percent: `${Math.floor(fraction * 100)}%` })}
     </Text>
   );

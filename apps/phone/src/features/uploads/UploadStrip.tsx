@@ -20,7 +20,7 @@ function Strip({ shown, uploads }: { shown: VideoUpload; uploads: VideoUpload[] 
       <Touchable onPress={() => setIsOpen(true)} style={[styles.strip, { backgroundColor }]}>
         <Icon icon={CloudUpload} color={tone} size={20} />
         <Stack grow>
-          <Text variant="secondary" lines={1}>
+          <Text variant="secondary" lines={1} room="tight">
             {format.line(shown.title)}
           </Text>
         </Stack>

@@ -9,14 +9,13 @@ import { isRefusal } from '../../api/http.ts';
 import { useList, useRead } from '../../api/queries.ts';
 import type { PlayerControls } from '../../device/VideoPlayer.tsx';
 import {
+  ButtonRow,
   Chip,
   ChipStrip,
   EmptyState,
-  Inline,
   QueryList,
   QueryView,
   Screen,
-  Stack,
   WriteButton,
 } from '../../ui/index.ts';
 import { EditRequestCard } from './editRequests/EditRequestCard.tsx';
@@ -50,21 +49,17 @@ function Verdicts({ review, video, pause }: VersionProps & { pause(): number }):
   const t = useText();
 
   return (
-    <Inline align="flex-start">
-      <Stack grow>
-        <RequestEditButton videoId={video.id} pause={pause} />
-      </Stack>
+    <ButtonRow>
+      <RequestEditButton videoId={video.id} pause={pause} />
       {review.stage === 'editing' && (
-        <Stack grow>
-          <WriteButton
-            endpoint={approveVideo}
-            input={{ videoId: video.id }}
-            label={t('approve')}
-            question={{ title: t('approveTitle', { number: video.version }), message: t('approveMessage') }}
-          />
-        </Stack>
+        <WriteButton
+          endpoint={approveVideo}
+          input={{ videoId: video.id }}
+          label={t('approve')}
+          question={{ title: t('approveTitle', { number: video.version }), message: t('approveMessage') }}
+        />
       )}
-    </Inline>
+    </ButtonRow>
   );
 }
 

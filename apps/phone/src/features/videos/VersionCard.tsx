@@ -4,7 +4,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
 import { useMayCall } from '../../accounts/hooks.ts';
 import { useApi } from '../../api/api.ts';
-import { Card, IconButton, Inline, Stack, Text, WriteButton } from '../../ui/index.ts';
+import { ButtonRow, Card, IconButton, Inline, Stack, Text, WriteButton } from '../../ui/index.ts';
 import { DownloadButton } from './DownloadButton.tsx';
 import { ReadyMessageButton, type VersionProps } from './ReadyMessageButton.tsx';
 import { useText } from './text.ts';
@@ -53,7 +53,7 @@ export function VersionCard({ review, video }: VersionProps): ReactElement {
         />
       ) : null}
       {isCorrecting && (
-        <Inline wrap spread>
+        <ButtonRow>
           {video.releasedAt ? <ReadyMessageButton review={review} video={video} /> : null}
           {!endedEditing(video) && (
             <WriteButton
@@ -67,7 +67,7 @@ export function VersionCard({ review, video }: VersionProps): ReactElement {
               }}
             />
           )}
-        </Inline>
+        </ButtonRow>
       )}
     </Card>
   );

@@ -22,7 +22,7 @@ function Count({
       <Text variant="title" color={isAlarming ? 'danger' : 'text'}>
         {count}
       </Text>
-      <Text variant="caption" color="muted" centered>
+      <Text variant="caption" color="muted" room="tight" centered>
         {label}
       </Text>
     </Stack>

@@ -5,7 +5,16 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactElement } from 'react';
 import { useList, useRead } from '../../../api/queries.ts';
 import { useFormat } from '../../../language/useFormat.ts';
-import { Badge, EmptyState, QueryList, Row, Screen, Section, ShortList } from '../../../ui/index.ts';
+import {
+  Badge,
+  EmptyRow,
+  EmptyState,
+  QueryList,
+  Row,
+  Screen,
+  Section,
+  ShortList,
+} from '../../../ui/index.ts';
 import { placeOf } from '../place.ts';
 import { useText } from './text.ts';
 
@@ -39,7 +48,7 @@ export function OpenEditRequests(): ReactElement {
         query={query}
         skeletonRows={2}
         renderRow={(request) => <RequestRow request={request} />}
-        empty={<EmptyState icon={Scissors} title={t('noneOpen')} />}
+        empty={<EmptyRow icon={Scissors} title={t('noneOpen')} />}
       />
     </Section>
   );
