@@ -63,3 +63,7 @@ export async function systemContext(runtime: Runtime): Promise<Context> {
   const { timeZone } = await runtime.db.selectFrom('company').select('timeZone').executeTakeFirstOrThrow();
   return { ...runtime, actor: null, now: runtime.clock.now(), timeZone };
 }
+
+export function hasRole(actor: Actor, roles: readonly Role[]): boolean {
+  return roles.includes(actor.role);
+}

@@ -5,24 +5,13 @@ import { VOICE_FILE } from '@studio/domain/attachments/voice';
 import { defineRefusals } from '../http/refusals.ts';
 import type { MediaKind } from './purpose.ts';
 import { withScratchFolder } from './scratchFolder.ts';
-import { inputFrom } from './video/ffmpeg.ts';
+import { flags, inputFrom } from './video/ffmpeg.ts';
 
 const MAX_BYTES = 10_000_000;
 const TIME_LIMIT_MS = 60_000;
 
-const SOUND_ALONE = ['-map', '0:a:0', '-map_metadata', '-1'];
-const PLAYS_ON_EVERY_PHONE = [
-  '-c:a',
-  'aac',
-  '-ac',
-  '1',
-  '-ar',
-  '24000',
-  '-b:a',
-  '40k',
-  '-movflags',
-  '+faststart',
-];
+const SOUND_ALONE = flags({ map: '0:a:0', map_metadata: -1 });
+const PLAYS_ON_EVERY_PHONE = flags({ 'c:a': 'aac', ac: 1, ar: 24_000, 'b:a': '40k', movflags: '+faststart' });
 
 const refusal = defineRefusals({
   not_a_recording: {

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { gunzipSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
-import { createExpoPushSender } from './expoPushSender.ts';
+import { expoPushSender } from './expoPushSender.ts';
 
 const data = { accountKey: crypto.randomUUID(), kind: 'assigned', refId: crypto.randomUUID() };
 const message = { to: 'ExponentPushToken[phone]', title: 'حلقة جديدة', body: 'Oud night', data };
@@ -39,7 +39,7 @@ async function startMockService(...replies: { status?: number; body: object }[])
 test("a push goes out in Expo's format", async () => {
   const requests = await startMockService({ body: { data: [ok('one')] } });
 
-  await createExpoPushSender('access-token').send([message]);
+  await expoPushSender('access-token').send([message]);
 
   expect(requests).toMatchObject([
     {
@@ -53,7 +53,7 @@ test("a push goes out in Expo's format", async () => {
 test('a full batch is one request', async () => {
   const requests = await startMockService({ body: { data: Array(100).fill(ok('one')) } });
 
-  await createExpoPushSender().send(Array(100).fill(message));
+  await expoPushSender().send(Array(100).fill(message));
 
   expect(requests.map((request) => request.body.length)).toEqual([100]);
 });
@@ -65,13 +65,13 @@ test.each([
 ])('a ticket with %s counts as %s', async (code, status) => {
   await startMockService({ body: { data: [error(code)] } });
 
-  expect(await createExpoPushSender().send([message])).toEqual([{ status, reason: code }]);
+  expect(await expoPushSender().send([message])).toEqual([{ status, reason: code }]);
 });
 
 test("a malformed token does not cost the batch's other messages", async () => {
   await startMockService({ body: { data: [ok('one')] } });
 
-  const tickets = await createExpoPushSender().send([{ ...message, to: 'nonsense' }, message]);
+  const tickets = await expoPushSender().send([{ ...message, to: 'nonsense' }, message]);
 
   expect(tickets).toMatchObject([{ status: 'dead' }, { status: 'ok', ticketId: 'one' }]);
 });
@@ -82,19 +82,19 @@ test('a request that is told to slow down is sent again', async () => {
     { body: { data: [ok('one')] } },
   );
 
-  expect(await createExpoPushSender().send([message])).toEqual([{ status: 'ok', ticketId: 'one' }]);
+  expect(await expoPushSender().send([message])).toEqual([{ status: 'ok', ticketId: 'one' }]);
 });
 
 test('an outage is thrown, for the job to retry', async () => {
   await startMockService({ status: 503, body: { errors: [{ code: 'INTERNAL', message: 'Down.' }] } });
 
-  await expect(createExpoPushSender().send([message])).rejects.toMatchObject({ statusCode: 503 });
+  await expect(expoPushSender().send([message])).rejects.toMatchObject({ statusCode: 503 });
 });
 
 test('a receipt can report a dead token', async () => {
   await startMockService({ body: { data: { one: { status: 'ok' }, two: error('DeviceNotRegistered') } } });
 
-  expect(await createExpoPushSender().receipts(['one', 'two', 'not-ready'])).toEqual({
+  expect(await expoPushSender().receipts(['one', 'two', 'not-ready'])).toEqual({
     one: { status: 'ok' },
     two: { status: 'dead', reason: 'DeviceNotRegistered' },
   });

@@ -21,7 +21,7 @@ function failureOf({ details }: ExpoPushErrorReceipt): PushFailure {
   return { status: reason === 'MessageRateExceeded' ? 'busy' : 'failed', reason };
 }
 
-export function createExpoPushSender(accessToken?: string): PushSender {
+export function expoPushSender(accessToken?: string): PushSender {
   const expo = new Expo({ accessToken });
 
   return {

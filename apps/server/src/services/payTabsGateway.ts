@@ -1,7 +1,7 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { id } from '@studio/domain/api/fields';
 import { parseTypedNumber } from '@studio/domain/language/typing';
-import { CURRENCIES, CURRENCY_DECIMALS, type Money } from '@studio/domain/money/money';
+import { CURRENCIES, CURRENCY_DECIMALS, inMajorUnits, type Money } from '@studio/domain/money/money';
 import { z } from 'zod';
 import {
   CALLBACK_PATH,
@@ -106,7 +106,7 @@ export function payTabsGateway({ url, profileId, serverKey, publicUrl }: PayTabs
         cart_id: paymentId,
         cart_description: description,
         cart_currency: price.currency,
-        cart_amount: price.amount / 10 ** CURRENCY_DECIMALS[price.currency],
+        cart_amount: inMajorUnits(price),
         callback: ownUrl + CALLBACK_PATH,
         return: ownUrl + RETURN_PATH,
         paypage_lang: language,

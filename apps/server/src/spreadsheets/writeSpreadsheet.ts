@@ -1,5 +1,5 @@
 import type { Bilingual, Language } from '@studio/domain/language/language';
-import { CURRENCY_DECIMALS, type Money } from '@studio/domain/money/money';
+import { inMajorUnits, type Money } from '@studio/domain/money/money';
 import type { Spreadsheet } from '@studio/domain/spreadsheets/spreadsheet';
 import type { Cell } from 'write-excel-file/node';
 
@@ -20,9 +20,7 @@ function cellOf(value: Value): Cell {
   if (value === null) return null;
   if (typeof value === 'string') return { type: String, value };
   if (typeof value === 'number') return { type: Number, value };
-
-  const { amount, currency } = value;
-  return { type: Number, value: amount / 10 ** CURRENCY_DECIMALS[currency], format: MONEY_FORMATS[currency] };
+  return { type: Number, value: inMajorUnits(value), format: MONEY_FORMATS[value.currency] };
 }
 
 /** One sheet under a row of titles. `name` is the file's, in Latin letters, digits and dashes. */

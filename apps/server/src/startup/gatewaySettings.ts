@@ -13,7 +13,7 @@ export const gatewaySettings = z.object({
 });
 
 /** Card payment is off without any PayTabs setting. With only some, the server says what is missing. */
-export function gatewayFrom(settings: z.infer<typeof gatewaySettings>): PaymentGateway | undefined {
+export function paymentGatewayFrom(settings: z.infer<typeof gatewaySettings>): PaymentGateway | undefined {
   const {
     PAYTABS_URL: url,
     PAYTABS_PROFILE_ID: profileId,

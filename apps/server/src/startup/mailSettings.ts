@@ -27,7 +27,7 @@ function serverAt(url: string): MailServer {
 }
 
 /** Undefined when mail is not set up at all. */
-export function configuredEmail(settings: z.infer<typeof mailSettings>): MessageChannel | undefined {
+export function messageChannelFrom(settings: z.infer<typeof mailSettings>): MessageChannel | undefined {
   const { MAIL_ADDRESS: address, SMTP_URL: smtpUrl, IMAP_URL: imapUrl } = settings;
 
   if (!address && !smtpUrl && !imapUrl) return undefined;

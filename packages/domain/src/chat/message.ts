@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { id, instant } from '../api/fields.ts';
-import { inBothLanguages, type Bilingual } from '../language/language.ts';
+import { untranslated, type Bilingual } from '../language/language.ts';
 import { mediaLink } from '../media/endpoints.ts';
 
 const PREVIEW_LENGTH = 140;
@@ -50,5 +50,5 @@ export function previewOf({
 
   const letters = Array.from(body.replace(/\s+/g, ' '));
   const line = letters.slice(0, PREVIEW_LENGTH).join('') + (letters.length > PREVIEW_LENGTH ? '…' : '');
-  return inBothLanguages(() => line);
+  return untranslated(line);
 }

@@ -1,4 +1,5 @@
 import type { Bilingual } from '../language/language.ts';
+import type { Role } from '../people/roles.ts';
 import type { Instant } from '../time/calendar.ts';
 
 export const STAGES = ['prep', 'filming', 'editing', 'publishing', 'promotion', 'results'] as const;
@@ -16,6 +17,11 @@ export const STAGE_NAMES: Record<Stage, Bilingual> = {
 /** The places on an episode's team. Each is named after the role that may fill it. */
 export const SEATS = ['preparer', 'photographer', 'editor', 'publisher'] as const;
 export type Seat = (typeof SEATS)[number];
+
+/** The seat that someone of this role fills, if any. */
+export function seatOf(role: Role): Seat | undefined {
+  return SEATS.find((seat) => seat === role);
+}
 
 export const STAGE_OWNERS: Record<Stage, Seat> = {
   prep: 'preparer',

@@ -18,6 +18,11 @@ export type Money = z.infer<typeof money>;
 export const positiveMoney = money.extend({ amount: z.int().positive().max(MAX_AMOUNT) });
 export const zeroOrMoreMoney = money.extend({ amount: z.int().nonnegative().max(MAX_AMOUNT) });
 
+/** In dinars or in dollars, as other systems count: 12050 cents is 120.5. Never calculate with it. */
+export function inMajorUnits({ amount, currency }: Money): number {
+  return amount / 10 ** CURRENCY_DECIMALS[currency];
+}
+
 /** "250,000 IQD" or "$1,250.50" */
 export function formatMoney({ amount, currency }: Money, language: Language): string {
   const sign = amount < 0 ? '−' : '';

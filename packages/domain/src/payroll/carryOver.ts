@@ -1,7 +1,8 @@
 import type { Currency, Money } from '../money/money.ts';
+import { totalOf } from '../money/sum.ts';
 import { monthOf, type Month } from '../time/calendar.ts';
 import type { PaidOutAdvance, PayMonth } from './facts.ts';
-import { totalOf, type CorrectableKind, type PayLine } from './lines.ts';
+import type { CorrectableKind, PayLine } from './lines.ts';
 import { amountIn } from './rules.ts';
 
 /** Another month's payslip, beside what that month earned by the facts as they stand now. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { day, id, month } from '../api/fields.ts';
 import { dollarRate } from '../money/arithmetic.ts';
 import { money } from '../money/money.ts';
-import { sum } from '../money/sum.ts';
+import { totalOf } from '../money/sum.ts';
 
 const HEAVY_DEDUCTIONS_PERCENT = 20;
 
@@ -52,10 +52,6 @@ export const figures = z.object({
   netDinars: z.int(),
 });
 export type Figures = z.infer<typeof figures>;
-
-export function totalOf(lines: { amount: number }[]): number {
-  return sum(lines.map(({ amount }) => amount));
-}
 
 const HEADINGS = {
   base: 'base',

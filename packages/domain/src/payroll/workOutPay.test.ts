@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { CURRENCIES, type Currency } from '../money/money.ts';
-import { sum } from '../money/sum.ts';
+import { sum, totalOf } from '../money/sum.ts';
 import { weekdayOf } from '../time/calendar.ts';
 import { daysIn, monthsFrom, yearSpan } from '../time/spans.ts';
 import type { PayFacts } from './facts.ts';
-import { totalOf, totalUnder, type Figures } from './lines.ts';
+import { totalUnder, type Figures } from './lines.ts';
 import { workOutPay } from './workOutPay.ts';
 
 const SEEDED = { seed: 2027, numRuns: 200 };

@@ -1,11 +1,12 @@
 import { isEmployedIn } from '../employment/employment.ts';
 import type { DollarRate } from '../money/arithmetic.ts';
+import { totalOf } from '../money/sum.ts';
 import { monthOf, type Month } from '../time/calendar.ts';
 import { monthsFrom, yearOf, yearSpan } from '../time/spans.ts';
 import { advanceLines, correctionLines, type OtherPayslip } from './carryOver.ts';
 import { earnedLines } from './earnings.ts';
 import type { PayFacts, PayMonth } from './facts.ts';
-import { totalOf, type Figures, type PayLine } from './lines.ts';
+import type { Figures, PayLine } from './lines.ts';
 import type { HoldReason } from './payslip.ts';
 import { amountIn, salaryIn } from './rules.ts';
 

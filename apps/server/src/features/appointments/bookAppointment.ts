@@ -7,6 +7,7 @@ import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
 import { onViolation } from '../../database/constraints.ts';
 import { isRetry } from '../../database/isRetry.ts';
+import { requireFuture } from '../../http/requireFuture.ts';
 import { lockVisibleClient } from '../clients/access.ts';
 import { loginsOfClient, operationsOrManagement } from '../people/directory.ts';
 import { subscriptionEnd } from '../subscribers/subscription.ts';
@@ -38,7 +39,7 @@ export async function bookAppointment(
 
   const isSelfBooking = actor.role === 'client';
   const isRequest = isSelfBooking && isCustom;
-  if (startsAt <= now) throw refusal('start_in_past');
+  requireFuture(startsAt, now);
   if (isSelfBooking && (await hasExpired(context, clientId))) throw refusal('subscription_expired');
   if (isSelfBooking && !isCustom && !isOffered(startsAt, now, rules)) throw refusal('slot_not_offered');
 

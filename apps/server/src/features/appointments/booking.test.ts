@@ -120,7 +120,7 @@ test.for([
 test('a custom time in the past is refused', async ({ company }) => {
   const attempt = addAppointment(company, { startsAt: baghdad('01-10 09:00'), isCustom: true });
 
-  await expect(attempt).rejects.toMatchObject({ code: 'start_in_past' });
+  await expect(attempt).rejects.toMatchObject({ code: 'date_in_past' });
 });
 
 test('an expired subscriber cannot book', async ({ company }) => {

@@ -4,12 +4,12 @@ import type * as endpoints from '@studio/domain/appointments/endpoints';
 import { slotFrom } from '@studio/domain/appointments/slots';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
+import { requireFuture } from '../../http/requireFuture.ts';
 import { followAppointment } from '../hospitality/arrivals.ts';
 import { loginsOfClient, requireRole } from '../people/directory.ts';
 import { announceAppointment, lockAppointmentIn, type AppointmentRow } from './access.ts';
 import { linkEpisodes, makeFilmingDueAtEnd, unlinkEpisodes } from './linkedEpisodes.ts';
 import { emailConfirmation, photographerOf, tellAbout } from './notices.ts';
-import { refusal } from './refusals.ts';
 import { changeAppointment, lockSchedule } from './schedule.ts';
 
 const TIME_AND_PLACE = ['startsAt', 'placeName', 'lat', 'lng'] as const;
@@ -49,7 +49,7 @@ export async function confirmAppointment(
 
   // A shoot that is under way can still be confirmed or changed.
   const endsAt = startsAt === before.startsAt ? before.endsAt : slotFrom(startsAt, rules).until;
-  if (endsAt <= now) throw refusal('start_in_past');
+  requireFuture(endsAt, now);
   await requireRole(tx, photographerId, 'photographer');
 
   const after = await changeAppointment(tx, appointmentId, {

@@ -1,9 +1,11 @@
 import { THE_STUDIO, type AppointmentNoticeKind } from '@studio/domain/appointments/appointment';
-import { inBothLanguages, isolateIn, type Bilingual } from '@studio/domain/language/language';
+import { inBothLanguages, type Bilingual } from '@studio/domain/language/language';
 import { googleMapsLink } from '@studio/domain/places/place';
 import { formatDateTime } from '@studio/domain/time/format';
 import type { ChangeContext } from '../../context.ts';
 import type { Database } from '../../database/connect.ts';
+import { lineOf, timeText } from '../../language/phrases.ts';
+import { nameOfClient } from '../clients/names.ts';
 import { emailClient } from '../email/emailClient.ts';
 import { notify } from '../notifications/notify.ts';
 import { holdsRole, loginsOfClient } from '../people/directory.ts';
@@ -41,14 +43,7 @@ export async function tellAbout(
   { id, clientId, startsAt }: AppointmentRow,
 ): Promise<void> {
   const { tx, timeZone } = context;
-  const client = await tx
-    .selectFrom('clients')
-    .select('name')
-    .where('id', '=', clientId)
-    .executeTakeFirstOrThrow();
-  const body = inBothLanguages(
-    (language) => `${isolateIn(language, client.name)} · ${formatDateTime(startsAt, timeZone, language)}`,
-  );
+  const body = lineOf(await nameOfClient(tx, clientId), timeText(startsAt, timeZone));
 
   await notify(context, people, { kind, refId: id, title: TITLES[kind], body });
 }

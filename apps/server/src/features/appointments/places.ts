@@ -20,7 +20,7 @@ export function placesOfShoots(
     .selectFrom('appointments')
     .select(['placeName as name', 'lat', 'lng'])
     .where('photographerId', '=', photographerId)
-    .where('status', '!=', 'cancelled')
+    .where('status', '<>', 'cancelled')
     .where('placeName', 'is not', null)
     .where('startsAt', '>=', from)
     .where('startsAt', '<', until)

@@ -4,6 +4,7 @@ import type * as endpoints from '@studio/domain/appointments/postponement';
 import { slotFrom } from '@studio/domain/appointments/slots';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
+import { requireFuture } from '../../http/requireFuture.ts';
 import { followAppointment } from '../hospitality/arrivals.ts';
 import { loginsOfClient, operationsOrManagement } from '../people/directory.ts';
 import { announceAppointment, lockAppointmentIn, type AppointmentRow } from './access.ts';
@@ -47,7 +48,7 @@ export async function approvePostponement(
   const asked = await lockAppointmentIn(context, appointmentId, ['postpone_requested']);
 
   if (requestedStart !== asked.requestedStart) throw refusal('appointment_changed');
-  if (requestedStart <= now) throw refusal('start_in_past');
+  requireFuture(requestedStart, now);
 
   const moved = await changeAppointment(tx, appointmentId, {
     status: statusBeforeRequest(asked),

@@ -43,7 +43,7 @@ function isInView(view: endpoints.AppointmentView, now: Instant): Expression<Sql
     // No shoot lasts longer than a day, and saying so spares PostgreSQL all the earlier ones.
     upcoming: where('appointments.startsAt', '>', addTime(now, { days: -1 }))
       .and('appointments.endsAt', '>', now)
-      .and('appointments.status', '!=', 'cancelled'),
+      .and('appointments.status', '<>', 'cancelled'),
     past: where('appointments.endsAt', '<=', now).or('appointments.status', '=', 'cancelled'),
     to_confirm: isOneOf('appointments.status', AWAITS_CONFIRMATION),
     postponements: where('appointments.status', '=', 'postpone_requested'),

@@ -6,7 +6,6 @@ export const refusal = defineRefusals({
     en: 'That time is no longer offered. Choose another, or ask for a custom time.',
     ar: 'لم يعد هذا الوقت متاحاً. اختر غيره أو اطلب وقتاً خاصاً.',
   },
-  start_in_past: { en: 'Choose a time in the future.', ar: 'اختر وقتاً في المستقبل.' },
   start_not_later: {
     field: 'requestedStart',
     en: 'Choose a time after the present appointment.',

@@ -2,8 +2,8 @@ import { HOLDS_SLOT } from '@studio/domain/appointments/appointment';
 import { addTime } from '@studio/domain/time/calendar';
 import { inTransaction, type ChangeContext } from '../../context.ts';
 import { EVERY_MINUTE, type Job } from '../../jobs/job.ts';
-import { loginsOfClient, operationsOrManagement } from '../people/directory.ts';
-import { photographerOf, tellAbout } from './notices.ts';
+import { assigneeOrOperations, loginsOfClient } from '../people/directory.ts';
+import { tellAbout } from './notices.ts';
 
 const HOURS_AHEAD = 24;
 
@@ -21,8 +21,7 @@ async function remind(context: ChangeContext): Promise<void> {
 
   for (const appointment of coming) {
     const client = await loginsOfClient(tx, appointment.clientId);
-    const photographer = await photographerOf(tx, appointment);
-    const staff = photographer.length > 0 ? photographer : await operationsOrManagement(tx);
+    const staff = await assigneeOrOperations(tx, appointment.photographerId, 'photographer');
 
     await tellAbout(context, [...client, ...staff], 'appointment_coming', appointment);
   }

@@ -4,12 +4,12 @@ import { monthOf, type Day, type Instant } from '@studio/domain/time/calendar';
 import { monthSpan } from '@studio/domain/time/spans';
 import { sql } from 'kysely';
 import type { ChangeContext } from '../../context.ts';
-import { lineOf } from '../contracts/notices.ts';
+import { dayText, lineOf } from '../../language/phrases.ts';
 import { announceAbout } from '../employment/access.ts';
-import { dayText, tellAsAssistant } from '../employment/assistant.ts';
+import { tellAsAssistant } from '../employment/assistant.ts';
 import { roll } from './roll.ts';
 
-const WITHOUT_ABSENCE = sql<'excused' | null>`nullif(attendance.ruling, 'absent')`;
+export const rulingWithoutAbsence = sql<'excused' | null>`nullif(attendance.ruling, 'absent')`;
 
 interface Arrival {
   userId: string;
@@ -60,7 +60,7 @@ export async function recordArrival(
   const { tx } = context;
   const checkedInAt = cutToMinute(at);
   const arrival = { ...shift, ...whence, checkedInAt, lateMinutes: minutesLate(checkedInAt, shift) };
-  const ruling = checkedInAt < shift.shiftEndsAt ? WITHOUT_ABSENCE : undefined;
+  const ruling = checkedInAt < shift.shiftEndsAt ? rulingWithoutAbsence : undefined;
 
   const recorded = await tx
     .insertInto('attendance')

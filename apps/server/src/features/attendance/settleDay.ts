@@ -10,14 +10,14 @@ import {
 import { isEmployedOn } from '@studio/domain/employment/employment';
 import type { Bilingual } from '@studio/domain/language/language';
 import { dayOf, type Day } from '@studio/domain/time/calendar';
-import { sql } from 'kysely';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
+import { dayText } from '../../language/phrases.ts';
 import { announceAbout, requireSomeoneElse } from '../employment/access.ts';
-import { dayText, tellAsAssistant } from '../employment/assistant.ts';
+import { tellAsAssistant } from '../employment/assistant.ts';
 import { lockEmployee } from '../employment/employees.ts';
 import { refusal as employmentRefusal } from '../employment/refusals.ts';
-import { tellOfLateness } from './recordArrival.ts';
+import { rulingWithoutAbsence, tellOfLateness } from './recordArrival.ts';
 import { refusal } from './refusals.ts';
 import { rollEntryOf } from './roll.ts';
 import { shiftHoursOf } from './workplaces.ts';
@@ -103,7 +103,7 @@ export async function enterTimes(
       reason,
       source: 'hr',
       lateMinutes: minutesLate(checkedInAt, day),
-      ruling: sql`nullif(ruling, 'absent')`,
+      ruling: rulingWithoutAbsence,
     })
     .where('id', '=', day.id)
     .execute();

@@ -33,12 +33,12 @@ export interface LockedConversation extends Selectable<DB['conversations']> {
   readers: Reader[];
 }
 
-const IS_STAFF_OR_ITS_CLIENT = sql<SqlBool>`(
+const isStaffOrItsClient = sql<SqlBool>`(
   reader.client_id is null or reader.client_id = conversations.client_id
 )`;
 
 /** Whoever may read a conversation may write in it too. */
-const MAY_READ = sql<SqlBool>`case conversations.kind
+const mayRead = sql<SqlBool>`case conversations.kind
   when 'client' then reader.role in ('client', 'operations', 'management')
   when 'sales' then reader.role in ('client', 'sales', 'management')
   when 'publisher' then reader.role in ('client', 'operations', 'management') or (
@@ -66,7 +66,7 @@ function readings(db: Database): Readings {
     .selectFrom('conversations')
     .leftJoin('clients', 'clients.id', 'conversations.clientId')
     .leftJoin('episodes', 'episodes.id', 'conversations.episodeId')
-    .innerJoin('users as reader', (join) => join.on('reader.active', 'is', true).on(IS_STAFF_OR_ITS_CLIENT))
+    .innerJoin('users as reader', (join) => join.on('reader.active', 'is', true).on(isStaffOrItsClient))
     .leftJoin('participants', (join) =>
       join
         .onRef('participants.conversationId', '=', 'conversations.id')
@@ -74,7 +74,7 @@ function readings(db: Database): Readings {
     )
     .where('clients.deletedAt', 'is', null)
     .where('episodes.deletedAt', 'is', null)
-    .where(MAY_READ);
+    .where(mayRead);
 }
 
 export function visibleConversations(db: Database, actor: { id: string | Expression<string> }): Readings {

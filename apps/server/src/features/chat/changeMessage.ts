@@ -28,7 +28,7 @@ async function lockOwnMessage({ tx, actor }: WriteContext, messageId: string): P
     .selectFrom('messages')
     .innerJoin('conversations', 'conversations.id', 'messages.conversationId')
     .select(['messages.id', 'messages.conversationId'])
-    .where((row) => row('messages.id', '=', firstId).or('messages.originalId', '=', firstId))
+    .where((where) => where('messages.id', '=', firstId).or('messages.originalId', '=', firstId))
     // The question before the client chat, which is the order in which a reply locks them.
     .orderBy('conversations.kind')
     .execute();

@@ -7,7 +7,7 @@ import { isRetry } from '../../database/isRetry.ts';
 import { notFound } from '../../http/refusals.ts';
 import { announce } from '../../live/announce.ts';
 import { idsOf, lockVisibleConversation } from './access.ts';
-import { addMembers, requireActiveStaff } from './members.ts';
+import { addMembers, requireColleagues } from './members.ts';
 import { startConversation } from './openConversation.ts';
 
 // None of this is audited: management reads the audit log, and a group is private to its members.
@@ -32,7 +32,7 @@ export async function createGroup(
   if (await isRetry(context, input)) return { id };
 
   const members = [actor.id, ...input.memberIds];
-  await requireActiveStaff(tx, members);
+  await requireColleagues(tx, members);
 
   await startConversation(tx, { id, kind: 'group', title, searchText: foldForSearch(title), activeAt: now });
   await addMembers(tx, id, members);
@@ -49,7 +49,7 @@ export async function updateGroup(
   const formerMembers = await lockGroup(context, conversationId);
 
   const members = [actor.id, ...memberIds];
-  await requireActiveStaff(tx, members);
+  await requireColleagues(tx, members);
 
   await tx
     .updateTable('conversations')

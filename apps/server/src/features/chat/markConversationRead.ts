@@ -2,7 +2,7 @@ import type { InputOf } from '@studio/domain/api/endpoint';
 import type * as endpoints from '@studio/domain/chat/messageEndpoints';
 import type { WriteContext } from '../../context.ts';
 import { announce } from '../../live/announce.ts';
-import { markReadAbout } from '../notifications/markRead.ts';
+import { markRead } from '../notifications/markRead.ts';
 import { idsOf, lockVisibleConversation } from './access.ts';
 
 export async function markConversationRead(
@@ -23,7 +23,7 @@ export async function markConversationRead(
         .where('participants.readPosition', '<', readPosition),
     )
     .execute();
-  if (readPosition === lastPosition) await markReadAbout(context, conversationId);
+  if (readPosition === lastPosition) await markRead(context, { refId: conversationId });
 
   const writers = readers.filter((reader) => reader.isMember && reader.id !== actor.id);
   await announce(tx, { topic: 'inbox' }, { userIds: [actor.id] });

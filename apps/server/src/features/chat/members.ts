@@ -1,4 +1,5 @@
 import type { Tx } from '../../database/connect.ts';
+import { areActiveStaff } from '../people/directory.ts';
 import { refusal } from './refusals.ts';
 
 export async function addMembers(tx: Tx, conversationId: string, userIds: string[]): Promise<void> {
@@ -11,13 +12,6 @@ export async function addMembers(tx: Tx, conversationId: string, userIds: string
     .execute();
 }
 
-export async function requireActiveStaff(tx: Tx, userIds: string[]): Promise<void> {
-  const staff = await tx
-    .selectFrom('users')
-    .select('id')
-    .where('id', 'in', userIds)
-    .where('role', '<>', 'client')
-    .where('active', 'is', true)
-    .execute();
-  if (staff.length !== new Set(userIds).size) throw refusal('not_a_colleague');
+export async function requireColleagues(tx: Tx, userIds: string[]): Promise<void> {
+  if (!(await areActiveStaff(tx, userIds))) throw refusal('not_a_colleague');
 }

@@ -6,7 +6,7 @@ import type { Tx } from '../../database/connect.ts';
 import type { DB } from '../../database/tables.ts';
 import { notFound } from '../../http/refusals.ts';
 import { requireVisibleConversation } from './access.ts';
-import { addMembers, requireActiveStaff } from './members.ts';
+import { addMembers, requireColleagues } from './members.ts';
 import { refusal } from './refusals.ts';
 
 type Wanted = InputOf<typeof endpoints.openConversation>;
@@ -50,7 +50,7 @@ async function directChat({ tx, actor }: WriteContext, colleagueId: string): Pro
   if (colleagueId === actor.id) throw refusal('not_a_colleague');
 
   const pair = [actor.id, colleagueId].toSorted();
-  await requireActiveStaff(tx, pair);
+  await requireColleagues(tx, pair);
 
   const conversationId = await startConversation(tx, { kind: 'direct', subject: pair.join(' ') });
   await addMembers(tx, conversationId, pair);

@@ -5,9 +5,11 @@ import type { RequestContext } from '../../context.ts';
 import type { Database } from '../../database/connect.ts';
 import { visibleConversations } from './access.ts';
 
+const HEARTBEATS_OF_GRACE = 2.5;
+
 /** A connection that its server process has not confirmed since then is taken to be gone. */
 export function oldestLiveConfirmation(now: Instant): Instant {
-  return addTime(now, { milliseconds: -2.5 * HEARTBEAT_MS });
+  return addTime(now, { milliseconds: -HEARTBEATS_OF_GRACE * HEARTBEAT_MS });
 }
 
 /** Who has the app open on the other side of a conversation that both have opened. Groups do not count. */
@@ -30,14 +32,14 @@ export function onlineContactsOf(
       .where('other.id', '<>', person.id)
       .where('other.id', 'in', online)
       // A login that has moved to another client is no longer on the other side.
-      .where((row) =>
-        row('other.clientId', 'is', null).or('other.clientId', '=', row.ref('conversations.clientId')),
+      .where((where) =>
+        where('other.clientId', 'is', null).or('other.clientId', '=', where.ref('conversations.clientId')),
       )
-      .where((row) =>
-        row('conversations.kind', '=', 'direct').or(
+      .where((where) =>
+        where('conversations.kind', '=', 'direct').or(
           'other.clientId',
           'is distinct from',
-          row.ref('reader.clientId'),
+          where.ref('reader.clientId'),
         ),
       )
       .$narrowType<{ userId: NotNull; conversationId: NotNull }>()

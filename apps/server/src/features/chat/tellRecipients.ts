@@ -1,7 +1,7 @@
 import type { ConversationKind } from '@studio/domain/chat/conversation';
-import { inBothLanguages, isolateIn } from '@studio/domain/language/language';
 import type { Role } from '@studio/domain/people/roles';
 import type { ChangeContext, WriteContext } from '../../context.ts';
+import { lineOf, typedText } from '../../language/phrases.ts';
 import { notify } from '../notifications/notify.ts';
 import { operationsOrManagement } from '../people/directory.ts';
 import { idsOf, type LockedConversation } from './access.ts';
@@ -25,10 +25,8 @@ export function notifyOfMessage(
   conversation: LockedConversation,
   message: MessageRow,
 ): Promise<void> {
-  const names = [message.outsideSender ?? context.actor?.name, conversation.title];
-  const title = inBothLanguages((language) =>
-    names.flatMap((name) => (name ? isolateIn(language, name) : [])).join(' · '),
-  );
+  const sender = message.outsideSender ?? context.actor?.name ?? '';
+  const title = conversation.title ? lineOf(sender, conversation.title) : typedText(sender);
 
   return notify(context, people, {
     kind: 'message',

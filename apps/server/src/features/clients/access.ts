@@ -5,7 +5,7 @@ import type { Database, Tx } from '../../database/connect.ts';
 import { NO_ROW } from '../../database/expressions.ts';
 import type { DB } from '../../database/tables.ts';
 import { notFound } from '../../http/refusals.ts';
-import type { Audience } from '../../live/announce.ts';
+import { announce, type Audience } from '../../live/announce.ts';
 
 export type ClientRow = Selectable<DB['clients']>;
 
@@ -27,6 +27,22 @@ export function lockVisibleClient(tx: Tx, actor: Actor, clientId: string): Promi
     .executeTakeFirstOrThrow(notFound);
 }
 
+/** The lock keeps the client out of the trash until the transaction ends. */
+export async function isClientInTrash(tx: Tx, clientId: string): Promise<boolean> {
+  const { deletedAt } = await tx
+    .selectFrom('clients')
+    .select('deletedAt')
+    .where('id', '=', clientId)
+    .forShare()
+    .executeTakeFirstOrThrow(notFound);
+
+  return deletedAt !== null;
+}
+
 export function audienceOfClient(clientId: string): Audience {
   return { roles: SEE_EVERY_CLIENT, clientId };
+}
+
+export function announceClient(tx: Tx, clientId: string): Promise<void> {
+  return announce(tx, { topic: 'clients', about: { clientId } }, audienceOfClient(clientId));
 }

@@ -1,4 +1,4 @@
-import { SEATS } from '@studio/domain/episodes/stages';
+import { seatOf } from '@studio/domain/episodes/stages';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../context.ts';
 import type { Database } from '../../database/connect.ts';
@@ -10,7 +10,7 @@ export function clientsWorkedFor(
   db: Database,
   actor: Actor,
 ): SelectQueryBuilder<DB, 'clients', { id: string }> {
-  const seat = SEATS.find((candidate) => candidate === actor.role);
+  const seat = seatOf(actor.role);
   if (!seat) return visibleClients(db, actor).select('clients.id');
 
   const assigned = db

@@ -29,3 +29,12 @@ export function listClientNames(
   const query = clientsKnownTo(db, actor).select('name').where(matchesSearch('searchText', input.search));
   return fetchPage(query, input, ['searchText', 'id']);
 }
+
+export async function nameOfClient(db: Database, clientId: string): Promise<string> {
+  const client = await db
+    .selectFrom('clients')
+    .select('name')
+    .where('id', '=', clientId)
+    .executeTakeFirstOrThrow();
+  return client.name;
+}

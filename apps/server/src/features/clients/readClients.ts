@@ -1,8 +1,7 @@
 import type { InputOf } from '@studio/domain/api/endpoint';
 import type { Page } from '@studio/domain/api/paging';
 import type * as endpoints from '@studio/domain/clients/endpoints';
-import { normalizeTyped } from '@studio/domain/language/typing';
-import type { Expression, SelectQueryBuilder, SqlBool } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import type { RequestContext } from '../../context.ts';
 import { matchesSearch } from '../../database/expressions.ts';
 import { fetchPage } from '../../database/paging.ts';
@@ -10,6 +9,7 @@ import type { DB } from '../../database/tables.ts';
 import { notFound } from '../../http/refusals.ts';
 import { holderOfRole } from '../people/directory.ts';
 import { visibleClients } from './access.ts';
+import { asPhoneSearch } from './search.ts';
 
 function clients({ db, actor }: RequestContext): SelectQueryBuilder<DB, 'clients', endpoints.Client> {
   return visibleClients(db, actor).select([
@@ -21,17 +21,13 @@ function clients({ db, actor }: RequestContext): SelectQueryBuilder<DB, 'clients
   ]);
 }
 
-/** People type 0770 123…, and the number is stored as +964770123…. */
-function matchesPhone(search = ''): Expression<SqlBool> {
-  return matchesSearch('phone', normalizeTyped(search).replace(/^0+|\s/g, ''));
-}
-
 export function listClients(
   context: RequestContext,
   input: InputOf<typeof endpoints.listClients>,
 ): Promise<Page<endpoints.Client>> {
+  const { search = '' } = input;
   const query = clients(context).where((where) =>
-    where.or([matchesSearch('searchText', input.search), matchesPhone(input.search)]),
+    where.or([matchesSearch('searchText', search), matchesSearch('phone', asPhoneSearch(search))]),
   );
   return fetchPage(query, input, ['searchText', 'id']);
 }

@@ -4,9 +4,8 @@ import { foldForSearch } from '@studio/domain/language/search';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
 import { isRetry } from '../../database/isRetry.ts';
-import { announce } from '../../live/announce.ts';
 import { requireRole } from '../people/directory.ts';
-import { audienceOfClient, lockVisibleClient } from './access.ts';
+import { announceClient, lockVisibleClient } from './access.ts';
 
 export async function createClient(
   context: WriteContext,
@@ -25,7 +24,7 @@ export async function createClient(
     .execute();
 
   await recordAudit(context, 'client_created', id, { name });
-  await announce(tx, { topic: 'clients', about: { clientId: id } }, audienceOfClient(id));
+  await announceClient(tx, id);
   return { id };
 }
 
@@ -48,5 +47,5 @@ export async function updateClient(
     from: { name, phone, email, salespersonId },
     to: changes,
   });
-  await announce(tx, { topic: 'clients', about: { clientId } }, audienceOfClient(clientId));
+  await announceClient(tx, clientId);
 }

@@ -6,11 +6,10 @@ import type { WriteContext } from '../../context.ts';
 import type { Database, Tx } from '../../database/connect.ts';
 import { defineRefusals, type Refusal } from '../../http/refusals.ts';
 import { announce } from '../../live/announce.ts';
-import { lockMoneyOf } from '../contracts/access.ts';
 import { setLoginActive } from '../people/changeLogin.ts';
 import { loginsOfClient } from '../people/directory.ts';
 import { moveToTrash, type TrashKind } from '../trash/moveToTrash.ts';
-import { audienceOfClient, lockVisibleClient } from './access.ts';
+import { audienceOfClient, isClientInTrash, lockVisibleClient } from './access.ts';
 
 const refusal = defineRefusals({
   [HAS_MONEY_HISTORY]: {
@@ -36,8 +35,7 @@ const refusal = defineRefusals({
 });
 
 export async function refuseIfClientInTrash(tx: Tx, clientId: string): Promise<void> {
-  const { deletedAt } = await lockMoneyOf(tx, clientId);
-  if (deletedAt) throw refusal('client_in_trash');
+  if (await isClientInTrash(tx, clientId)) throw refusal('client_in_trash');
 }
 
 export async function obstacleToDeletingClient(
@@ -67,7 +65,7 @@ export async function obstacleToDeletingClient(
 }
 
 /** The client's chats and sales thread go and come back with them. */
-async function announceClient(tx: Tx, clientId: string): Promise<void> {
+async function announceClientWithChats(tx: Tx, clientId: string): Promise<void> {
   for (const topic of ['clients', 'conversations', 'inbox'] as const) {
     await announce(tx, { topic, about: { clientId } }, audienceOfClient(clientId));
   }
@@ -93,7 +91,7 @@ export const trashedClient: TrashKind = {
     await tx.deleteFrom('trashedClientLogins').where('clientId', '=', id).execute();
     for (const { userId } of logins) await setLoginActive(context, { userId, active: true });
 
-    await announceClient(tx, id);
+    await announceClientWithChats(tx, id);
   },
 };
 
@@ -111,5 +109,5 @@ export async function trashClient(context: WriteContext, deletion: Deletion): Pr
   }
 
   await moveToTrash(context, trashedClient, deletion, untranslated(name));
-  await announceClient(tx, clientId);
+  await announceClientWithChats(tx, clientId);
 }

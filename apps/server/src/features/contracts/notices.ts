@@ -1,12 +1,11 @@
 import type { MoneyNoticeKind } from '@studio/domain/contracts/contract';
-import { inBothLanguages, isolateIn, type Bilingual } from '@studio/domain/language/language';
-import { formatMoney, type Money } from '@studio/domain/money/money';
+import { inBothLanguages, type Bilingual } from '@studio/domain/language/language';
 import type { ChangeContext } from '../../context.ts';
 import type { Database } from '../../database/connect.ts';
 import type { ClientRow } from '../clients/access.ts';
 import { emailClient } from '../email/emailClient.ts';
 import { notify } from '../notifications/notify.ts';
-import { holdsRole, loginsOfClient, operationsOrManagement } from '../people/directory.ts';
+import { assigneeOrOperations, loginsOfClient } from '../people/directory.ts';
 
 const TITLES: Record<MoneyNoticeKind, Bilingual> = {
   contract_signed: { en: 'Contract signed', ar: 'تم توقيع العقد' },
@@ -29,17 +28,6 @@ interface MoneyNotice {
   body: Bilingual;
 }
 
-export function moneyText(money: Money): Bilingual {
-  return inBothLanguages((language) => formatMoney(money, language));
-}
-
-/** Joins the parts with a dot, and keeps each in its own direction. */
-export function lineOf(...parts: (string | Bilingual)[]): Bilingual {
-  return inBothLanguages((language) =>
-    parts.map((part) => isolateIn(language, typeof part === 'string' ? part : part[language])).join(' · '),
-  );
-}
-
 export function tellStaff(context: ChangeContext, staff: string[], notice: MoneyNotice): Promise<void> {
   return notify(context, staff, { ...notice, title: TITLES[notice.kind] });
 }
@@ -59,7 +47,6 @@ export async function tellClient(
   await emailClient(context, clientId, { subject: title, body });
 }
 
-export async function salespersonOrOperations(db: Database, { salespersonId }: ClientRow): Promise<string[]> {
-  const hasSalesperson = salespersonId && (await holdsRole(db, salespersonId, 'sales'));
-  return hasSalesperson ? [salespersonId] : operationsOrManagement(db);
+export function salespersonOrOperations(db: Database, { salespersonId }: ClientRow): Promise<string[]> {
+  return assigneeOrOperations(db, salespersonId, 'sales');
 }

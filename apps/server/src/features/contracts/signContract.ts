@@ -4,10 +4,11 @@ import { lastDayOf } from '@studio/domain/contracts/term';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
 import { isRetry } from '../../database/isRetry.ts';
+import { lineOf, moneyText } from '../../language/phrases.ts';
 import { lockVisibleClient } from '../clients/access.ts';
 import { announceMoney } from './access.ts';
 import { nextDocumentNumber, requireLetterhead } from './documents.ts';
-import { lineOf, moneyText, salespersonOrOperations, tellClient, tellStaff } from './notices.ts';
+import { salespersonOrOperations, tellClient, tellStaff } from './notices.ts';
 import { refusal } from './refusals.ts';
 import { voidContract } from './voidContract.ts';
 

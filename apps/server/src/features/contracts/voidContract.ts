@@ -3,12 +3,13 @@ import type * as endpoints from '@studio/domain/contracts/endpoints';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
 import { notFound } from '../../http/refusals.ts';
+import { lineOf } from '../../language/phrases.ts';
 import { moveEpisodesOfContract } from '../episodes/contract.ts';
 import { announceMoney, lockMoneyOf, visibleContracts } from './access.ts';
 import { moveCredits } from './credits.ts';
 import { contractsOf } from './figures.ts';
 import { holdsMoney } from './holdsMoney.ts';
-import { lineOf, tellClient } from './notices.ts';
+import { tellClient } from './notices.ts';
 import { refusal } from './refusals.ts';
 
 export async function voidContract(

@@ -4,13 +4,13 @@ import type * as endpoints from '@studio/domain/designTasks/endpoints';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
 import { isRetry } from '../../database/isRetry.ts';
+import { requireFuture } from '../../http/requireFuture.ts';
 import { requireSubject } from '../notes/access.ts';
 import { notify } from '../notifications/notify.ts';
 import { requireRole } from '../people/directory.ts';
 import { announceTask, changeTask, lockTaskIn } from './access.ts';
 import { requireOwnImages } from './images.ts';
 import { designNotice } from './notices.ts';
-import { refusal } from './refusals.ts';
 
 export async function requestDesign(
   context: WriteContext,
@@ -23,7 +23,7 @@ export async function requestDesign(
   await requireSubject(tx, actor, input);
   await requireRole(tx, designerId, 'designer');
   await requireOwnImages(context, id, imageIds);
-  if (dueAt <= now) throw refusal('date_in_past');
+  requireFuture(dueAt, now, 'dueAt');
 
   const task = await tx
     .insertInto('designTasks')
@@ -50,7 +50,7 @@ export async function updateDesignTask(
   if (hasNewSubject) await requireSubject(tx, actor, details);
   await requireRole(tx, designerId, 'designer');
   await requireOwnImages(context, id, newImageIds);
-  if (dueAt !== before.dueAt && dueAt <= now) throw refusal('date_in_past');
+  if (dueAt !== before.dueAt) requireFuture(dueAt, now, 'dueAt');
 
   const after = await changeTask(tx, id, details);
 

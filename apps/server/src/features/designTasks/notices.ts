@@ -4,7 +4,7 @@ import { acceptDesign } from '@studio/domain/designTasks/endpoints';
 import { untranslated, type Bilingual } from '@studio/domain/language/language';
 import type { Database } from '../../database/connect.ts';
 import type { Notice } from '../notifications/notify.ts';
-import { holdsRole, operationsOrManagement } from '../people/directory.ts';
+import { assigneeOrOperations, operationsOrManagement } from '../people/directory.ts';
 import type { TaskRow } from './access.ts';
 
 const TITLES: Record<DesignNoticeKind, Bilingual> = {
@@ -21,8 +21,8 @@ export function designNotice(kind: DesignNoticeKind, { id, title }: TaskRow): No
   return { kind, refId: id, title: TITLES[kind], body: untranslated(title) };
 }
 
-export async function designerOrOperations(db: Database, { designerId }: TaskRow): Promise<string[]> {
-  return (await holdsRole(db, designerId, 'designer')) ? [designerId] : operationsOrManagement(db);
+export function designerOrOperations(db: Database, { designerId }: TaskRow): Promise<string[]> {
+  return assigneeOrOperations(db, designerId, 'designer');
 }
 
 export async function requesterOrOperations(db: Database, { requesterId }: TaskRow): Promise<string[]> {

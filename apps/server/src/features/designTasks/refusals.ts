@@ -5,5 +5,4 @@ export const refusal = defineRefusals({
     en: 'This step does not apply to the task as it stands now.',
     ar: 'لا تنطبق هذه الخطوة على المهمة في حالتها الحالية.',
   },
-  date_in_past: { field: 'dueAt', en: 'Choose a time in the future.', ar: 'اختر وقتاً في المستقبل.' },
 });

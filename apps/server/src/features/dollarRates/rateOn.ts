@@ -1,10 +1,9 @@
-import { inBothLanguages, isolateIn } from '@studio/domain/language/language';
 import type { DollarRate } from '@studio/domain/money/arithmetic';
 import type { Day } from '@studio/domain/time/calendar';
-import { formatDay } from '@studio/domain/time/format';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/connect.ts';
 import { notFound } from '../../http/refusals.ts';
+import { dayText, typedText } from '../../language/phrases.ts';
 import { refusal } from './refusals.ts';
 
 /** The rate, on that day, of the department that a column points to. Null when it has none. */
@@ -33,10 +32,7 @@ export async function requireRateOn(db: Database, departmentId: string, day: Day
   const { name, rate } = await departmentWithRate(db, departmentId, day);
   if (rate) return rate;
 
-  throw refusal('no_dollar_rate', {
-    department: inBothLanguages((language) => isolateIn(language, name)),
-    day: inBothLanguages((language) => formatDay(day, language)),
-  });
+  throw refusal('no_dollar_rate', { department: typedText(name), day: dayText(day) });
 }
 
 export async function salesDepartmentId(db: Database): Promise<string | null> {

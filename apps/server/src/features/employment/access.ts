@@ -1,15 +1,11 @@
 import { OVERSEER_ROLES } from '@studio/domain/employment/employment';
 import type { Role } from '@studio/domain/people/roles';
-import type { Actor, WriteContext } from '../../context.ts';
+import { hasRole, type Actor, type WriteContext } from '../../context.ts';
 import type { Database } from '../../database/connect.ts';
 import { notFound } from '../../http/refusals.ts';
 import { announce } from '../../live/announce.ts';
 import { staffWithRole } from '../people/directory.ts';
 import { refusal } from './refusals.ts';
-
-export function hasRole(actor: Actor, roles: readonly Role[]): boolean {
-  return roles.includes(actor.role);
-}
 
 export function requireOwnOrRole(actor: Actor, userId: string, roles: readonly Role[]): void {
   if (actor.id !== userId && !hasRole(actor, roles)) throw notFound();

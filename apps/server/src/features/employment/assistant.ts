@@ -1,9 +1,6 @@
 import type { AttendanceNoticeKind } from '@studio/domain/attendance/endpoints';
-import { inBothLanguages, type Bilingual } from '@studio/domain/language/language';
 import type { PayNoticeKind } from '@studio/domain/payroll/payslip';
 import type { RequestNoticeKind } from '@studio/domain/requests/request';
-import type { Day, Month } from '@studio/domain/time/calendar';
-import { formatDay, formatMonth } from '@studio/domain/time/format';
 import type { ChangeContext } from '../../context.ts';
 import type { Database } from '../../database/connect.ts';
 import { notify, type Notice } from '../notifications/notify.ts';
@@ -22,12 +19,4 @@ export function tellAsAssistant(
 export async function payHandlersOf(db: Database, userId: string): Promise<string[]> {
   const accountants = (await staffWithRole(db, 'accounts')).filter((accountant) => accountant !== userId);
   return accountants.length > 0 ? accountants : staffWithRole(db, 'management');
-}
-
-export function dayText(day: Day): Bilingual {
-  return inBothLanguages((language) => formatDay(day, language));
-}
-
-export function monthText(month: Month): Bilingual {
-  return inBothLanguages((language) => formatMonth(month, language));
 }

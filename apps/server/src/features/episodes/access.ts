@@ -1,4 +1,4 @@
-import { SEATS, STAGE_NAMES, type Stage } from '@studio/domain/episodes/stages';
+import { seatOf, SEATS, STAGE_NAMES, type Stage } from '@studio/domain/episodes/stages';
 import type { Role } from '@studio/domain/people/roles';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../context.ts';
@@ -16,7 +16,7 @@ const SEE_RESULTS: Role[] = ['client', 'publisher', 'operations', 'management'];
 
 export function visibleEpisodes(db: Database, actor: Actor): SelectQueryBuilder<DB, 'episodes', object> {
   const episodes = db.selectFrom('episodes').where('episodes.deletedAt', 'is', null);
-  const seat = SEATS.find((candidate) => candidate === actor.role);
+  const seat = seatOf(actor.role);
 
   if (SEE_EVERY_EPISODE.includes(actor.role)) return episodes;
   if (actor.clientId) return episodes.where('episodes.clientId', '=', actor.clientId);

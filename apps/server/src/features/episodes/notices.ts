@@ -1,7 +1,7 @@
 import type { EpisodeNoticeKind } from '@studio/domain/episodes/episode';
 import { STAGE_NAMES } from '@studio/domain/episodes/stages';
-import { inBothLanguages, isolateIn, untranslated, type Bilingual } from '@studio/domain/language/language';
-import { formatDateTime } from '@studio/domain/time/format';
+import { untranslated, type Bilingual } from '@studio/domain/language/language';
+import { lineOf, timeText } from '../../language/phrases.ts';
 import type { Notice } from '../notifications/notify.ts';
 import type { EpisodeRow } from './access.ts';
 
@@ -29,9 +29,5 @@ export function deadlineNotice(
   episode: EpisodeRow,
   timeZone: string,
 ): Notice<EpisodeNoticeKind> {
-  const body = inBothLanguages(
-    (language) =>
-      `${isolateIn(language, episode.title)} · ${formatDateTime(episode.dueAt, timeZone, language)}`,
-  );
-  return { ...episodeNotice(kind, episode), body };
+  return { ...episodeNotice(kind, episode), body: lineOf(episode.title, timeText(episode.dueAt, timeZone)) };
 }

@@ -3,6 +3,7 @@ import { statusOfStage } from '@studio/domain/episodes/stages';
 import type * as steps from '@studio/domain/episodes/steps';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
+import { requireFuture } from '../../http/requireFuture.ts';
 import { notify } from '../notifications/notify.ts';
 import { loginsOfClient } from '../people/directory.ts';
 import { announceEpisode, lockEpisodeInStage, lockVisibleEpisode } from './access.ts';
@@ -40,7 +41,7 @@ export async function postponePublishing(
   const episode = await lockEpisodeInStage(tx, actor, episodeId, 'publishing');
 
   if (dueAt <= episode.dueAt) throw refusal('date_not_later');
-  if (dueAt <= now) throw refusal('date_in_past');
+  requireFuture(dueAt, now, 'dueAt');
 
   const postponed = await changeEpisode(tx, episodeId, { dueAt });
   await recordStageEvent(context, episode, { kind: 'postponed', dueAt, note });

@@ -17,7 +17,6 @@ export const refusal = defineRefusals({
     en: 'Choose a time after the present deadline.',
     ar: 'اختر وقتاً بعد الموعد الحالي.',
   },
-  date_in_past: { field: 'dueAt', en: 'Choose a time in the future.', ar: 'اختر وقتاً في المستقبل.' },
   promotion_running: { en: 'Promotion is already running.', ar: 'الترويج جارٍ بالفعل.' },
   promotion_not_running: { en: 'Promotion is not running.', ar: 'الترويج غير جارٍ.' },
 });

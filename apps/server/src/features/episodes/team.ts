@@ -4,7 +4,7 @@ import { SEATS, type Seat } from '@studio/domain/episodes/stages';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/connect.ts';
-import { holderOfRole, holdsRole, operationsOrManagement, requireRole } from '../people/directory.ts';
+import { assigneeOrOperations, holderOfRole, requireRole } from '../people/directory.ts';
 import type { EpisodeRow } from './access.ts';
 
 type SeatColumns = Partial<Pick<EpisodeRow, `${Seat}Id`>>;
@@ -57,7 +57,6 @@ export async function seatColumns(db: Database, seating: Seating): Promise<SeatC
 }
 
 /** Who to tell about a seat's work: its holder, or operations while it is empty. */
-export async function holderOrOperations(db: Database, episode: EpisodeRow, seat: Seat): Promise<string[]> {
-  const holderId = episode[`${seat}Id`];
-  return holderId && (await holdsRole(db, holderId, seat)) ? [holderId] : operationsOrManagement(db);
+export function holderOrOperations(db: Database, episode: EpisodeRow, seat: Seat): Promise<string[]> {
+  return assigneeOrOperations(db, episode[`${seat}Id`], seat);
 }

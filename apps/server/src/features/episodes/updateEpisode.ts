@@ -5,6 +5,7 @@ import { foldForSearch } from '@studio/domain/language/search';
 import type { Instant } from '@studio/domain/time/calendar';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
+import { requireFuture } from '../../http/requireFuture.ts';
 import { notify } from '../notifications/notify.ts';
 import { announceEpisode, lockVisibleEpisode, type EpisodeRow } from './access.ts';
 import { requireStandingContract } from './contract.ts';
@@ -17,7 +18,7 @@ async function moveDeadline(context: WriteContext, episode: EpisodeRow, dueAt: I
   const { tx, now, timeZone } = context;
 
   if (episode.completedAt) throw refusal('episode_completed');
-  if (dueAt <= now) throw refusal('date_in_past');
+  requireFuture(dueAt, now, 'dueAt');
 
   const moved = await changeEpisode(tx, episode.id, { dueAt });
   await recordStageEvent(context, moved, { kind: 'deadline_changed', dueAt });
@@ -47,9 +48,8 @@ export async function updateEpisode(
   });
   if (dueAt !== before.dueAt) await moveDeadline(context, after, dueAt);
 
-  const newMembers = SEATS.filter((seat) => after[`${seat}Id`] !== before[`${seat}Id`]).flatMap(
-    (seat) => after[`${seat}Id`] ?? [],
-  );
+  const changedSeats = SEATS.filter((seat) => after[`${seat}Id`] !== before[`${seat}Id`]);
+  const newMembers = changedSeats.map((seat) => after[`${seat}Id`]).filter((userId) => userId !== null);
 
   await recordAudit(context, 'episode_changed', episodeId, changes);
   await notify(context, newMembers, episodeNotice('assigned', after));

@@ -11,8 +11,8 @@ import type { Tx } from '../../database/connect.ts';
 import { isRetry } from '../../database/isRetry.ts';
 import type { DB } from '../../database/tables.ts';
 import { defineRefusals } from '../../http/refusals.ts';
+import { lineOf, moneyText } from '../../language/phrases.ts';
 import { announce } from '../../live/announce.ts';
-import { lineOf, moneyText } from '../contracts/notices.ts';
 import { requireRateOn } from '../dollarRates/rateOn.ts';
 import { moveToTrash, type TrashKind } from '../trash/moveToTrash.ts';
 import { lockExpense } from './readExpenses.ts';
@@ -40,31 +40,33 @@ async function rowFor(
 
 export async function addExpense(context: WriteContext, input: ExpenseInput): Promise<{ id: string }> {
   const { tx } = context;
-  if (await isRetry(context, input)) return input;
+  const { id } = input;
+  if (await isRetry(context, input)) return { id };
 
   await tx
     .insertInto('expenses')
     .values(await rowFor(context, input))
     .execute();
 
-  await recordAudit(context, 'expense_added', input.id, input);
+  await recordAudit(context, 'expense_added', id, input);
   await announceExpenses(tx);
-  return input;
+  return { id };
 }
 
 export async function editExpense(context: WriteContext, input: ExpenseInput): Promise<{ id: string }> {
   const { tx } = context;
-  const before = await lockExpense(tx, input.id);
+  const { id } = input;
+  const before = await lockExpense(tx, id);
 
   await tx
     .updateTable('expenses')
     .set(await rowFor(context, input))
-    .where('id', '=', input.id)
+    .where('id', '=', id)
     .execute();
 
-  await recordAudit(context, 'expense_changed', input.id, { from: before, to: input });
+  await recordAudit(context, 'expense_changed', id, { from: before, to: input });
   await announceExpenses(tx);
-  return input;
+  return { id };
 }
 
 export const trashedExpense: TrashKind = {

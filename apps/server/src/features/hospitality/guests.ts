@@ -12,6 +12,7 @@ import { fetchPage } from '../../database/paging.ts';
 import type { DB } from '../../database/tables.ts';
 import { defineRefusals, notFound } from '../../http/refusals.ts';
 import { announce } from '../../live/announce.ts';
+import { areActiveStaff } from '../people/directory.ts';
 
 const refusal = defineRefusals({
   host_not_staff: {
@@ -34,14 +35,8 @@ function lockGuest(tx: Tx, id: string): Promise<Selectable<DB['guests']>> {
     .executeTakeFirstOrThrow(notFound);
 }
 
-async function requireHost(db: Database, hostId: string): Promise<void> {
-  await db
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', hostId)
-    .where('role', '!=', 'client')
-    .where('active', 'is', true)
-    .executeTakeFirstOrThrow(() => refusal('host_not_staff'));
+async function requireHost(tx: Tx, hostId: string): Promise<void> {
+  if (!(await areActiveStaff(tx, [hostId]))) throw refusal('host_not_staff');
 }
 
 export function listGuests(

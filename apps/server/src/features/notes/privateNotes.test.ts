@@ -119,5 +119,5 @@ test('a reminder that is set anew fires again', async ({ company }) => {
 test('a reminder cannot be set in the past', async ({ company }) => {
   company.clock.set(WEDNESDAY);
 
-  await expect(withPrivateNote(company)).rejects.toMatchObject({ code: 'reminder_in_past' });
+  await expect(withPrivateNote(company)).rejects.toMatchObject({ code: 'date_in_past' });
 });

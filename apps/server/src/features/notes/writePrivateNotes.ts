@@ -5,13 +5,10 @@ import type { Selectable } from 'kysely';
 import type { WriteContext } from '../../context.ts';
 import { isRetry } from '../../database/isRetry.ts';
 import type { DB } from '../../database/tables.ts';
-import { defineRefusals, notFound } from '../../http/refusals.ts';
+import { notFound } from '../../http/refusals.ts';
+import { requireFuture } from '../../http/requireFuture.ts';
 import { announce } from '../../live/announce.ts';
 import { requireSubject } from './access.ts';
-
-const refusal = defineRefusals({
-  reminder_in_past: { field: 'remindAt', en: 'Choose a time in the future.', ar: 'اختر وقتاً في المستقبل.' },
-});
 
 function lockOwnPrivateNote(
   { tx, actor }: WriteContext,
@@ -39,7 +36,7 @@ export async function addPrivateNote(
   if (await isRetry(context, note)) return { id };
 
   await requireSubject(tx, actor, note);
-  if (remindAt && remindAt <= now) throw refusal('reminder_in_past');
+  if (remindAt) requireFuture(remindAt, now, 'remindAt');
 
   await tx
     .insertInto('privateNotes')
@@ -57,7 +54,7 @@ export async function editPrivateNote(
   const { tx, now } = context;
   const before = await lockOwnPrivateNote(context, id);
 
-  if (remindAt && remindAt !== before.remindAt && remindAt <= now) throw refusal('reminder_in_past');
+  if (remindAt && remindAt !== before.remindAt) requireFuture(remindAt, now, 'remindAt');
 
   await tx.updateTable('privateNotes').set({ text, remindAt }).where('id', '=', id).execute();
   await announceToAuthor(context);

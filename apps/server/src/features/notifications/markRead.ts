@@ -16,8 +16,3 @@ export async function markRead(
 
   if (numUpdatedRows > 0) await announce(tx, { topic: 'notifications' }, { userIds: [actor.id] });
 }
-
-/** For when the caller has looked at the record itself. */
-export function markReadAbout(context: WriteContext, refId: string): Promise<void> {
-  return markRead(context, { refId });
-}

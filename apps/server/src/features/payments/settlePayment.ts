@@ -2,11 +2,12 @@ import { PURPOSE_NAMES } from '@studio/domain/contracts/pricing';
 import { addTime, dayOf, type Instant } from '@studio/domain/time/calendar';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import { inTransaction, type ChangeContext, type Context } from '../../context.ts';
+import { lineOf, moneyText } from '../../language/phrases.ts';
 import type { GatewayReport } from '../../services/PaymentGateway.ts';
 import type { ClientRow } from '../clients/access.ts';
 import { announceMoney, lockMoneyOf } from '../contracts/access.ts';
 import { addCredit } from '../contracts/credits.ts';
-import { lineOf, moneyText, salespersonOrOperations, tellClient, tellStaff } from '../contracts/notices.ts';
+import { salespersonOrOperations, tellClient, tellStaff } from '../contracts/notices.ts';
 import { staffOrOperations } from '../people/directory.ts';
 import type { PaymentRow } from './access.ts';
 

@@ -10,10 +10,10 @@ import { inTransaction, type RequestContext, type WriteContext } from '../../con
 import { isRetry } from '../../database/isRetry.ts';
 import type { DB } from '../../database/tables.ts';
 import { defineRefusals, notFound } from '../../http/refusals.ts';
+import { moneyText } from '../../language/phrases.ts';
 import { CARD_PAGE_MINUTES } from '../../services/PaymentGateway.ts';
 import { announceMoney, lockMoneyOf } from '../contracts/access.ts';
 import { contractToPay } from '../contracts/credits.ts';
-import { moneyText } from '../contracts/notices.ts';
 import { requireSalesRateOn } from '../dollarRates/rateOn.ts';
 import { visiblePayments, type PaymentRow } from './access.ts';
 import { askGateway } from './gateway.ts';

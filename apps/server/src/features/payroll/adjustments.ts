@@ -9,9 +9,9 @@ import type { WriteContext } from '../../context.ts';
 import { isRetry } from '../../database/isRetry.ts';
 import type { DB } from '../../database/tables.ts';
 import { notFound } from '../../http/refusals.ts';
-import { lineOf, moneyText } from '../contracts/notices.ts';
+import { lineOf, moneyText, monthText } from '../../language/phrases.ts';
 import { requireSomeoneElse } from '../employment/access.ts';
-import { monthText, tellAsAssistant } from '../employment/assistant.ts';
+import { tellAsAssistant } from '../employment/assistant.ts';
 import { lockEmployee, readEmployee } from '../employment/employees.ts';
 import { refusal as employmentRefusal } from '../employment/refusals.ts';
 import { moveToTrash, type TrashKind } from '../trash/moveToTrash.ts';
@@ -32,9 +32,9 @@ export async function addAdjustment(
   const { tx, actor, now, timeZone } = context;
   const { sum, ...adjustment } = input;
   const { id, userId, month, kind } = adjustment;
-  const employee = await lockEmployee(tx, userId);
   if (await isRetry(context, input)) return { id };
 
+  const employee = await lockEmployee(tx, userId);
   await requireSomeoneElse(context, userId);
   if (month > monthOf(dayOf(now, timeZone))) throw refusal('month_not_reached');
   if (!isEmployedIn(employee, month)) throw employmentRefusal('not_employed');

@@ -43,7 +43,7 @@ function payslipOf(payee: Payee, month: Month): Payslip {
   return { ...payslip, status: statusOf(payee, month), figures: pay, holdReason: null };
 }
 
-/** Each goes over every month that its person was ever paid, so other requests get a turn in between. */
+/** Working out a payslip goes over all of its person's paid months, so other requests get a turn in between. */
 async function payslipsInTurn(payees: Payee[], month: Month): Promise<Payslip[]> {
   const payslips: Payslip[] = [];
 

@@ -5,8 +5,8 @@ import { monthsFrom } from '@studio/domain/time/spans';
 import { sql } from 'kysely';
 import { inTransaction, type ChangeContext } from '../../context.ts';
 import { EVERY_HOUR, type Job } from '../../jobs/job.ts';
-import { lineOf } from '../contracts/notices.ts';
-import { monthText, payHandlersOf, tellAsAssistant } from '../employment/assistant.ts';
+import { lineOf, monthText } from '../../language/phrases.ts';
+import { payHandlersOf, tellAsAssistant } from '../employment/assistant.ts';
 import { employees } from '../employment/employees.ts';
 import { readStaffPolicy } from '../employment/policy.ts';
 import { issuePayroll } from './issuePayroll.ts';
@@ -15,10 +15,9 @@ import { payslipsOf } from './readPayroll.ts';
 async function alertOfHeavyDeductions(context: ChangeContext, month: Month): Promise<void> {
   const { tx, now, timeZone } = context;
   const payslips = await payslipsOf(tx, dayOf(now, timeZone), { month });
+  const heavilyDeducted = payslips.filter(({ figures }) => figures && hasHeavyDeductions(figures));
 
-  for (const { id: userId, name } of payslips.filter(
-    ({ figures }) => figures && hasHeavyDeductions(figures),
-  )) {
+  for (const { id: userId, name } of heavilyDeducted) {
     const firstAlert = await tx
       .insertInto('heavyDeductionAlerts')
       .values({ userId, month })
@@ -51,10 +50,10 @@ export const runPayroll: Job = {
       .executeTakeFirstOrThrow();
 
     for (const month of monthsFrom(monthOf(firstDay ?? today), latestMonthToIssue(today, payday))) {
-      await inTransaction(context, (change) => issuePayroll(change, { month }));
+      await inTransaction(context, (changing) => issuePayroll(changing, { month }));
     }
     for (const month of [addMonths(monthOf(today), -1), monthOf(today)]) {
-      await inTransaction(context, (change) => alertOfHeavyDeductions(change, month));
+      await inTransaction(context, (changing) => alertOfHeavyDeductions(changing, month));
     }
   },
 };

@@ -60,3 +60,24 @@ export async function holdsRole(db: Database, userId: string, role: StaffRole): 
 export async function requireRole(db: Database, userId: string, role: StaffRole): Promise<void> {
   if (!(await holdsRole(db, userId, role))) throw refusal('wrong_role', { role: ROLE_NAMES[role] });
 }
+
+/** Whoever was given the work, or operations once they have left or changed role. */
+export async function assigneeOrOperations(
+  db: Database,
+  userId: string | null,
+  role: StaffRole,
+): Promise<string[]> {
+  return userId && (await holdsRole(db, userId, role)) ? [userId] : operationsOrManagement(db);
+}
+
+export async function areActiveStaff(db: Database, userIds: string[]): Promise<boolean> {
+  const staff = await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', 'in', userIds)
+    .where('role', '<>', 'client')
+    .where('active', 'is', true)
+    .execute();
+
+  return staff.length === new Set(userIds).size;
+}

@@ -1,6 +1,6 @@
 import { PROTOCOL_KEEPERS } from '@studio/domain/protocolTasks/endpoints';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
-import type { Actor, WriteContext } from '../../context.ts';
+import { hasRole, type Actor, type WriteContext } from '../../context.ts';
 import type { Database, Tx } from '../../database/connect.ts';
 import type { DB } from '../../database/tables.ts';
 import { notFound } from '../../http/refusals.ts';
@@ -10,9 +10,8 @@ export type TaskRow = Selectable<DB['protocolTasks']>;
 
 export function visibleTasks(db: Database, actor: Actor): SelectQueryBuilder<DB, 'protocolTasks', object> {
   const tasks = db.selectFrom('protocolTasks').where('deletedAt', 'is', null);
-  const seesEveryTask = PROTOCOL_KEEPERS.some((role) => role === actor.role);
 
-  return seesEveryTask ? tasks : tasks.where('assigneeId', '=', actor.id);
+  return hasRole(actor, PROTOCOL_KEEPERS) ? tasks : tasks.where('assigneeId', '=', actor.id);
 }
 
 export function lockVisibleTask({ tx, actor }: WriteContext, taskId: string): Promise<TaskRow> {

@@ -1,6 +1,5 @@
 import { untranslated, type Bilingual } from '@studio/domain/language/language';
 import type { ProtocolNoticeKind } from '@studio/domain/protocolTasks/endpoints';
-import { sql } from 'kysely';
 import { inTransaction, type ChangeContext } from '../../context.ts';
 import { EVERY_MINUTE, type Job } from '../../jobs/job.ts';
 import { notify, type Notice } from '../notifications/notify.ts';
@@ -21,7 +20,7 @@ async function tellOfOverdueTasks(context: ChangeContext): Promise<void> {
   const { tx, now } = context;
   const overdue = await tx
     .updateTable('protocolTasks')
-    .set({ overdueToldFor: sql`due_at` })
+    .set(({ ref }) => ({ overdueToldFor: ref('dueAt') }))
     .where('completedAt', 'is', null)
     .where('deletedAt', 'is', null)
     .where('dueAt', '<', now)

@@ -96,7 +96,7 @@ test('a deadline cannot be moved into the past', async ({ company }) => {
 
   const attempt = hr.call(endpoints.updateProtocolTask, { ...fields, dueAt: '2027-01-09T07:00:00.000Z' });
 
-  await expect(attempt).rejects.toMatchObject({ code: 'due_in_past' });
+  await expect(attempt).rejects.toMatchObject({ code: 'date_in_past' });
 });
 
 test("a leaver's task shows as unassigned", async ({ company }) => {

@@ -6,7 +6,9 @@ import type { WriteContext } from '../../context.ts';
 import type { Tx } from '../../database/connect.ts';
 import { isRetry } from '../../database/isRetry.ts';
 import { defineRefusals } from '../../http/refusals.ts';
+import { requireFuture } from '../../http/requireFuture.ts';
 import { notify } from '../notifications/notify.ts';
+import { areActiveStaff } from '../people/directory.ts';
 import { moveToTrash, type TrashKind } from '../trash/moveToTrash.ts';
 import { announceTask, lockVisibleTask } from './access.ts';
 import { replaceSteps, settleCompletion } from './checklist.ts';
@@ -14,17 +16,10 @@ import { taskNotice } from './notices.ts';
 
 const refusal = defineRefusals({
   not_staff: { field: 'assigneeId', en: 'Choose someone who works here.', ar: 'اختر أحد الموظفين الحاليين.' },
-  due_in_past: { field: 'dueAt', en: 'Choose a time in the future.', ar: 'اختر وقتاً في المستقبل.' },
 });
 
 async function requireStaff(tx: Tx, userId: string): Promise<void> {
-  await tx
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .where('role', '<>', 'client')
-    .where('active', 'is', true)
-    .executeTakeFirstOrThrow(() => refusal('not_staff'));
+  if (!(await areActiveStaff(tx, [userId]))) throw refusal('not_staff');
 }
 
 export async function createProtocolTask(
@@ -37,7 +32,7 @@ export async function createProtocolTask(
   if (await isRetry(context, input)) return { id };
 
   await requireStaff(tx, assigneeId);
-  if (task.dueAt <= now) throw refusal('due_in_past');
+  requireFuture(task.dueAt, now, 'dueAt');
 
   await tx.insertInto('protocolTasks').values(task).execute();
   await replaceSteps(tx, id, steps);
@@ -57,7 +52,7 @@ export async function updateProtocolTask(
   const task = { ...before, ...changes };
 
   await requireStaff(tx, task.assigneeId);
-  if (task.dueAt !== before.dueAt && task.dueAt <= now) throw refusal('due_in_past');
+  if (task.dueAt !== before.dueAt) requireFuture(task.dueAt, now, 'dueAt');
 
   await tx.updateTable('protocolTasks').set(changes).where('id', '=', id).execute();
   await replaceSteps(tx, id, steps);

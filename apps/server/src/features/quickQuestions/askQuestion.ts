@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { InputOf } from '@studio/domain/api/endpoint';
-import { SEATS } from '@studio/domain/episodes/stages';
+import { seatOf } from '@studio/domain/episodes/stages';
 import type * as endpoints from '@studio/domain/quickQuestions/endpoints';
 import type { WriteContext } from '../../context.ts';
 import type { Tx } from '../../database/connect.ts';
@@ -13,13 +13,13 @@ import { addMessage } from '../chat/writeMessage.ts';
 import { lockVisibleEpisode, type EpisodeRow } from '../episodes/access.ts';
 import { notify } from '../notifications/notify.ts';
 import { operationsOrManagement, staffWithRole } from '../people/directory.ts';
-import { IS_OPEN } from './listOpenQuestions.ts';
+import { isOpenQuestion } from './listOpenQuestions.ts';
 import { refusal } from './refusals.ts';
 
 type Department = endpoints.QuestionDepartment;
 
 async function assigneeIn(tx: Tx, department: Department, episode: EpisodeRow): Promise<string | null> {
-  const seat = SEATS.find((candidate) => candidate === department);
+  const seat = seatOf(department);
   if (seat) return episode[`${seat}Id`];
   if (department !== 'sales') return null;
 
@@ -45,7 +45,7 @@ async function refuseIfStillOpen(tx: Tx, episodeId: string, templateId: string):
     .select('id')
     .where('episodeId', '=', episodeId)
     .where('templateId', '=', templateId)
-    .where(IS_OPEN)
+    .where(isOpenQuestion)
     .executeTakeFirst();
   if (earlier) throw refusal('already_asked');
 }

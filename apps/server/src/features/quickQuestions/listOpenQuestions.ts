@@ -6,7 +6,7 @@ import { fetchPage } from '../../database/paging.ts';
 import { visibleEpisodes } from '../episodes/access.ts';
 
 /** A client withdraws a question by deleting its message, which has the question's own id. */
-export const IS_OPEN = sql<SqlBool>`quick_questions.answered_at is null and exists (
+export const isOpenQuestion = sql<SqlBool>`quick_questions.answered_at is null and exists (
   select from messages where messages.id = quick_questions.id and messages.deleted_at is null
 )`;
 
@@ -24,7 +24,7 @@ export function listOpenQuestions(
       'quickQuestions.askedAt',
     ])
     .select(['clients.name as clientName', 'episodes.title as episodeTitle'])
-    .where(IS_OPEN)
+    .where(isOpenQuestion)
     .where('clients.deletedAt', 'is', null);
 
   return fetchPage(questions, page, ['quickQuestions.askedAt', 'quickQuestions.id']);

@@ -4,8 +4,8 @@ import { convert, type DollarRate } from '@studio/domain/money/arithmetic';
 import type { Money } from '@studio/domain/money/money';
 import type { Tx } from '../../database/connect.ts';
 import { defineRefusals } from '../../http/refusals.ts';
+import { moneyText } from '../../language/phrases.ts';
 import { contractToPay } from '../contracts/credits.ts';
-import { moneyText } from '../contracts/notices.ts';
 
 const refusal = defineRefusals({
   more_than_owed: { field: 'paid', en: 'Only {{price}} remains to be paid.', ar: 'المتبقي {{price}} فقط.' },

@@ -8,9 +8,9 @@ import type { RequestContext } from '../../context.ts';
 import { matchesSearch } from '../../database/expressions.ts';
 import { fetchPage, mapPage } from '../../database/paging.ts';
 import { notFound } from '../../http/refusals.ts';
+import { lineOf, moneyText } from '../../language/phrases.ts';
 import { linkToMedia } from '../../media/links.ts';
 import { visibleCredits } from '../contracts/credits.ts';
-import { lineOf, moneyText } from '../contracts/notices.ts';
 
 function matchesClientOrNumber(search = ''): Expression<SqlBool> {
   return sql`(${matchesSearch('clients.searchText', search)} or strpos(lower(receipts.number), ${foldForSearch(search)}) > 0)`;

@@ -1,18 +1,11 @@
 import type { DayStatus } from '@studio/domain/attendance/endpoints';
+import { totalOf } from '@studio/domain/money/sum';
 import type { Report } from '@studio/domain/reports/report';
 import { monthSpan } from '@studio/domain/time/spans';
 import { sql } from 'kysely';
 import { roll } from '../attendance/roll.ts';
-import {
-  count,
-  firstMonthOfTrend,
-  ranked,
-  rowCount,
-  share,
-  totalOf,
-  trendMonths,
-  type Scope,
-} from './parts.ts';
+import { count, ranked, rowCount, share, trendMonths } from './measures.ts';
+import { firstMonthOfTrend, type Scope } from './scope.ts';
 
 /** It holds days and minutes and no money, since HR may see nothing that reveals a salary. */
 export async function attendanceReport(scope: Scope): Promise<Report> {

@@ -1,6 +1,6 @@
 import { untranslated } from '@studio/domain/language/language';
 import { totalsByCurrency } from '@studio/domain/money/arithmetic';
-import { sum } from '@studio/domain/money/sum';
+import { sum, totalOf } from '@studio/domain/money/sum';
 import { JOURNEY_NAMES, JOURNEY_STEPS, type ClientJourney } from '@studio/domain/reports/endpoints';
 import type { Spreadsheet } from '@studio/domain/spreadsheets/spreadsheet';
 import { dayOf } from '@studio/domain/time/calendar';
@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 import type { RequestContext } from '../../context.ts';
 import { getSubscription } from '../subscribers/readSubscribers.ts';
 import { exportSections } from './exportReport.ts';
-import { count, inEachCurrency, rowCount, totalOf } from './parts.ts';
+import { count, inEachCurrency, rowCount } from './measures.ts';
 import { promotions, spendByClient } from './promotion.ts';
 
 export async function getClientJourney(

@@ -1,9 +1,9 @@
-import { inBothLanguages, type Bilingual, type Language } from '@studio/domain/language/language';
+import type { Bilingual, Language } from '@studio/domain/language/language';
 import type { Money } from '@studio/domain/money/money';
 import type { Breakdown, Measure, Report, Unit } from '@studio/domain/reports/report';
 import type { Spreadsheet } from '@studio/domain/spreadsheets/spreadsheet';
 import type { Month } from '@studio/domain/time/calendar';
-import { formatMonth } from '@studio/domain/time/format';
+import { monthText } from '../../language/phrases.ts';
 import { writeSpreadsheet } from '../../spreadsheets/writeSpreadsheet.ts';
 
 const UNIT_NAMES: Partial<Record<Unit, Bilingual>> = {
@@ -20,16 +20,12 @@ function valueOf({ unit, amount }: Measure): number | Money | null {
   return unit === 'tenths' ? amount / 10 : amount;
 }
 
-function nameOf(month: Month): Bilingual {
-  return inBothLanguages((language) => formatMonth(month, language));
-}
-
 export function sectionsOf({ trend, figures, breakdowns }: Report, month: Month): Breakdown[] {
   const { title, unit, months } = trend;
 
   return [
-    { title: nameOf(month), lines: figures },
-    { title, lines: months.map((each) => ({ label: nameOf(each.month), unit, amount: each.amount })) },
+    { title: monthText(month), lines: figures },
+    { title, lines: months.map((each) => ({ label: monthText(each.month), unit, amount: each.amount })) },
     ...breakdowns,
   ];
 }

@@ -6,10 +6,10 @@ import { attendanceReport } from './attendance.ts';
 import { exportClientJourney, getClientJourney } from './clientJourney.ts';
 import { exportSections, sectionsOf } from './exportReport.ts';
 import { moneyReport } from './money.ts';
-import { scopeOf, type Scope } from './parts.ts';
 import { productionReport } from './production.ts';
 import { promotionReport } from './promotion.ts';
 import { salesReport } from './sales.ts';
+import { scopeOf, type Scope } from './scope.ts';
 import { subscribersReport } from './subscribers.ts';
 
 function reportRoutes(name: endpoints.ReportName, workOut: (scope: Scope) => Promise<Report>): Route[] {

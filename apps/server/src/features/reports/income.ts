@@ -1,7 +1,7 @@
 import type { Month } from '@studio/domain/time/calendar';
 import { sql, type Selectable } from 'kysely';
 import type { DB } from '../../database/tables.ts';
-import type { Scope } from './parts.ts';
+import type { Scope } from './scope.ts';
 
 // A dollar amount counts cents, and a rate hundredths of a dinar.
 const inDinars = sql`case currency when 'USD' then round(amount::numeric * rate / 100 / 100) else amount end`;

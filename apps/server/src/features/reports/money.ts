@@ -1,9 +1,11 @@
 import { PURPOSE_NAMES, PURPOSES } from '@studio/domain/contracts/pricing';
 import type { Bilingual } from '@studio/domain/language/language';
+import { totalOf } from '@studio/domain/money/sum';
 import type { Measure, Report } from '@studio/domain/reports/report';
 import { sql } from 'kysely';
 import { incomeOfTrend } from './income.ts';
-import { ranked, totalOf, trendMonths, type Scope } from './parts.ts';
+import { ranked, trendMonths } from './measures.ts';
+import type { Scope } from './scope.ts';
 
 function dinars(label: Bilingual, amount: number): Measure {
   return { label, unit: 'IQD', amount };

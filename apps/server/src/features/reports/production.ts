@@ -1,10 +1,11 @@
 import { STAGE_NAMES, type Stage } from '@studio/domain/episodes/stages';
 import { roundedRatio } from '@studio/domain/money/arithmetic';
-import { sum } from '@studio/domain/money/sum';
+import { sum, totalOf } from '@studio/domain/money/sum';
 import type { Report } from '@studio/domain/reports/report';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { DB } from '../../database/tables.ts';
-import { count, ranked, rowCount, share, totalOf, trendMonths, type Scope } from './parts.ts';
+import { count, ranked, rowCount, share, trendMonths } from './measures.ts';
+import type { Scope } from './scope.ts';
 
 const ENDINGS = sql`('finished', 'approved', 'finished_unapproved')`;
 

@@ -1,11 +1,13 @@
 import type { Bilingual } from '@studio/domain/language/language';
 import { CURRENCIES, type Currency } from '@studio/domain/money/money';
+import { totalOf } from '@studio/domain/money/sum';
 import type { Report } from '@studio/domain/reports/report';
 import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/connect.ts';
 import type { DB } from '../../database/tables.ts';
 import { incomeOfTrend } from './income.ts';
-import { count, inEachCurrency, ranked, rowCount, totalOf, trendMonths, type Scope } from './parts.ts';
+import { count, inEachCurrency, ranked, rowCount, trendMonths } from './measures.ts';
+import type { Scope } from './scope.ts';
 
 const SPEND_TITLES: Record<Currency, Bilingual> = {
   IQD: { en: 'Dinars spent, by client', ar: 'المصروف بالدينار حسب العميل' },

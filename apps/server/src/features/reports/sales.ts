@@ -1,7 +1,8 @@
 import type { Report } from '@studio/domain/reports/report';
 import { sql } from 'kysely';
 import { isRealLead } from '../campaigns/readCampaigns.ts';
-import { count, inEachCurrency, ranked, rowCount, share, trendMonths, type Scope } from './parts.ts';
+import { count, inEachCurrency, ranked, rowCount, share, trendMonths } from './measures.ts';
+import type { Scope } from './scope.ts';
 
 export async function salesReport(scope: Scope): Promise<Report> {
   const { db, instantIn } = scope;

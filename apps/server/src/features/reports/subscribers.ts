@@ -1,4 +1,5 @@
 import type { Bilingual } from '@studio/domain/language/language';
+import { totalOf } from '@studio/domain/money/sum';
 import type { Report } from '@studio/domain/reports/report';
 import {
   SUBSCRIBER_STATUSES,
@@ -7,7 +8,8 @@ import {
 } from '@studio/domain/subscribers/status';
 import { subscriptionEnd } from '../subscribers/subscription.ts';
 import { incomeOfTrend } from './income.ts';
-import { count, rowCount, share, totalOf, trendMonths, type Scope } from './parts.ts';
+import { count, rowCount, share, trendMonths } from './measures.ts';
+import type { Scope } from './scope.ts';
 
 const STATUS_NAMES: Record<SubscriberStatus, Bilingual> = {
   active: { en: 'Active', ar: 'اشتراك فعّال' },

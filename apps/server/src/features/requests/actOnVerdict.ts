@@ -3,10 +3,10 @@ import type { Selectable } from 'kysely';
 import type { WriteContext } from '../../context.ts';
 import type { Database } from '../../database/connect.ts';
 import type { DB } from '../../database/tables.ts';
+import { dayText, lineOf } from '../../language/phrases.ts';
 import { recordArrival } from '../attendance/recordArrival.ts';
-import { lineOf } from '../contracts/notices.ts';
 import { announceAbout } from '../employment/access.ts';
-import { dayText, payHandlersOf, tellAsAssistant } from '../employment/assistant.ts';
+import { payHandlersOf, tellAsAssistant } from '../employment/assistant.ts';
 import { readEmployee } from '../employment/employees.ts';
 import { staffWithRole } from '../people/directory.ts';
 
@@ -33,12 +33,12 @@ async function checkInByException(context: WriteContext, request: StoredRequest)
 export async function actOnVerdict(context: WriteContext, request: StoredRequest): Promise<void> {
   const { tx } = context;
   const { id: refId, userId, kind, verdict } = request;
-  const isAssistants = request.decidedById === null;
+  const isByAssistant = request.decidedById === null;
 
   await tellAsAssistant(context, [userId], {
-    kind: isAssistants ? 'verdict' : 'request_decided',
+    kind: isByAssistant ? 'verdict' : 'request_decided',
     refId,
-    tellsActor: isAssistants,
+    tellsActor: isByAssistant,
     title: VERDICT_NAMES[verdict],
     body: lineOf(REQUEST_NAMES[kind], dayText(request.firstDay)),
   });

@@ -6,13 +6,13 @@ import type * as endpoints from '@studio/domain/requests/endpoints';
 import { GRANTED, type StaffRequest } from '@studio/domain/requests/request';
 import { dayOf } from '@studio/domain/time/calendar';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
-import type { Actor, RequestContext } from '../../context.ts';
+import { hasRole, type Actor, type RequestContext } from '../../context.ts';
 import type { Database } from '../../database/connect.ts';
 import { namedBy } from '../../database/expressions.ts';
 import { fetchPage, mapPage } from '../../database/paging.ts';
 import type { DB } from '../../database/tables.ts';
 import { notFound } from '../../http/refusals.ts';
-import { hasRole, isSoleManager } from '../employment/access.ts';
+import { isSoleManager } from '../employment/access.ts';
 import { readEmployee } from '../employment/employees.ts';
 import { awaitsPayingOut, recovered } from './advances.ts';
 

@@ -30,9 +30,9 @@ export async function requestAdvance(
   const { tx, actor, now, timeZone } = context;
   const { id, advance, note } = input;
   const today = dayOf(now, timeZone);
-  const employee = await lockEmployee(tx, actor.id);
   if (await isRetry(context, input)) return readRequest(tx, context, id);
 
+  const employee = await lockEmployee(tx, actor.id);
   if (hasLeftBy(employee, today)) throw refusal('has_left');
   const base = await baseSalaryOf(tx, actor.id, monthOf(today));
   requireSalaryCurrency(advance, base);

@@ -46,9 +46,9 @@ export async function requestLeave(
   input: InputOf<typeof endpoints.requestLeave>,
 ): Promise<StaffRequest> {
   const { tx, actor, now, timeZone } = context;
-  await lockEmployee(tx, actor.id);
   if (await isRetry(context, input)) return readRequest(tx, context, input.id);
 
+  await lockEmployee(tx, actor.id);
   if (input.firstDay < dayOf(now, timeZone)) throw refusal('leave_in_past');
   await requireFreeWorkingDays(tx, actor.id, input);
 
@@ -62,9 +62,9 @@ export async function enterPastLeave(
   input: InputOf<typeof endpoints.enterPastLeave>,
 ): Promise<StaffRequest> {
   const { tx, actor, now, timeZone } = context;
-  await lockEmployee(tx, input.userId);
   if (await isRetry(context, input)) return readRequest(tx, context, input.id);
 
+  await lockEmployee(tx, input.userId);
   await requireSomeoneElse(context, input.userId);
   if (input.firstDay >= dayOf(now, timeZone)) throw refusal('leave_not_past');
   await requireFreeWorkingDays(tx, input.userId, input);

@@ -1,5 +1,6 @@
-import { inBothLanguages, isolateIn, type Bilingual } from '@studio/domain/language/language';
+import type { Bilingual } from '@studio/domain/language/language';
 import type { SalesNoticeKind } from '@studio/domain/salesInbox/lead';
+import { lineOf, typedText } from '../../language/phrases.ts';
 import type { Notice } from '../notifications/notify.ts';
 
 const TITLES: Record<SalesNoticeKind, Bilingual> = {
@@ -14,7 +15,6 @@ export function leadNotice(
   lead: { id: string; name: string },
   note = '',
 ): Notice<SalesNoticeKind> {
-  const parts = note ? [lead.name, note] : [lead.name];
-  const body = inBothLanguages((language) => parts.map((part) => isolateIn(language, part)).join(' · '));
+  const body = note ? lineOf(lead.name, note) : typedText(lead.name);
   return { kind, refId: lead.id, title: TITLES[kind], body };
 }

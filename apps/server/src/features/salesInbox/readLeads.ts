@@ -13,6 +13,7 @@ import { fetchPage } from '../../database/paging.ts';
 import type { DB } from '../../database/tables.ts';
 import { notFound } from '../../http/refusals.ts';
 import { lastMessageOfConversation } from '../chat/readMessages.ts';
+import { asPhoneSearch } from '../clients/search.ts';
 import { holderOfRole } from '../people/directory.ts';
 
 type LeftJoined = 'clients' | 'leadWaits';
@@ -56,8 +57,7 @@ function leadSummaries(db: Database, now: Instant): Leads {
 
 function isFoundBy(search: string): RawBuilder<SqlBool> {
   const folded = foldForSearch(search);
-  // Numbers are stored as +964…, and typed with a leading 0 and spaces.
-  const digits = folded.replace(/^0+(?=.)| /g, '');
+  const digits = asPhoneSearch(search);
 
   const found = sql`(
     select leads.id from leads left join clients on clients.id = leads.client_id

@@ -23,7 +23,7 @@ async function threadReferredTo(
     .leftJoin('clients', 'clients.id', 'leads.clientId')
     .select('leads.id')
     .where('emails.headerId', 'in', references)
-    .where((row) => row('leads.clientId', 'is', null).or('clients.email', '=', from.address))
+    .where((where) => where('leads.clientId', 'is', null).or('clients.email', '=', from.address))
     .where('clients.deletedAt', 'is', null)
     .executeTakeFirst();
 }

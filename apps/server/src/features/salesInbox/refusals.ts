@@ -10,9 +10,4 @@ export const refusal = defineRefusals({
     en: 'This lead is already a client. Open the client to change their details.',
     ar: 'أصبح هذا عميلاً. افتح صفحة العميل لتعديل بياناته.',
   },
-  reminder_in_the_past: {
-    field: 'remindAt',
-    en: 'Choose a time in the future.',
-    ar: 'اختر وقتاً في المستقبل.',
-  },
 });

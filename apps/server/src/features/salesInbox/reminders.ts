@@ -1,13 +1,13 @@
 import type { InputOf } from '@studio/domain/api/endpoint';
 import type * as endpoints from '@studio/domain/salesInbox/endpoints';
 import { inTransaction, type ChangeContext, type WriteContext } from '../../context.ts';
+import { requireFuture } from '../../http/requireFuture.ts';
 import { EVERY_MINUTE, type Job } from '../../jobs/job.ts';
 import { idsOf, lockConversation, type LockedConversation } from '../chat/access.ts';
 import { notify } from '../notifications/notify.ts';
 import { announceLead, changeLead, lockLead, whoAnswers } from './access.ts';
 import { leadNotice } from './notices.ts';
 import { findLead, hasWaitedTooLong } from './readLeads.ts';
-import { refusal } from './refusals.ts';
 
 const NO_REMINDER = { remindAt: null, remindNote: '', remindUserId: null };
 
@@ -16,7 +16,7 @@ export async function setLeadReminder(
   { leadId, remindAt, note }: InputOf<typeof endpoints.setLeadReminder>,
 ): Promise<void> {
   await lockLead(context, leadId);
-  if (remindAt <= context.now) throw refusal('reminder_in_the_past');
+  requireFuture(remindAt, context.now, 'remindAt');
 
   await changeLead(context.tx, leadId, { remindAt, remindNote: note, remindUserId: context.actor.id });
 }
@@ -87,7 +87,7 @@ export const remindSales: Job = {
       .select('leads.id')
       .where('leads.dismissedAt', 'is', null)
       .where('clients.deletedAt', 'is', null)
-      .where((row) => row('leads.remindAt', '<=', now).or('leads.id', 'in', waitingTooLong))
+      .where((where) => where('leads.remindAt', '<=', now).or('leads.id', 'in', waitingTooLong))
       .execute();
 
     // Each step looks again under the lock, since a reply may have gone out meanwhile.

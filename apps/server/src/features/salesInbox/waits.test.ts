@@ -105,7 +105,7 @@ test('a reminder in the past is refused', async ({ company }) => {
 
   const attempt = seller.call(setLeadReminder, { leadId, remindAt: '2027-01-10T09:00:00+03:00' });
 
-  await expect(attempt).rejects.toMatchObject({ code: 'reminder_in_the_past' });
+  await expect(attempt).rejects.toMatchObject({ code: 'date_in_past' });
 });
 
 test('a lead that was set aside causes no reminder', async ({ company }) => {

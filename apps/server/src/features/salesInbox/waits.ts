@@ -53,7 +53,7 @@ export async function recordReplyWentOut({ tx, now }: ChangeContext, reply: Mess
     .select('messages.createdAt')
     .where('messages.conversationId', '=', leadId)
     .where('messages.position', '>', reply.position)
-    .where((row) => row('messages.senderId', 'is', null).or('users.role', '=', 'client'))
+    .where((where) => where('messages.senderId', 'is', null).or('users.role', '=', 'client'))
     .orderBy('messages.position')
     .limit(1)
     .executeTakeFirst();

@@ -3,8 +3,9 @@ import { addDays, dayOf, inZone, type Day } from '@studio/domain/time/calendar';
 import { formatDay } from '@studio/domain/time/format';
 import { inTransaction, type ChangeContext } from '../../context.ts';
 import { EVERY_HOUR, type Job } from '../../jobs/job.ts';
+import { lineOf } from '../../language/phrases.ts';
 import type { ClientRow } from '../clients/access.ts';
-import { lineOf, salespersonOrOperations, tellClient, tellStaff } from '../contracts/notices.ts';
+import { salespersonOrOperations, tellClient, tellStaff } from '../contracts/notices.ts';
 import { subscriptionEnd } from './subscription.ts';
 
 const LAST_CALL_DAYS = 1;

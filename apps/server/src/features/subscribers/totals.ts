@@ -3,6 +3,7 @@ import { totalsByCurrency } from '@studio/domain/money/arithmetic';
 import type { Money } from '@studio/domain/money/money';
 import type * as endpoints from '@studio/domain/subscribers/endpoints';
 import { dayOf, monthOf, type Day } from '@studio/domain/time/calendar';
+import { monthSpan } from '@studio/domain/time/spans';
 import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
 import type { RequestContext } from '../../context.ts';
 import type { DB } from '../../database/tables.ts';
@@ -11,7 +12,7 @@ import { clientsWorkedFor } from '../clients/assigned.ts';
 import { remaining } from '../contracts/figures.ts';
 
 function firstOfMonth({ now, timeZone }: RequestContext): Day {
-  return `${monthOf(dayOf(now, timeZone))}-01`;
+  return monthSpan(monthOf(dayOf(now, timeZone))).firstDay;
 }
 
 function creditTotals({ db }: RequestContext): SelectQueryBuilder<DB, 'credits', Money> {

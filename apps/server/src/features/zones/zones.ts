@@ -1,5 +1,6 @@
 import type { InputOf } from '@studio/domain/api/endpoint';
 import type { Page } from '@studio/domain/api/paging';
+import { untranslated } from '@studio/domain/language/language';
 import { foldForSearch } from '@studio/domain/language/search';
 import { STAFF_ROLES } from '@studio/domain/people/roles';
 import type { Deletion } from '@studio/domain/trash/endpoints';
@@ -11,6 +12,7 @@ import type { Database, Tx } from '../../database/connect.ts';
 import { matchesSearch } from '../../database/expressions.ts';
 import { fetchPage, mapPage } from '../../database/paging.ts';
 import { defineRefusals, notFound, type Refusal } from '../../http/refusals.ts';
+import { typedText } from '../../language/phrases.ts';
 import { announce } from '../../live/announce.ts';
 import { employees } from '../employment/employees.ts';
 import { moveToTrash, type TrashKind } from '../trash/moveToTrash.ts';
@@ -93,7 +95,7 @@ export async function obstacleToDeletingZone(db: Database, zoneId: string): Prom
     .orderBy('employees.searchText')
     .executeTakeFirst();
 
-  return worker && refusal('zone_in_use', { name: worker.name });
+  return worker && refusal('zone_in_use', { name: typedText(worker.name) });
 }
 
 export async function trashZone(context: WriteContext, deletion: Deletion): Promise<void> {
@@ -105,6 +107,6 @@ export async function trashZone(context: WriteContext, deletion: Deletion): Prom
 
   await tx.updateTable('zones').set({ deletedAt: now }).where('id', '=', deletion.id).execute();
 
-  await moveToTrash(context, trashedZone, deletion, { en: name, ar: name });
+  await moveToTrash(context, trashedZone, deletion, untranslated(name));
   await announceZones(tx);
 }

@@ -11,6 +11,7 @@ const STEPS = [
 const MIN_VIDEO_BITRATE = 100_000;
 /** Above this, few connections would ever reach a copied top rung. */
 const MAX_COPIED_BITRATE = 25_000_000;
+const MAX_SHARE_OF_COPIED_BITRATE = 0.7;
 const QUICK_SHORT_SIDE = 480;
 
 /** One quality to make. */
@@ -54,10 +55,12 @@ function rungsFor(source: Source): Rung[] {
   });
 }
 
-/** Under a light copy, a smaller rung must be lighter still. */
+/** A copied top rung may have a low bitrate, and each rung below it must still cost less. */
 function lighterThan(source: Source, rung: Rung): Rung {
-  const share = Math.round(source.bitsPerSecond * Math.min(0.7, rung.shortSide / shortSideOf(source)));
-  return { ...rung, maxVideoBitrate: Math.max(MIN_VIDEO_BITRATE, Math.min(rung.maxVideoBitrate, share)) };
+  const share = Math.min(MAX_SHARE_OF_COPIED_BITRATE, rung.shortSide / shortSideOf(source));
+  const bitrate = Math.min(rung.maxVideoBitrate, Math.round(source.bitsPerSecond * share));
+
+  return { ...rung, maxVideoBitrate: Math.max(MIN_VIDEO_BITRATE, bitrate) };
 }
 
 function playsOnEveryPhone(source: Source): boolean {

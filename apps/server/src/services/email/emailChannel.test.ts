@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
-import { configuredEmail } from '../../startup/mailSettings.ts';
+import { messageChannelFrom } from '../../startup/mailSettings.ts';
 import { MessageRejected, type OutgoingMessage } from '../MessageChannel.ts';
 import { emailChannel } from './emailChannel.ts';
 
@@ -99,7 +99,7 @@ test('the configured channel sends nothing to a server that offers no TLS', asyn
   const { port } = await startSmtp();
   const server = `sales:secret@127.0.0.1:${port}`;
 
-  const channel = configuredEmail({
+  const channel = messageChannelFrom({
     MAIL_ADDRESS: ADDRESS,
     SMTP_URL: `smtp://${server}`,
     IMAP_URL: `imaps://${server}`,
@@ -111,7 +111,7 @@ test('the configured channel sends nothing to a server that offers no TLS', asyn
 test('a stray % in a password does not stop the server from starting', () => {
   const server = 'sales:100%sure@mail.example';
 
-  const channel = configuredEmail({
+  const channel = messageChannelFrom({
     MAIL_ADDRESS: ADDRESS,
     SMTP_URL: `smtps://${server}`,
     IMAP_URL: `imaps://${server}`,
