@@ -33,4 +33,9 @@ export const refusal = defineRefusals({
     en: 'This image is damaged, has too many pixels, or is not a JPEG, PNG or WebP.',
     ar: 'هذه الصورة تالفة أو أبعادها كبيرة جداً أو ليست بصيغة JPEG أو PNG أو WebP.',
   },
+  not_a_recording: {
+    status: 400,
+    en: 'This recording is damaged or has no sound. Record it again.',
+    ar: 'هذا التسجيل تالف أو بلا صوت. سجّله من جديد.',
+  },
 });

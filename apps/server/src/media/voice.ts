@@ -2,8 +2,8 @@ import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { VOICE_FILE } from '@studio/domain/attachments/voice';
-import { defineRefusals } from '../http/refusals.ts';
 import type { MediaKind } from './purpose.ts';
+import { refusal } from './refusals.ts';
 import { withScratchFolder } from './scratchFolder.ts';
 import { flags, inputFrom } from './video/ffmpeg.ts';
 
@@ -12,14 +12,6 @@ const TIME_LIMIT_MS = 60_000;
 
 const SOUND_ALONE = flags({ map: '0:a:0', map_metadata: -1 });
 const PLAYS_ON_EVERY_PHONE = flags({ 'c:a': 'aac', ac: 1, ar: 24_000, 'b:a': '40k', movflags: '+faststart' });
-
-const refusal = defineRefusals({
-  not_a_recording: {
-    status: 400,
-    en: 'This recording is damaged or has no sound. Record it again.',
-    ar: 'هذا التسجيل تالف أو بلا صوت. سجّله من جديد.',
-  },
-});
 
 export const voice: MediaKind = {
   maxBytes: MAX_BYTES,

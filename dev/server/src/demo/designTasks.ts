@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { DesignStatus } from '@studio/domain/designTasks/designTask';
-import { requestDesign } from '@studio/server/features/designTasks/briefing';
 import { designImagePurpose } from '@studio/server/features/designTasks/images';
+import { requestDesign } from '@studio/server/features/designTasks/saveDesignTask';
 import { acceptDesign, deliverDesign, returnDesign } from '@studio/server/features/designTasks/steps';
 import { drawCover, type CoverName } from './covers.ts';
 import type { Demo } from './demo.ts';

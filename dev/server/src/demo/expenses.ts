@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { Money } from '@studio/domain/money/money';
 import { addDays, addMonths, dayOf, monthOf, type Day } from '@studio/domain/time/calendar';
 import { monthsFrom } from '@studio/domain/time/spans';
-import { addExpense, trashExpense } from '@studio/server/features/expenses/changeExpense';
+import { addExpense } from '@studio/server/features/expenses/saveExpense';
+import { trashExpense } from '@studio/server/features/expenses/trashExpense';
 import type { Demo } from './demo.ts';
 import { dinars, dollars } from './money.ts';
 

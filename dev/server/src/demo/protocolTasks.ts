@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { tickProtocolStep } from '@studio/server/features/protocolTasks/checklist';
-import { createProtocolTask } from '@studio/server/features/protocolTasks/saveTask';
+import { createProtocolTask } from '@studio/server/features/protocolTasks/saveProtocolTask';
 import type { Demo } from './demo.ts';
 
 const STORIES = [

@@ -1,8 +1,9 @@
 import type { AppointmentStatus } from '@studio/domain/appointments/appointment';
 import type { Role } from '@studio/domain/people/roles';
-import type { Selectable, SelectQueryBuilder } from 'kysely';
+import type { Selectable, SelectQueryBuilder, Updateable } from 'kysely';
 import type { Actor, WriteContext } from '../../context.ts';
-import type { Database } from '../../database/connect.ts';
+import type { Database, Tx } from '../../database/connect.ts';
+import { onViolation } from '../../database/constraints.ts';
 import { NO_ROW } from '../../database/expressions.ts';
 import type { DB } from '../../database/tables.ts';
 import { notFound } from '../../http/refusals.ts';
@@ -25,7 +26,7 @@ export function visibleAppointments(
   return appointments.where(NO_ROW);
 }
 
-export async function lockAppointmentIn(
+export async function lockAppointmentInStatus(
   { tx, actor }: WriteContext,
   appointmentId: string,
   statuses: AppointmentStatus[],
@@ -38,6 +39,20 @@ export async function lockAppointmentIn(
 
   if (!statuses.includes(appointment.status)) throw refusal('appointment_changed');
   return appointment;
+}
+
+export function changeAppointment(
+  tx: Tx,
+  appointmentId: string,
+  changes: Updateable<DB['appointments']>,
+): Promise<AppointmentRow> {
+  return tx
+    .updateTable('appointments')
+    .set(changes)
+    .where('id', '=', appointmentId)
+    .returningAll()
+    .executeTakeFirstOrThrow()
+    .catch(onViolation('slot_taken', refusal('slot_taken')));
 }
 
 export function announceAppointment(

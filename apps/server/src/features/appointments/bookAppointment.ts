@@ -35,7 +35,7 @@ export async function bookAppointment(
   if (await isRetry(context, input)) return { id };
 
   const rules = await lockSchedule(tx);
-  await lockVisibleClient(tx, actor, clientId);
+  await lockVisibleClient(context, clientId);
 
   const isSelfBooking = actor.role === 'client';
   const isRequest = isSelfBooking && isCustom;

@@ -5,18 +5,20 @@ import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
 import { followAppointment } from '../hospitality/arrivals.ts';
 import { operationsOrManagement } from '../people/directory.ts';
-import { announceAppointment, lockAppointmentIn } from './access.ts';
+import { announceAppointment, changeAppointment, lockAppointmentInStatus } from './access.ts';
 import { unlinkEpisodes } from './linkedEpisodes.ts';
 import { attendeesOf, tellAbout } from './notices.ts';
 import { refusal } from './refusals.ts';
-import { changeAppointment } from './schedule.ts';
 
 export async function cancelAppointment(
   context: WriteContext,
   { appointmentId, reason }: InputOf<typeof endpoints.cancelAppointment>,
 ): Promise<void> {
   const { tx, actor, now } = context;
-  const { startsAt } = await lockAppointmentIn(context, appointmentId, [...HOLDS_SLOT, 'custom_requested']);
+  const { startsAt } = await lockAppointmentInStatus(context, appointmentId, [
+    ...HOLDS_SLOT,
+    'custom_requested',
+  ]);
 
   if (actor.role === 'client' && startsAt <= now) throw refusal('appointment_started');
 

@@ -7,10 +7,15 @@ import type { WriteContext } from '../../context.ts';
 import { requireFuture } from '../../http/requireFuture.ts';
 import { followAppointment } from '../hospitality/arrivals.ts';
 import { loginsOfClient, requireRole } from '../people/directory.ts';
-import { announceAppointment, lockAppointmentIn, type AppointmentRow } from './access.ts';
+import {
+  announceAppointment,
+  changeAppointment,
+  lockAppointmentInStatus,
+  type AppointmentRow,
+} from './access.ts';
 import { linkEpisodes, makeFilmingDueAtEnd, unlinkEpisodes } from './linkedEpisodes.ts';
 import { emailConfirmation, photographerOf, tellAbout } from './notices.ts';
-import { changeAppointment, lockSchedule } from './schedule.ts';
+import { lockSchedule } from './schedule.ts';
 
 const TIME_AND_PLACE = ['startsAt', 'placeName', 'lat', 'lng'] as const;
 
@@ -45,7 +50,7 @@ export async function confirmAppointment(
   const { tx, now } = context;
   const { startsAt, photographerId, location, episodeIds } = plan;
   const rules = await lockSchedule(tx);
-  const before = await lockAppointmentIn(context, appointmentId, [...AWAITS_CONFIRMATION, 'confirmed']);
+  const before = await lockAppointmentInStatus(context, appointmentId, [...AWAITS_CONFIRMATION, 'confirmed']);
 
   // A shoot that is under way can still be confirmed or changed.
   const endsAt = startsAt === before.startsAt ? before.endsAt : slotFrom(startsAt, rules).until;

@@ -7,11 +7,16 @@ import type { WriteContext } from '../../context.ts';
 import { requireFuture } from '../../http/requireFuture.ts';
 import { followAppointment } from '../hospitality/arrivals.ts';
 import { loginsOfClient, operationsOrManagement } from '../people/directory.ts';
-import { announceAppointment, lockAppointmentIn, type AppointmentRow } from './access.ts';
+import {
+  announceAppointment,
+  changeAppointment,
+  lockAppointmentInStatus,
+  type AppointmentRow,
+} from './access.ts';
 import { makeFilmingDueAtEnd } from './linkedEpisodes.ts';
 import { attendeesOf, emailConfirmation, tellAbout } from './notices.ts';
 import { refusal } from './refusals.ts';
-import { changeAppointment, lockSchedule } from './schedule.ts';
+import { lockSchedule } from './schedule.ts';
 
 /** Only confirming gives an appointment a photographer. */
 function statusBeforeRequest({ photographerId }: AppointmentRow): AppointmentStatus {
@@ -23,7 +28,7 @@ export async function requestPostponement(
   { appointmentId, requestedStart, reason }: InputOf<typeof endpoints.requestPostponement>,
 ): Promise<void> {
   const { tx, now } = context;
-  const { startsAt } = await lockAppointmentIn(context, appointmentId, MAY_BE_POSTPONED);
+  const { startsAt } = await lockAppointmentInStatus(context, appointmentId, MAY_BE_POSTPONED);
 
   if (startsAt <= now) throw refusal('appointment_started');
   if (requestedStart <= startsAt) throw refusal('start_not_later');
@@ -45,7 +50,7 @@ export async function approvePostponement(
 ): Promise<void> {
   const { tx, now } = context;
   const rules = await lockSchedule(tx);
-  const asked = await lockAppointmentIn(context, appointmentId, ['postpone_requested']);
+  const asked = await lockAppointmentInStatus(context, appointmentId, ['postpone_requested']);
 
   if (requestedStart !== asked.requestedStart) throw refusal('appointment_changed');
   requireFuture(requestedStart, now);
@@ -74,7 +79,7 @@ async function keepPresentTime(
   appointmentId: string,
   reason: string,
 ): Promise<AppointmentRow> {
-  const asked = await lockAppointmentIn(context, appointmentId, ['postpone_requested']);
+  const asked = await lockAppointmentInStatus(context, appointmentId, ['postpone_requested']);
   return changeAppointment(context.tx, appointmentId, {
     status: statusBeforeRequest(asked),
     requestedStart: null,

@@ -1,14 +1,9 @@
 import { HOLDS_SLOT } from '@studio/domain/appointments/appointment';
 import { suggestSlots, type FreeDay, type SlotRules } from '@studio/domain/appointments/slots';
 import type { Instant } from '@studio/domain/time/calendar';
-import type { Updateable } from 'kysely';
 import type { RequestContext } from '../../context.ts';
 import type { Database, Tx } from '../../database/connect.ts';
-import { onViolation } from '../../database/constraints.ts';
-import type { DB } from '../../database/tables.ts';
 import { readWorkCalendar } from '../company/workCalendar.ts';
-import type { AppointmentRow } from './access.ts';
-import { refusal } from './refusals.ts';
 import { readBookingSettings } from './settings.ts';
 
 async function readSlotRules(db: Database): Promise<SlotRules> {
@@ -22,20 +17,6 @@ async function readSlotRules(db: Database): Promise<SlotRules> {
 export async function lockSchedule(tx: Tx): Promise<SlotRules> {
   await tx.selectFrom('bookingSettings').select('isOnlyRow').forNoKeyUpdate().execute();
   return readSlotRules(tx);
-}
-
-export function changeAppointment(
-  tx: Tx,
-  appointmentId: string,
-  changes: Updateable<DB['appointments']>,
-): Promise<AppointmentRow> {
-  return tx
-    .updateTable('appointments')
-    .set(changes)
-    .where('id', '=', appointmentId)
-    .returningAll()
-    .executeTakeFirstOrThrow()
-    .catch(onViolation('slot_taken', refusal('slot_taken')));
 }
 
 export async function listFreeSlots(

@@ -1,7 +1,8 @@
 import * as endpoints from '@studio/domain/attendance/endpoints';
 import type { Feature } from '../../feature.ts';
 import { route, writeRoute } from '../../http/route.ts';
-import { checkIn, checkOut, getMyShift } from './checkIn.ts';
+import { checkIn, checkOut } from './checkIn.ts';
+import { getMyShift } from './presentShift.ts';
 import {
   findAttendanceDay,
   getAttendanceMonth,

@@ -12,7 +12,7 @@ import { fetchPage } from '../../database/paging.ts';
 import { notFound } from '../../http/refusals.ts';
 import { requireOwnOrRole } from '../employment/access.ts';
 import { readEmployee } from '../employment/employees.ts';
-import { lastFinishedDayOf } from './checkIn.ts';
+import { lastFinishedDayOf } from './presentShift.ts';
 import { roll, rollOn, TOTALS } from './roll.ts';
 
 /** Nobody is missing from a day that has not come. */

@@ -5,7 +5,7 @@ import { monthSpan } from '@studio/domain/time/spans';
 import { sql } from 'kysely';
 import type { ChangeContext } from '../../context.ts';
 import { dayText, lineOf } from '../../language/phrases.ts';
-import { announceAbout } from '../employment/access.ts';
+import { announceStaffRecord } from '../employment/access.ts';
 import { tellAsAssistant } from '../employment/assistant.ts';
 import { roll } from './roll.ts';
 
@@ -76,5 +76,5 @@ export async function recordArrival(
   if (!recorded) return;
 
   if (arrival.lateMinutes > 0) await tellOfLateness(context, userId, shift.day, recorded.id);
-  await announceAbout(tx, 'attendance', userId);
+  await announceStaffRecord(tx, 'attendance', userId);
 }

@@ -13,9 +13,8 @@ import { dayOf, type Day } from '@studio/domain/time/calendar';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
 import { dayText } from '../../language/phrases.ts';
-import { announceAbout, requireSomeoneElse } from '../employment/access.ts';
+import { announceStaffRecord, lockEmployee, requireSomeoneElse } from '../employment/access.ts';
 import { tellAsAssistant } from '../employment/assistant.ts';
-import { lockEmployee } from '../employment/employees.ts';
 import { refusal as employmentRefusal } from '../employment/refusals.ts';
 import { rulingWithoutAbsence, tellOfLateness } from './recordArrival.ts';
 import { refusal } from './refusals.ts';
@@ -57,7 +56,7 @@ async function tellOfChange(
   title: Bilingual,
 ): Promise<void> {
   await tellAsAssistant(context, [userId], { kind, refId: id, title, body: dayText(day) });
-  await announceAbout(context.tx, 'attendance', userId);
+  await announceStaffRecord(context.tx, 'attendance', userId);
 }
 
 export async function ruleOnDay(

@@ -1,9 +1,11 @@
 import * as endpoints from '@studio/domain/campaigns/endpoints';
 import type { Feature } from '../../feature.ts';
 import { route, writeRoute } from '../../http/route.ts';
+import { findCampaign } from './access.ts';
 import { campaignOfLead, setLeadCampaign } from './leadCampaign.ts';
-import { findCampaign, listCampaignLeads, listCampaigns } from './readCampaigns.ts';
-import { createCampaign, trashCampaign, trashedCampaign, updateCampaign } from './saveCampaign.ts';
+import { listCampaignLeads, listCampaigns } from './readCampaigns.ts';
+import { createCampaign, updateCampaign } from './saveCampaign.ts';
+import { trashCampaign, trashedCampaign } from './trashCampaign.ts';
 
 export const campaigns: Feature = {
   routes: [

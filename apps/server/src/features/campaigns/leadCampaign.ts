@@ -3,16 +3,10 @@ import type * as endpoints from '@studio/domain/campaigns/endpoints';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
 import type { Database } from '../../database/connect.ts';
-import { defineRefusals, notFound } from '../../http/refusals.ts';
+import { notFound } from '../../http/refusals.ts';
 import { changeLead, lockLead } from '../salesInbox/access.ts';
-import { findCampaign, liveCampaigns } from './readCampaigns.ts';
-
-const refusal = defineRefusals({
-  was_already_client: {
-    en: 'They were a client before this conversation, so no campaign brought them.',
-    ar: 'كان عميلاً قبل هذه المحادثة، فلا يُحسب لأي حملة.',
-  },
-});
+import { findCampaign, liveCampaigns } from './access.ts';
+import { refusal } from './refusals.ts';
 
 export async function campaignOfLead(
   db: Database,

@@ -8,7 +8,7 @@ import {
   type SqlBool,
 } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import type { Actor } from '../../context.ts';
+import type { Actor, WriteContext } from '../../context.ts';
 import { compileOnce, type Given } from '../../database/compileOnce.ts';
 import type { Database, Tx } from '../../database/connect.ts';
 import type { DB } from '../../database/tables.ts';
@@ -120,8 +120,7 @@ export function requireReader({ readers }: LockedConversation, actor: Actor): vo
 }
 
 export async function lockVisibleConversation(
-  tx: Tx,
-  actor: Actor,
+  { tx, actor }: WriteContext,
   conversationId: string,
 ): Promise<LockedConversation> {
   const conversation = await lockConversation(tx, conversationId);

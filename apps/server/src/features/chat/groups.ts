@@ -13,8 +13,8 @@ import { startConversation } from './openConversation.ts';
 // None of this is audited: management reads the audit log, and a group is private to its members.
 
 /** Gives the group's members. */
-async function lockGroup({ tx, actor }: WriteContext, conversationId: string): Promise<string[]> {
-  const { kind, readers } = await lockVisibleConversation(tx, actor, conversationId);
+async function lockGroup(context: WriteContext, conversationId: string): Promise<string[]> {
+  const { kind, readers } = await lockVisibleConversation(context, conversationId);
   if (kind !== 'group') throw notFound();
   return idsOf(readers);
 }

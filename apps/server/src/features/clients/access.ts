@@ -1,6 +1,6 @@
 import type { Role } from '@studio/domain/people/roles';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
-import type { Actor } from '../../context.ts';
+import type { Actor, WriteContext } from '../../context.ts';
 import type { Database, Tx } from '../../database/connect.ts';
 import { NO_ROW } from '../../database/expressions.ts';
 import type { DB } from '../../database/tables.ts';
@@ -19,7 +19,7 @@ export function visibleClients(db: Database, actor: Actor): SelectQueryBuilder<D
   return clients.where(NO_ROW);
 }
 
-export function lockVisibleClient(tx: Tx, actor: Actor, clientId: string): Promise<ClientRow> {
+export function lockVisibleClient({ tx, actor }: WriteContext, clientId: string): Promise<ClientRow> {
   return visibleClients(tx, actor)
     .selectAll()
     .where('clients.id', '=', clientId)

@@ -4,35 +4,13 @@ import type { Deletion } from '@studio/domain/trash/endpoints';
 import { sql } from 'kysely';
 import type { WriteContext } from '../../context.ts';
 import type { Database, Tx } from '../../database/connect.ts';
-import { defineRefusals, type Refusal } from '../../http/refusals.ts';
+import type { Refusal } from '../../http/refusals.ts';
 import { announce } from '../../live/announce.ts';
 import { setLoginActive } from '../people/changeLogin.ts';
 import { loginsOfClient } from '../people/directory.ts';
 import { moveToTrash, type TrashKind } from '../trash/moveToTrash.ts';
 import { audienceOfClient, isClientInTrash, lockVisibleClient } from './access.ts';
-
-const refusal = defineRefusals({
-  [HAS_MONEY_HISTORY]: {
-    en: 'A client who has had a contract, a receipt or a payment cannot be deleted.',
-    ar: 'لا يمكن حذف عميل له عقد أو وصل أو دفعة.',
-  },
-  has_work: {
-    en: "Delete the client's episodes and design tasks first.",
-    ar: 'احذف حلقات العميل ومهام التصميم الخاصة به أولاً.',
-  },
-  has_appointment: {
-    en: "Cancel the client's coming appointments first.",
-    ar: 'ألغِ مواعيد العميل القادمة أولاً.',
-  },
-  has_login: {
-    en: 'This client has a login, so only management can delete them.',
-    ar: 'لهذا العميل حساب دخول، فلا يحذفه إلا الإدارة.',
-  },
-  client_in_trash: {
-    en: 'Its client is in the trash too. Restore the client first.',
-    ar: 'عميلها في سلة المحذوفات أيضاً. استعد العميل أولاً.',
-  },
-});
+import { refusal } from './refusals.ts';
 
 export async function refuseIfClientInTrash(tx: Tx, clientId: string): Promise<void> {
   if (await isClientInTrash(tx, clientId)) throw refusal('client_in_trash');
@@ -96,8 +74,8 @@ export const trashedClient: TrashKind = {
 };
 
 export async function trashClient(context: WriteContext, deletion: Deletion): Promise<void> {
-  const { tx, actor, now } = context;
-  const { id: clientId, name } = await lockVisibleClient(tx, actor, deletion.id);
+  const { tx, now } = context;
+  const { id: clientId, name } = await lockVisibleClient(context, deletion.id);
 
   const obstacle = await obstacleToDeletingClient(tx, context, clientId);
   if (obstacle) throw obstacle;

@@ -2,13 +2,8 @@ import * as endpoints from '@studio/domain/company/endpoints';
 import type { Feature } from '../../feature.ts';
 import { route, writeRoute } from '../../http/route.ts';
 import { deletionCheckRoute } from '../trash/deletionCheckRoute.ts';
-import {
-  createDepartment,
-  listDepartments,
-  obstacleToRemovingDepartment,
-  removeDepartment,
-  renameDepartment,
-} from './departments.ts';
+import { createDepartment, listDepartments, renameDepartment } from './departments.ts';
+import { obstacleToRemovingDepartment, removeDepartment } from './removeDepartment.ts';
 import { getSettings, updateSettings } from './settings.ts';
 import { stampPurpose } from './stamp.ts';
 

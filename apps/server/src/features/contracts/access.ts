@@ -1,12 +1,15 @@
 import type { ContractSummary } from '@studio/domain/contracts/contract';
-import type { SelectQueryBuilder } from 'kysely';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../context.ts';
 import type { Database, Tx } from '../../database/connect.ts';
 import type { DB } from '../../database/tables.ts';
+import { notFound } from '../../http/refusals.ts';
 import { announce } from '../../live/announce.ts';
 import { audienceOfClient, visibleClients, type ClientRow } from '../clients/access.ts';
 import { staffAssignedTo } from '../clients/assigned.ts';
 import { contractSummaries } from './figures.ts';
+
+export type CreditRow = Selectable<DB['credits']>;
 
 export function visibleContracts(
   db: Database,
@@ -17,6 +20,13 @@ export function visibleContracts(
     'in',
     visibleClients(db, actor).select('clients.id'),
   );
+}
+
+export function visibleCredits(db: Database, actor: Actor): SelectQueryBuilder<DB, 'credits', object> {
+  return db
+    .selectFrom('credits')
+    .where('credits.deletedAt', 'is', null)
+    .where('credits.clientId', 'in', visibleClients(db, actor).select('clients.id'));
 }
 
 /**
@@ -30,6 +40,19 @@ export function lockMoneyOf(tx: Tx, clientId: string): Promise<ClientRow> {
     .where('id', '=', clientId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
+}
+
+/** Locks the client's money, and reads the credit as it then stands, in the trash or not. */
+export async function lockCredit(
+  tx: Tx,
+  source: CreditRow['source'],
+  id: string,
+): Promise<CreditRow & { clientName: string }> {
+  const credit = tx.selectFrom('credits').selectAll().where('id', '=', id).where('source', '=', source);
+
+  const { clientId } = await credit.executeTakeFirstOrThrow(notFound);
+  const client = await lockMoneyOf(tx, clientId);
+  return { ...(await credit.executeTakeFirstOrThrow()), clientName: client.name };
 }
 
 export async function announceMoney(db: Database, clientId: string): Promise<void> {

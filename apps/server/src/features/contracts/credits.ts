@@ -2,26 +2,16 @@ import type { ContractSummary } from '@studio/domain/contracts/contract';
 import { contractsOpenTo, type Purpose } from '@studio/domain/contracts/pricing';
 import { endAfterRenewals } from '@studio/domain/contracts/term';
 import { convert } from '@studio/domain/money/arithmetic';
-import type { Insertable, Selectable, SelectQueryBuilder } from 'kysely';
-import type { Actor } from '../../context.ts';
+import type { Insertable } from 'kysely';
 import type { Database, Tx } from '../../database/connect.ts';
 import type { DB } from '../../database/tables.ts';
 import { notFound } from '../../http/refusals.ts';
-import { visibleClients } from '../clients/access.ts';
-import { lockMoneyOf } from './access.ts';
+import type { CreditRow } from './access.ts';
 import { contractsOf } from './figures.ts';
 import { refusal } from './refusals.ts';
 
-type CreditRow = Selectable<DB['credits']>;
 type Placement = Pick<CreditRow, 'contractId' | 'credited'>;
 type Ledger = Pick<ContractSummary, 'id' | 'currency'>;
-
-export function visibleCredits(db: Database, actor: Actor): SelectQueryBuilder<DB, 'credits', object> {
-  return db
-    .selectFrom('credits')
-    .where('credits.deletedAt', 'is', null)
-    .where('credits.clientId', 'in', visibleClients(db, actor).select('clients.id'));
-}
 
 /** The contract that such money goes to: the one that was chosen, or else the default. */
 export async function contractToPay(
@@ -97,19 +87,6 @@ export async function moveCredits(tx: Tx, from: Ledger, to: Ledger): Promise<voi
       .execute();
   await recountEnd(tx, from.id);
   await recountEnd(tx, to.id);
-}
-
-/** Locks the client's money, and reads the credit as it then stands, in the trash or not. */
-export async function lockCredit(
-  tx: Tx,
-  source: CreditRow['source'],
-  id: string,
-): Promise<CreditRow & { clientName: string }> {
-  const credit = tx.selectFrom('credits').selectAll().where('id', '=', id).where('source', '=', source);
-
-  const { clientId } = await credit.executeTakeFirstOrThrow(notFound);
-  const client = await lockMoneyOf(tx, clientId);
-  return { ...(await credit.executeTakeFirstOrThrow()), clientName: client.name };
 }
 
 export async function changeCredit(

@@ -5,8 +5,7 @@ import { dayOf } from '@studio/domain/time/calendar';
 import type { RequestContext } from '../../context.ts';
 import { notFound } from '../../http/refusals.ts';
 import { linkToMedia } from '../../media/links.ts';
-import { visibleContracts } from './access.ts';
-import { visibleCredits } from './credits.ts';
+import { visibleContracts, visibleCredits } from './access.ts';
 import { holdsMoney } from './holdsMoney.ts';
 
 export async function getContract(

@@ -16,11 +16,11 @@ export async function signContract(
   context: WriteContext,
   input: InputOf<typeof endpoints.signContract>,
 ): Promise<{ id: string }> {
-  const { tx, actor, now } = context;
+  const { tx, now } = context;
   const { id, price, replaces, ...fields } = input;
   if (await isRetry(context, input)) return { id };
 
-  const client = await lockVisibleClient(tx, actor, input.clientId);
+  const client = await lockVisibleClient(context, input.clientId);
 
   const soFar = { paidBefore: input.paidBefore ?? 0, postsBefore: input.postsBefore ?? 0 };
   if (soFar.paidBefore > price.amount) throw refusal('paid_before_too_large');

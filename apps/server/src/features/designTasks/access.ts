@@ -23,7 +23,7 @@ export function visibleTasks(db: Database, actor: Actor): SelectQueryBuilder<DB,
   return tasks.where(NO_ROW);
 }
 
-export function lockTask({ tx, actor }: WriteContext, id: string): Promise<TaskRow> {
+export function lockVisibleTask({ tx, actor }: WriteContext, id: string): Promise<TaskRow> {
   return visibleTasks(tx, actor)
     .selectAll()
     .where('id', '=', id)
@@ -31,12 +31,12 @@ export function lockTask({ tx, actor }: WriteContext, id: string): Promise<TaskR
     .executeTakeFirstOrThrow(notFound);
 }
 
-export async function lockTaskIn(
+export async function lockTaskInStatus(
   context: WriteContext,
   id: string,
   statuses: DesignStatus[],
 ): Promise<TaskRow> {
-  const task = await lockTask(context, id);
+  const task = await lockVisibleTask(context, id);
 
   if (!statuses.includes(task.status)) throw refusal('design_task_moved_on');
   return task;

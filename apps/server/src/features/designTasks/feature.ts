@@ -1,10 +1,10 @@
 import * as endpoints from '@studio/domain/designTasks/endpoints';
 import type { Feature } from '../../feature.ts';
 import { route, writeRoute } from '../../http/route.ts';
-import { requestDesign, updateDesignTask } from './briefing.ts';
 import { designImagePurpose } from './images.ts';
 import { getDesignTask, listDesignTasks } from './readDesignTasks.ts';
 import { reportOverdueDesigns } from './reportOverdueDesigns.ts';
+import { requestDesign, updateDesignTask } from './saveDesignTask.ts';
 import { acceptDesign, deliverDesign, returnDesign } from './steps.ts';
 import { trashDesignTask, trashedDesignTask } from './trashDesignTask.ts';
 

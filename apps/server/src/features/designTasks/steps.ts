@@ -4,7 +4,7 @@ import type * as endpoints from '@studio/domain/designTasks/endpoints';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
 import { notify } from '../notifications/notify.ts';
-import { announceTask, changeTask, lockTaskIn, type TaskRow } from './access.ts';
+import { announceTask, changeTask, lockTaskInStatus, type TaskRow } from './access.ts';
 import { requireOwnImages } from './images.ts';
 import { designerOrOperations, designNotice, requesterOrOperations } from './notices.ts';
 
@@ -38,7 +38,7 @@ export async function deliverDesign(
   context: WriteContext,
   { id, imageIds, note }: InputOf<typeof endpoints.deliverDesign>,
 ): Promise<void> {
-  const task = await lockTaskIn(context, id, [...WITH_DESIGNER, 'delivered']);
+  const task = await lockTaskInStatus(context, id, [...WITH_DESIGNER, 'delivered']);
 
   // A retry after a lost reply carries the very same uploads.
   const earlierTry = await context.tx
@@ -54,7 +54,7 @@ export async function deliverDesign(
 }
 
 export async function acceptDesign(context: WriteContext, { id }: { id: string }): Promise<void> {
-  const task = await lockTaskIn(context, id, ['delivered']);
+  const task = await lockTaskInStatus(context, id, ['delivered']);
   await takeStep(context, task, { status: 'accepted' });
 }
 
@@ -62,6 +62,6 @@ export async function returnDesign(
   context: WriteContext,
   { id, note }: InputOf<typeof endpoints.returnDesign>,
 ): Promise<void> {
-  const task = await lockTaskIn(context, id, ['delivered', 'accepted']);
+  const task = await lockTaskInStatus(context, id, ['delivered', 'accepted']);
   await takeStep(context, task, { status: 'returned', note });
 }

@@ -5,7 +5,7 @@ import type { WriteContext } from '../../context.ts';
 import { refuseIfClientInTrash } from '../clients/trashClient.ts';
 import { notify } from '../notifications/notify.ts';
 import { moveToTrash, type TrashKind } from '../trash/moveToTrash.ts';
-import { announceTask, changeTask, lockTask } from './access.ts';
+import { announceTask, changeTask, lockVisibleTask } from './access.ts';
 import { designNotice } from './notices.ts';
 
 export const trashedDesignTask: TrashKind = {
@@ -23,7 +23,7 @@ export const trashedDesignTask: TrashKind = {
 
 export async function trashDesignTask(context: WriteContext, deletion: Deletion): Promise<void> {
   const { tx, now } = context;
-  const task = await lockTask(context, deletion.id);
+  const task = await lockVisibleTask(context, deletion.id);
 
   await changeTask(tx, task.id, { deletedAt: now });
 

@@ -1,7 +1,7 @@
 import type { Employment } from '@studio/domain/employment/employment';
 import type { StaffRole } from '@studio/domain/people/roles';
 import { sql, type AliasedRawBuilder } from 'kysely';
-import type { Database, Tx } from '../../database/connect.ts';
+import type { Database } from '../../database/connect.ts';
 import { notFound } from '../../http/refusals.ts';
 
 export interface Employee extends Employment {
@@ -35,10 +35,4 @@ export const employees: AliasedRawBuilder<Employee, 'employees'> = sql<Employee>
 
 export function readEmployee(db: Database, userId: string): Promise<Employee> {
   return db.selectFrom(employees).selectAll().where('id', '=', userId).executeTakeFirstOrThrow(notFound);
-}
-
-/** Makes changes to one person's attendance, requests and pay take turns. */
-export async function lockEmployee(tx: Tx, userId: string): Promise<Employee> {
-  await tx.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
-  return readEmployee(tx, userId);
 }

@@ -3,10 +3,9 @@ import { isEmployedIn } from '@studio/domain/employment/employment';
 import type * as endpoints from '@studio/domain/employment/endpoints';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { RequestContext, WriteContext } from '../../context.ts';
-import { lockZone } from '../zones/zones.ts';
-import { announceAbout, requireSomeoneElse } from './access.ts';
-import { lockEmployee, readEmployee } from './employees.ts';
-import { lockPayroll } from './policy.ts';
+import { lockZone } from '../zones/access.ts';
+import { announceStaffRecord, lockEmployee, lockPayroll, requireSomeoneElse } from './access.ts';
+import { readEmployee } from './employees.ts';
 import { refusal } from './refusals.ts';
 
 export async function getEmployment(
@@ -58,5 +57,5 @@ export async function setEmployment(
     throw refusal('paid_month_left_out');
 
   await recordAudit(context, 'employment_set', userId, employment);
-  await announceAbout(tx, 'attendance', userId);
+  await announceStaffRecord(tx, 'attendance', userId);
 }

@@ -1,9 +1,9 @@
 import type { StaffPolicy } from '@studio/domain/employment/endpoints';
-import { STAFF_ROLES } from '@studio/domain/people/roles';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
-import type { Database, Tx } from '../../database/connect.ts';
-import { announce } from '../../live/announce.ts';
+import type { Database } from '../../database/connect.ts';
+import { announceCompany } from '../company/access.ts';
+import { lockPayroll } from './access.ts';
 import { refusal } from './refusals.ts';
 
 export function readStaffPolicy(db: Database): Promise<StaffPolicy> {
@@ -11,11 +11,6 @@ export function readStaffPolicy(db: Database): Promise<StaffPolicy> {
     .selectFrom('staffPolicy')
     .select(['startDay', 'payday', 'overtimePercent', 'leaveDays'])
     .executeTakeFirstOrThrow();
-}
-
-/** Issuing, paying, and whatever depends on what has been paid, take turns. Take it before a person's lock. */
-export async function lockPayroll(tx: Tx): Promise<void> {
-  await tx.selectFrom('staffPolicy').select('isOnlyRow').forUpdate().execute();
 }
 
 export async function updateStaffPolicy(context: WriteContext, policy: StaffPolicy): Promise<void> {
@@ -34,5 +29,5 @@ export async function updateStaffPolicy(context: WriteContext, policy: StaffPoli
   await tx.updateTable('staffPolicy').set(policy).execute();
 
   await recordAudit(context, 'staff_policy_changed', null, { from: before, to: policy });
-  await announce(tx, { topic: 'company' }, { roles: STAFF_ROLES });
+  await announceCompany(tx);
 }

@@ -19,8 +19,8 @@ async function insertEpisodes(
   context: WriteContext,
   { id: batchId, clientId, contractId: chosenContractId, titles, team }: NewEpisodes,
 ): Promise<void> {
-  const { tx, actor, now } = context;
-  await lockVisibleClient(tx, actor, clientId);
+  const { tx, now } = context;
+  await lockVisibleClient(context, clientId);
 
   if (chosenContractId) await requireStandingContract(tx, clientId, chosenContractId);
   const contractId =

@@ -4,17 +4,17 @@ import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
 import { notify } from '../notifications/notify.ts';
 import { loginsOfClient } from '../people/directory.ts';
-import { announceEpisode, lockEpisodeInStage } from './access.ts';
+import { announceEpisode, changeEpisode, lockEpisodeInStage } from './access.ts';
 import { episodeNotice } from './notices.ts';
 import { refusal } from './refusals.ts';
-import { advanceStage, changeEpisode, recordStageEvent } from './timeline.ts';
+import { advanceStage, recordStageEvent } from './timeline.ts';
 
 export async function startFilming(
   context: WriteContext,
   { episodeId }: { episodeId: string },
 ): Promise<void> {
-  const { tx, actor, now } = context;
-  const episode = await lockEpisodeInStage(tx, actor, episodeId, 'filming');
+  const { tx, now } = context;
+  const episode = await lockEpisodeInStage(context, episodeId, 'filming');
 
   if (episode.filmingStartedAt) throw refusal('filming_already_started');
 
@@ -34,7 +34,7 @@ export async function endFilming(
   context: WriteContext,
   { episodeId, note }: InputOf<typeof steps.endFilming>,
 ): Promise<void> {
-  const episode = await lockEpisodeInStage(context.tx, context.actor, episodeId, 'filming');
+  const episode = await lockEpisodeInStage(context, episodeId, 'filming');
 
   if (!episode.filmingStartedAt) throw refusal('filming_not_started');
 

@@ -8,7 +8,7 @@ export async function finishPreparation(
   context: WriteContext,
   { episodeId, note }: InputOf<typeof steps.finishPreparation>,
 ): Promise<void> {
-  const episode = await lockEpisodeInStage(context.tx, context.actor, episodeId, 'prep');
+  const episode = await lockEpisodeInStage(context, episodeId, 'prep');
 
   await advanceStage(context, episode, { kind: 'finished', note });
 }

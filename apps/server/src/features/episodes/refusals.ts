@@ -19,4 +19,8 @@ export const refusal = defineRefusals({
   },
   promotion_running: { en: 'Promotion is already running.', ar: 'الترويج جارٍ بالفعل.' },
   promotion_not_running: { en: 'Promotion is not running.', ar: 'الترويج غير جارٍ.' },
+  still_promoted: {
+    en: 'Its promotion is running. Stop it first.',
+    ar: 'ترويج الحلقة ما زال جارياً. أوقفه أولاً.',
+  },
 });

@@ -3,10 +3,9 @@ import { inTransaction, type ChangeContext } from '../../context.ts';
 import { EVERY_MINUTE, type Job } from '../../jobs/job.ts';
 import { notify } from '../notifications/notify.ts';
 import { operationsOrManagement } from '../people/directory.ts';
-import { announceEpisode } from './access.ts';
+import { announceEpisode, changeEpisode } from './access.ts';
 import { deadlineNotice } from './notices.ts';
 import { holderOrOperations } from './team.ts';
-import { changeEpisode } from './timeline.ts';
 
 // Keeps each transaction, and so each lock, short after a long downtime.
 const BATCH_SIZE = 50;

@@ -9,19 +9,25 @@ import { requireOwnUpload } from '../../media/ownMedia.ts';
 import type { MediaPurpose } from '../../media/purpose.ts';
 import { notify } from '../notifications/notify.ts';
 import { loginsOfClient, operationsOrManagement } from '../people/directory.ts';
-import { announceEpisode, lockEpisodeInStage, maySeeResults, visibleEpisodes } from './access.ts';
+import {
+  announceEpisode,
+  changeEpisode,
+  lockEpisodeInStage,
+  maySeeResults,
+  visibleEpisodes,
+} from './access.ts';
 import { episodeNotice } from './notices.ts';
-import { changeEpisode, recordStageEvent } from './timeline.ts';
+import { recordStageEvent } from './timeline.ts';
 
 export const resultsPurpose: MediaPurpose = {
   name: RESULTS_UPLOAD,
   kind: image,
 
-  async checkUpload({ tx, actor }, episodeId) {
-    if (!mayCall(actor.role, steps.deliverResults)) throw refusal('forbidden');
+  async checkUpload(context, episodeId) {
+    if (!mayCall(context.actor.role, steps.deliverResults)) throw refusal('forbidden');
     if (!episodeId) throw notFound();
 
-    await lockEpisodeInStage(tx, actor, episodeId, 'results');
+    await lockEpisodeInStage(context, episodeId, 'results');
   },
 
   async isVisible(db, actor, media) {
@@ -37,8 +43,8 @@ export async function deliverResults(
   context: WriteContext,
   { episodeId, imageId }: InputOf<typeof steps.deliverResults>,
 ): Promise<void> {
-  const { tx, actor, now } = context;
-  const episode = await lockEpisodeInStage(tx, actor, episodeId, 'results');
+  const { tx, now } = context;
+  const episode = await lockEpisodeInStage(context, episodeId, 'results');
 
   if (episode.resultsImageId === imageId) return;
   await requireOwnUpload(context, imageId, RESULTS_UPLOAD, episodeId);

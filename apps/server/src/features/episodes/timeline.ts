@@ -3,15 +3,13 @@ import type { StageEvent } from '@studio/domain/episodes/episode';
 import { stageAfter, STAGE_OWNERS, type Stage } from '@studio/domain/episodes/stages';
 import type { Instant } from '@studio/domain/time/calendar';
 import { addWorkingDays } from '@studio/domain/time/workingDays';
-import type { Updateable } from 'kysely';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
 import type { Tx } from '../../database/connect.ts';
-import type { DB } from '../../database/tables.ts';
 import { readWorkCalendar } from '../company/workCalendar.ts';
 import { notify } from '../notifications/notify.ts';
 import { loginsOfClient } from '../people/directory.ts';
-import { announceEpisode, type EpisodeRow } from './access.ts';
+import { announceEpisode, changeEpisode, type EpisodeRow } from './access.ts';
 import { episodeNotice } from './notices.ts';
 import { holderOrOperations } from './team.ts';
 
@@ -19,19 +17,6 @@ interface NewEvent {
   kind: StageEvent['kind'];
   note?: string;
   dueAt?: Instant;
-}
-
-export function changeEpisode(
-  tx: Tx,
-  episodeId: string,
-  changes: Updateable<DB['episodes']>,
-): Promise<EpisodeRow> {
-  return tx
-    .updateTable('episodes')
-    .set(changes)
-    .where('id', '=', episodeId)
-    .returningAll()
-    .executeTakeFirstOrThrow();
 }
 
 /** Adds a line to the timeline, under the stage that the episode is in. */

@@ -1,20 +1,12 @@
 import type { Deletion } from '@studio/domain/trash/endpoints';
 import type { WriteContext } from '../../context.ts';
-import { defineRefusals } from '../../http/refusals.ts';
 import { lineOf } from '../../language/phrases.ts';
 import { nameOfClient } from '../clients/names.ts';
 import { refuseIfClientInTrash } from '../clients/trashClient.ts';
 import { announceMoney } from '../contracts/access.ts';
 import { moveToTrash, type TrashKind } from '../trash/moveToTrash.ts';
-import { announceEpisode, lockVisibleEpisode } from './access.ts';
-import { changeEpisode } from './timeline.ts';
-
-const refusal = defineRefusals({
-  still_promoted: {
-    en: 'Its promotion is running. Stop it first.',
-    ar: 'ترويج الحلقة ما زال جارياً. أوقفه أولاً.',
-  },
-});
+import { announceEpisode, changeEpisode, lockVisibleEpisode } from './access.ts';
+import { refusal } from './refusals.ts';
 
 export const trashedEpisode: TrashKind = {
   name: 'episode',
@@ -35,8 +27,8 @@ export const trashedEpisode: TrashKind = {
 };
 
 export async function trashEpisode(context: WriteContext, deletion: Deletion): Promise<void> {
-  const { tx, actor, now } = context;
-  const episode = await lockVisibleEpisode(tx, actor, deletion.id);
+  const { tx, now } = context;
+  const episode = await lockVisibleEpisode(context, deletion.id);
   if (episode.promoState === 'running') throw refusal('still_promoted');
 
   await changeEpisode(tx, episode.id, { deletedAt: now });

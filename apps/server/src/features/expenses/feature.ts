@@ -1,8 +1,9 @@
 import * as endpoints from '@studio/domain/expenses/endpoints';
 import type { Feature } from '../../feature.ts';
 import { route, writeRoute } from '../../http/route.ts';
-import { addExpense, editExpense, trashedExpense, trashExpense } from './changeExpense.ts';
 import { getExpense, getExpenseTotals, listExpenses } from './readExpenses.ts';
+import { addExpense, editExpense } from './saveExpense.ts';
+import { trashedExpense, trashExpense } from './trashExpense.ts';
 
 export const expenses: Feature = {
   routes: [

@@ -1,32 +1,17 @@
 import type { InputOf, OutputOf } from '@studio/domain/api/endpoint';
-import type { Named } from '@studio/domain/api/fields';
 import type { Page } from '@studio/domain/api/paging';
 import type * as endpoints from '@studio/domain/expenses/endpoints';
-import type { Money } from '@studio/domain/money/money';
 import { addMonths, type Month } from '@studio/domain/time/calendar';
 import { monthsFrom, monthSpan } from '@studio/domain/time/spans';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { RequestContext } from '../../context.ts';
-import type { Database } from '../../database/connect.ts';
-import { namedBy } from '../../database/expressions.ts';
 import { fetchPage } from '../../database/paging.ts';
-import type { DB } from '../../database/tables.ts';
 import { notFound } from '../../http/refusals.ts';
+import { expensesInFull, liveExpenses } from './access.ts';
 
 const EARLIER_MONTHS = 5;
 
 type Totals = OutputOf<typeof endpoints.getExpenseTotals>;
-
-function liveExpenses(db: Database): SelectQueryBuilder<DB, 'expenses', object> {
-  return db.selectFrom('expenses').where('expenses.deletedAt', 'is', null);
-}
-
-function expensesInFull(db: Database): SelectQueryBuilder<DB, 'expenses', endpoints.Expense> {
-  return liveExpenses(db)
-    .select(['id', 'note', 'spentOn', 'rate', 'dinars'])
-    .select(sql<Money>`json_build_object('amount', amount, 'currency', currency)`.as('spent'))
-    .select(namedBy('departments', 'expenses.departmentId').$castTo<Named>().as('department'));
-}
 
 function fallsIn(column: string, first: Month, last: Month = first): RawBuilder<boolean> {
   return sql`${sql.ref(column)} between ${monthSpan(first).firstDay} and ${monthSpan(last).lastDay}`;
@@ -46,10 +31,6 @@ export function listExpenses(
 
 export function getExpense({ db }: RequestContext, { id }: { id: string }): Promise<endpoints.Expense> {
   return expensesInFull(db).where('id', '=', id).executeTakeFirstOrThrow(notFound);
-}
-
-export function lockExpense(db: Database, id: string): Promise<endpoints.Expense> {
-  return expensesInFull(db).where('id', '=', id).forUpdate().executeTakeFirstOrThrow(notFound);
 }
 
 export async function getExpenseTotals({ db }: RequestContext, { month }: { month: Month }): Promise<Totals> {

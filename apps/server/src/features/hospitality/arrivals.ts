@@ -3,7 +3,7 @@ import type { Instant } from '@studio/domain/time/calendar';
 import type { Selectable } from 'kysely';
 import type { ChangeContext } from '../../context.ts';
 import type { DB } from '../../database/tables.ts';
-import { announceGuests } from './guests.ts';
+import { announceGuests } from './access.ts';
 
 /** A client is expected while their shoot at the studio is confirmed. What PR has filled in survives a move. */
 export async function followAppointment(

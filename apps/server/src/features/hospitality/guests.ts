@@ -1,39 +1,16 @@
 import type { InputOf } from '@studio/domain/api/endpoint';
 import type { Page } from '@studio/domain/api/paging';
-import * as endpoints from '@studio/domain/hospitality/endpoints';
+import type * as endpoints from '@studio/domain/hospitality/endpoints';
 import { dayPeriod } from '@studio/domain/time/calendar';
-import type { Selectable } from 'kysely';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { RequestContext, WriteContext } from '../../context.ts';
-import type { Database, Tx } from '../../database/connect.ts';
+import type { Tx } from '../../database/connect.ts';
 import { namedBy } from '../../database/expressions.ts';
 import { isRetry } from '../../database/isRetry.ts';
 import { fetchPage } from '../../database/paging.ts';
-import type { DB } from '../../database/tables.ts';
-import { defineRefusals, notFound } from '../../http/refusals.ts';
-import { announce } from '../../live/announce.ts';
 import { areActiveStaff } from '../people/directory.ts';
-
-const refusal = defineRefusals({
-  host_not_staff: {
-    field: 'hostId',
-    en: 'Choose someone who works here.',
-    ar: 'اختر أحد الموظفين الحاليين.',
-  },
-});
-
-export function announceGuests(db: Database): Promise<void> {
-  return announce(db, { topic: 'hospitality' }, { roles: endpoints.GUEST_READERS });
-}
-
-function lockGuest(tx: Tx, id: string): Promise<Selectable<DB['guests']>> {
-  return tx
-    .selectFrom('guests')
-    .selectAll()
-    .where('id', '=', id)
-    .forUpdate()
-    .executeTakeFirstOrThrow(notFound);
-}
+import { announceGuests, lockGuest } from './access.ts';
+import { refusal } from './refusals.ts';
 
 async function requireHost(tx: Tx, hostId: string): Promise<void> {
   if (!(await areActiveStaff(tx, [hostId]))) throw refusal('host_not_staff');

@@ -2,9 +2,10 @@ import * as endpoints from '@studio/domain/notes/endpoints';
 import * as privateNotes from '@studio/domain/notes/privateNotes';
 import type { Feature } from '../../feature.ts';
 import { route, writeRoute } from '../../http/route.ts';
-import { addNote, editNote, listNotes, trashedNote, trashNote } from './notes.ts';
+import { addNote, editNote, listNotes } from './notes.ts';
 import { getPrivateNote, listNoteReminders, listPrivateNotes } from './readPrivateNotes.ts';
 import { remindOfNotes } from './remindOfNotes.ts';
+import { trashedNote, trashNote } from './trashNote.ts';
 import { addPrivateNote, deletePrivateNote, editPrivateNote } from './writePrivateNotes.ts';
 
 export const notes: Feature = {

@@ -1,14 +1,12 @@
 import type { InputOf } from '@studio/domain/api/endpoint';
 import type { Page } from '@studio/domain/api/paging';
-import { untranslated } from '@studio/domain/language/language';
 import type * as endpoints from '@studio/domain/notes/endpoints';
-import type { Deletion } from '@studio/domain/trash/endpoints';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { RequestContext, WriteContext } from '../../context.ts';
 import { isRetry } from '../../database/isRetry.ts';
 import { fetchPage } from '../../database/paging.ts';
-import { moveToTrash, type TrashKind } from '../trash/moveToTrash.ts';
-import { announceNotes, lockOwnNote, requireSubject } from './access.ts';
+import { requireSubject } from '../clients/requireSubject.ts';
+import { announceNotes, lockOwnNote } from './access.ts';
 
 export async function listNotes(
   { db, actor }: RequestContext,
@@ -60,30 +58,4 @@ export async function editNote(
 
   await recordAudit(context, 'note_edited', id);
   await announceNotes(tx, note.clientId);
-}
-
-export const trashedNote: TrashKind = {
-  name: 'note',
-  label: { en: 'Note', ar: 'ملاحظة' },
-  bin: 'management',
-
-  async restore({ tx }, id) {
-    const { clientId } = await tx
-      .updateTable('notes')
-      .set({ deletedAt: null })
-      .where('id', '=', id)
-      .returning('clientId')
-      .executeTakeFirstOrThrow();
-    await announceNotes(tx, clientId);
-  },
-};
-
-export async function trashNote(context: WriteContext, deletion: Deletion): Promise<void> {
-  const { tx, now } = context;
-  const { id, text, clientId } = await lockOwnNote(context, deletion.id);
-
-  await tx.updateTable('notes').set({ deletedAt: now }).where('id', '=', id).execute();
-
-  await moveToTrash(context, trashedNote, deletion, untranslated(text));
-  await announceNotes(tx, clientId);
 }

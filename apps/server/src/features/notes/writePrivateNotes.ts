@@ -1,31 +1,11 @@
 // Nothing here is audited: management reads the audit log, and may not even learn that a note exists.
 import type { InputOf } from '@studio/domain/api/endpoint';
 import type * as endpoints from '@studio/domain/notes/privateNotes';
-import type { Selectable } from 'kysely';
 import type { WriteContext } from '../../context.ts';
 import { isRetry } from '../../database/isRetry.ts';
-import type { DB } from '../../database/tables.ts';
-import { notFound } from '../../http/refusals.ts';
 import { requireFuture } from '../../http/requireFuture.ts';
-import { announce } from '../../live/announce.ts';
-import { requireSubject } from './access.ts';
-
-function lockOwnPrivateNote(
-  { tx, actor }: WriteContext,
-  id: string,
-): Promise<Selectable<DB['privateNotes']>> {
-  return tx
-    .selectFrom('privateNotes')
-    .selectAll()
-    .where('id', '=', id)
-    .where('authorId', '=', actor.id)
-    .forUpdate()
-    .executeTakeFirstOrThrow(notFound);
-}
-
-function announceToAuthor({ tx, actor }: WriteContext): Promise<void> {
-  return announce(tx, { topic: 'privateNotes' }, { userIds: [actor.id] });
-}
+import { requireSubject } from '../clients/requireSubject.ts';
+import { announcePrivateNotes, lockOwnPrivateNote } from './access.ts';
 
 export async function addPrivateNote(
   context: WriteContext,
@@ -43,7 +23,7 @@ export async function addPrivateNote(
     .values({ ...note, authorId: actor.id, createdAt: now })
     .execute();
 
-  await announceToAuthor(context);
+  await announcePrivateNotes(context);
   return { id };
 }
 
@@ -57,12 +37,12 @@ export async function editPrivateNote(
   if (remindAt && remindAt !== before.remindAt) requireFuture(remindAt, now, 'remindAt');
 
   await tx.updateTable('privateNotes').set({ text, remindAt }).where('id', '=', id).execute();
-  await announceToAuthor(context);
+  await announcePrivateNotes(context);
 }
 
 export async function deletePrivateNote(context: WriteContext, { id }: { id: string }): Promise<void> {
   await lockOwnPrivateNote(context, id);
 
   await context.tx.deleteFrom('privateNotes').where('id', '=', id).execute();
-  await announceToAuthor(context);
+  await announcePrivateNotes(context);
 }

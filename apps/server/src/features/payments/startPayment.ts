@@ -9,7 +9,7 @@ import { recordAudit } from '../../audit/recordAudit.ts';
 import { inTransaction, type RequestContext, type WriteContext } from '../../context.ts';
 import { isRetry } from '../../database/isRetry.ts';
 import type { DB } from '../../database/tables.ts';
-import { defineRefusals, notFound } from '../../http/refusals.ts';
+import { notFound } from '../../http/refusals.ts';
 import { moneyText } from '../../language/phrases.ts';
 import { CARD_PAGE_MINUTES } from '../../services/PaymentGateway.ts';
 import { announceMoney, lockMoneyOf } from '../contracts/access.ts';
@@ -17,6 +17,7 @@ import { contractToPay } from '../contracts/credits.ts';
 import { requireSalesRateOn } from '../dollarRates/rateOn.ts';
 import { visiblePayments, type PaymentRow } from './access.ts';
 import { askGateway } from './gateway.ts';
+import { refusal } from './refusals.ts';
 
 type Request = InputOf<typeof endpoints.startPayment> & { id: string };
 type CardPage = OutputOf<typeof endpoints.startPayment>;
@@ -27,15 +28,6 @@ type Quote = Pick<
 
 // Leaves the payer time to finish before the page dies.
 const REUSE_PAGE_MINUTES = CARD_PAGE_MINUTES - 5;
-
-const refusal = defineRefusals({
-  amount_needed: { field: 'amount', en: 'Enter the amount to pay.', ar: 'أدخل المبلغ الذي تريد دفعه.' },
-  not_the_price: { en: 'The amount to pay is {{price}}.', ar: 'المبلغ المطلوب هو {{price}}.' },
-  too_small_for_dollars: {
-    en: 'This is less than a cent, so pay it in dinars.',
-    ar: 'المبلغ أقل من سنت، فادفعه بالدينار.',
-  },
-});
 
 export async function quoteFor(
   { tx, actor: { clientId }, now, timeZone }: WriteContext,

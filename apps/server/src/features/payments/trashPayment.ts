@@ -2,8 +2,8 @@ import type { Deletion } from '@studio/domain/trash/endpoints';
 import type { WriteContext } from '../../context.ts';
 import { notFound } from '../../http/refusals.ts';
 import { lineOf, moneyText } from '../../language/phrases.ts';
-import { announceMoney } from '../contracts/access.ts';
-import { changeCredit, lockCredit } from '../contracts/credits.ts';
+import { announceMoney, lockCredit } from '../contracts/access.ts';
+import { changeCredit } from '../contracts/credits.ts';
 import { refusal } from '../contracts/refusals.ts';
 import { moveToTrash, type TrashKind } from '../trash/moveToTrash.ts';
 

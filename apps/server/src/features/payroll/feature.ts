@@ -3,16 +3,20 @@ import * as salaryEndpoints from '@studio/domain/payroll/salaryEndpoints';
 import type { Feature } from '../../feature.ts';
 import { route, writeRoute } from '../../http/route.ts';
 import { deletionCheckRoute } from '../trash/deletionCheckRoute.ts';
-import { addAdjustment, trashAdjustment, trashedAdjustment } from './adjustments.ts';
-import { answerDispute, listDisputes, raiseDispute, withdrawDispute } from './disputes.ts';
+import { addAdjustment } from './addAdjustment.ts';
+import { answerDispute } from './answerDispute.ts';
 import { exportPayroll } from './exportPayroll.ts';
 import { getSalaryCard } from './getSalaryCard.ts';
 import { issuePayroll, reissuePayslip } from './issuePayroll.ts';
 import { markPaid } from './markPaid.ts';
+import { raiseDispute } from './raiseDispute.ts';
+import { listDisputes } from './readDisputes.ts';
 import { getPayroll, getPayrollTasks, listPayslips } from './readPayroll.ts';
 import { runPayroll } from './runPayroll.ts';
 import { listSalaries, readSalaries, setSalary } from './salaries.ts';
+import { trashAdjustment, trashedAdjustment } from './trashAdjustment.ts';
 import { obstacleToDeletingSalary, trashedSalary, trashSalary } from './trashSalary.ts';
+import { withdrawDispute } from './withdrawDispute.ts';
 
 export const payroll: Feature = {
   routes: [

@@ -7,7 +7,7 @@ import { dayOf } from '@studio/domain/time/calendar';
 import type { RequestContext } from '../../context.ts';
 import { requireOwnOrRole } from '../employment/access.ts';
 import { readStaffPolicy } from '../employment/policy.ts';
-import { disputesOf } from './disputes.ts';
+import { disputesOf } from './readDisputes.ts';
 import { payslipsOf } from './readPayroll.ts';
 
 export async function getSalaryCard(

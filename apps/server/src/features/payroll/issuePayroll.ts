@@ -9,11 +9,11 @@ import { recordAudit } from '../../audit/recordAudit.ts';
 import type { ChangeContext, WriteContext } from '../../context.ts';
 import { notFound } from '../../http/refusals.ts';
 import { lineOf, monthText } from '../../language/phrases.ts';
-import { requireSomeoneElse } from '../employment/access.ts';
+import { lockPayroll, requireSomeoneElse } from '../employment/access.ts';
 import { payHandlersOf, tellAsAssistant } from '../employment/assistant.ts';
 import { employees, readEmployee, type Employee } from '../employment/employees.ts';
-import { lockPayroll, readStaffPolicy } from '../employment/policy.ts';
-import { announcePay } from './announcePay.ts';
+import { readStaffPolicy } from '../employment/policy.ts';
+import { announcePay } from './access.ts';
 import { loadFacts, termsOn, type Payee } from './loadFacts.ts';
 import { refusal } from './refusals.ts';
 

@@ -6,10 +6,9 @@ import { dayOf, type Month } from '@studio/domain/time/calendar';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
 import { monthText } from '../../language/phrases.ts';
-import { requireSomeoneElse } from '../employment/access.ts';
+import { lockPayroll, requireSomeoneElse } from '../employment/access.ts';
 import { tellAsAssistant } from '../employment/assistant.ts';
-import { lockPayroll } from '../employment/policy.ts';
-import { announcePay } from './announcePay.ts';
+import { announcePay } from './access.ts';
 import { dinarsOf, payslipsOf } from './readPayroll.ts';
 import { refusal } from './refusals.ts';
 

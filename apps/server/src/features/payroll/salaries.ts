@@ -12,10 +12,9 @@ import type { Database } from '../../database/connect.ts';
 import { matchesSearch } from '../../database/expressions.ts';
 import { fetchPage } from '../../database/paging.ts';
 import { notFound } from '../../http/refusals.ts';
-import { requireSomeoneElse } from '../employment/access.ts';
-import { employees, lockEmployee } from '../employment/employees.ts';
-import { lockPayroll } from '../employment/policy.ts';
-import { announcePay } from './announcePay.ts';
+import { lockEmployee, lockPayroll, requireSomeoneElse } from '../employment/access.ts';
+import { employees } from '../employment/employees.ts';
+import { announcePay } from './access.ts';
 import { refusal } from './refusals.ts';
 
 /** For a row of `employees`. */

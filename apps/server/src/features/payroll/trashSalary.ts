@@ -6,11 +6,9 @@ import { onViolation } from '../../database/constraints.ts';
 import type { DB } from '../../database/tables.ts';
 import { notFound, type Refusal } from '../../http/refusals.ts';
 import { lineOf, moneyText, monthText } from '../../language/phrases.ts';
-import { requireSomeoneElse } from '../employment/access.ts';
-import { lockEmployee } from '../employment/employees.ts';
-import { lockPayroll } from '../employment/policy.ts';
+import { lockEmployee, lockPayroll, requireSomeoneElse } from '../employment/access.ts';
 import { moveToTrash, type TrashKind } from '../trash/moveToTrash.ts';
-import { announcePay } from './announcePay.ts';
+import { announcePay } from './access.ts';
 import { refusal } from './refusals.ts';
 import { keepsPaidCurrencies, readSalaries } from './salaries.ts';
 

@@ -1,53 +1,18 @@
 import type { InputOf } from '@studio/domain/api/endpoint';
 import type * as endpoints from '@studio/domain/platformAccounts/endpoints';
-import { sql, type Selectable } from 'kysely';
+import { sql } from 'kysely';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { RequestContext, WriteContext } from '../../context.ts';
-import type { Database } from '../../database/connect.ts';
 import { onViolation } from '../../database/constraints.ts';
 import { isRetry } from '../../database/isRetry.ts';
-import type { DB } from '../../database/tables.ts';
-import { defineRefusals, notFound } from '../../http/refusals.ts';
-import { announce } from '../../live/announce.ts';
+import { notFound } from '../../http/refusals.ts';
 import { lockVisibleClient } from '../clients/access.ts';
-import { clientsWorkedFor, staffAssignedTo } from '../clients/assigned.ts';
+import { clientsWorkedFor } from '../clients/assigned.ts';
+import { announceAccounts, lockVisibleAccount } from './access.ts';
+import { refusal } from './refusals.ts';
 import { digestPassword, sealPassword, unsealPassword } from './sealing.ts';
 
 const LOGGED_AS = { reveal: 'platform_password_revealed', copy: 'platform_password_copied' } as const;
-
-const refusal = defineRefusals({
-  platform_account_listed: {
-    field: 'handle',
-    en: 'This account is already listed.',
-    ar: 'هذا الحساب مضاف من قبل.',
-  },
-  no_platform_password: {
-    en: 'No password is saved for this account.',
-    ar: 'لا توجد كلمة مرور محفوظة لهذا الحساب.',
-  },
-});
-
-function lockAccount({ tx, actor }: WriteContext, id: string): Promise<Selectable<DB['platformAccounts']>> {
-  return tx
-    .selectFrom('platformAccounts')
-    .selectAll()
-    .where('id', '=', id)
-    .where('clientId', 'in', clientsWorkedFor(tx, actor))
-    .forUpdate()
-    .executeTakeFirstOrThrow(notFound);
-}
-
-async function announceAccounts(db: Database, clientId: string): Promise<void> {
-  await announce(
-    db,
-    { topic: 'platformAccounts', about: { clientId } },
-    {
-      roles: ['operations', 'marketing', 'management'],
-      clientId,
-      userIds: await staffAssignedTo(db, clientId),
-    },
-  );
-}
 
 export async function listPlatformAccounts(
   { db, actor }: RequestContext,
@@ -71,14 +36,14 @@ export async function addPlatformAccount(
   context: WriteContext,
   { password, ...account }: InputOf<typeof endpoints.addPlatformAccount>,
 ): Promise<{ id: string }> {
-  const { tx, actor, secretKey } = context;
+  const { tx, secretKey } = context;
   const { id, clientId } = account;
 
   // A request's plain hash is kept in the database, so the password itself must stay out of it.
   const request = { ...account, password: password && digestPassword(secretKey, id, password) };
   if (await isRetry(context, request)) return { id };
 
-  await lockVisibleClient(tx, actor, clientId);
+  await lockVisibleClient(context, clientId);
 
   await tx
     .insertInto('platformAccounts')
@@ -96,7 +61,7 @@ export async function changePlatformAccount(
   { accountId, platform, handle, password }: InputOf<typeof endpoints.changePlatformAccount>,
 ): Promise<void> {
   const { tx, secretKey } = context;
-  const { clientId, sealedPassword: before } = await lockAccount(context, accountId);
+  const { clientId, sealedPassword: before } = await lockVisibleAccount(context, accountId);
 
   const changesPassword = password !== undefined;
   const after = password ? sealPassword(secretKey, accountId, password) : null;
@@ -120,7 +85,7 @@ export async function removePlatformAccount(
   context: WriteContext,
   { accountId }: { accountId: string },
 ): Promise<void> {
-  const { clientId, platform, handle } = await lockAccount(context, accountId);
+  const { clientId, platform, handle } = await lockVisibleAccount(context, accountId);
 
   await context.tx.deleteFrom('platformAccounts').where('id', '=', accountId).execute();
 
@@ -132,7 +97,7 @@ export async function takePlatformPassword(
   context: WriteContext,
   { accountId, use }: InputOf<typeof endpoints.takePlatformPassword>,
 ): Promise<{ password: string }> {
-  const { clientId, platform, handle, sealedPassword } = await lockAccount(context, accountId);
+  const { clientId, platform, handle, sealedPassword } = await lockVisibleAccount(context, accountId);
   if (!sealedPassword) throw refusal('no_platform_password');
 
   await recordAudit(context, LOGGED_AS[use], accountId, { clientId, platform, handle });

@@ -4,7 +4,8 @@ import { route, writeRoute } from '../../http/route.ts';
 import { analysePriceFile, confirmPriceFile } from './priceFiles.ts';
 import { exportPrices, listPrices } from './readPrices.ts';
 import { getLastPricedProgram, getProgram, listPrograms } from './readPrograms.ts';
-import { createProgram, trashedProgram, trashProgram, updateProgram } from './saveProgram.ts';
+import { createProgram, updateProgram } from './saveProgram.ts';
+import { trashedProgram, trashProgram } from './trashProgram.ts';
 
 export const programs: Feature = {
   routes: [

@@ -6,21 +6,14 @@ import { changesBetween, rangesOf, type PriceRow } from '@studio/domain/programs
 import { recordAudit } from '../../audit/recordAudit.ts';
 import { inTransaction, type RequestContext, type WriteContext } from '../../context.ts';
 import { isRetry } from '../../database/isRetry.ts';
-import { defineRefusals } from '../../http/refusals.ts';
 import { announceProgram, lockProgram } from './access.ts';
 import { ROW_FAULTS } from './priceFile/faults.ts';
 import { readPriceFile } from './priceFile/readPriceFile.ts';
 import { everyPriceOf } from './readPrices.ts';
+import { refusal } from './refusals.ts';
 
 // A statement takes at most 65,535 values.
 const ROWS_PER_INSERT = 2000;
-
-const refusal = defineRefusals({
-  no_readable_row: {
-    en: 'No row of this file can be read, so the prices stay as they were.',
-    ar: 'لا يوجد في هذا الملف صف يمكن قراءته، لذلك بقيت الأسعار كما هي.',
-  },
-});
 
 type Confirmation = InputOf<typeof endpoints.confirmPriceFile>;
 

@@ -1,12 +1,9 @@
 import type { InputOf } from '@studio/domain/api/endpoint';
-import { untranslated } from '@studio/domain/language/language';
 import { foldForSearch } from '@studio/domain/language/search';
 import type * as endpoints from '@studio/domain/programs/endpoints';
-import type { Deletion } from '@studio/domain/trash/endpoints';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
 import { isRetry } from '../../database/isRetry.ts';
-import { moveToTrash, type TrashKind } from '../trash/moveToTrash.ts';
 import { announceProgram, lockProgram } from './access.ts';
 
 type ProgramFields = InputOf<typeof endpoints.createProgram>;
@@ -40,26 +37,5 @@ export async function updateProgram(
     .execute();
 
   await recordAudit(context, 'program_changed', id, { from: before.name, to: name });
-  await announceProgram(tx, id);
-}
-
-export const trashedProgram: TrashKind = {
-  name: 'program',
-  label: { en: 'Program', ar: 'برنامج' },
-  bin: 'management',
-
-  async restore({ tx }, id) {
-    await tx.updateTable('programs').set({ deletedAt: null }).where('id', '=', id).execute();
-    await announceProgram(tx, id);
-  },
-};
-
-export async function trashProgram(context: WriteContext, deletion: Deletion): Promise<void> {
-  const { tx, now } = context;
-  const { id, name } = await lockProgram(tx, deletion.id);
-
-  await tx.updateTable('programs').set({ deletedAt: now }).where('id', '=', id).execute();
-
-  await moveToTrash(context, trashedProgram, deletion, untranslated(name));
   await announceProgram(tx, id);
 }

@@ -2,14 +2,10 @@ import * as endpoints from '@studio/domain/protocolTasks/endpoints';
 import type { Feature } from '../../feature.ts';
 import { route, writeRoute } from '../../http/route.ts';
 import { tickProtocolStep } from './checklist.ts';
-import { reportOverdueTasks } from './notices.ts';
-import { getProtocolTask, listProtocolTasks } from './readTasks.ts';
-import {
-  createProtocolTask,
-  trashedProtocolTask,
-  trashProtocolTask,
-  updateProtocolTask,
-} from './saveTask.ts';
+import { getProtocolTask, listProtocolTasks } from './readProtocolTasks.ts';
+import { reportOverdueProtocolTasks } from './reportOverdueProtocolTasks.ts';
+import { createProtocolTask, updateProtocolTask } from './saveProtocolTask.ts';
+import { trashedProtocolTask, trashProtocolTask } from './trashProtocolTask.ts';
 
 export const protocolTasks: Feature = {
   routes: [
@@ -20,6 +16,6 @@ export const protocolTasks: Feature = {
     writeRoute(endpoints.tickProtocolStep, tickProtocolStep),
     writeRoute(endpoints.trashProtocolTask, trashProtocolTask),
   ],
-  jobs: [reportOverdueTasks],
+  jobs: [reportOverdueProtocolTasks],
   trashKinds: [trashedProtocolTask],
 };

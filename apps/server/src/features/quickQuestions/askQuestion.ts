@@ -57,7 +57,7 @@ export async function askQuestion(
   const { tx, actor, now, language } = context;
   const { id, episodeId, templateId, details } = input;
 
-  const episode = await lockVisibleEpisode(tx, actor, episodeId);
+  const episode = await lockVisibleEpisode(context, episodeId);
   const { clientId, stage } = episode;
   const clientChatId = await conversationOfClient(tx, 'client', clientId);
   if (await isRetry(context, input)) return { clientChatId };

@@ -3,22 +3,9 @@ import { leftToRight } from '@studio/domain/language/language';
 import { convert, type DollarRate } from '@studio/domain/money/arithmetic';
 import type { Money } from '@studio/domain/money/money';
 import type { Tx } from '../../database/connect.ts';
-import { defineRefusals } from '../../http/refusals.ts';
 import { moneyText } from '../../language/phrases.ts';
 import { contractToPay } from '../contracts/credits.ts';
-
-const refusal = defineRefusals({
-  more_than_owed: { field: 'paid', en: 'Only {{price}} remains to be paid.', ar: 'المتبقي {{price}} فقط.' },
-  not_the_renewal_price: {
-    field: 'paid',
-    en: 'A renewal costs {{price}}.',
-    ar: 'مبلغ التجديد هو {{price}}.',
-  },
-  already_receipted: {
-    en: 'Receipt {{number}} already stands for this money.',
-    ar: 'هذا المبلغ مسجّل بالفعل في الوصل {{number}}.',
-  },
-});
+import { refusal } from './refusals.ts';
 
 interface Takings {
   clientId: string;

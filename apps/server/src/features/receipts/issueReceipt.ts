@@ -43,7 +43,7 @@ export async function issueReceipt(
   const { id, clientId, purpose, paid, method, replacesId, clientSignature, issuerSignature } = input;
   if (await isRetry(context, input)) return { id };
 
-  const client = await lockVisibleClient(tx, actor, clientId);
+  const client = await lockVisibleClient(context, clientId);
 
   const { originalId, paidOn, salespersonId } = replacesId
     ? await originOfReplaced(tx, replacesId, client)

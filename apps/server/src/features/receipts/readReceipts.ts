@@ -10,7 +10,7 @@ import { fetchPage, mapPage } from '../../database/paging.ts';
 import { notFound } from '../../http/refusals.ts';
 import { lineOf, moneyText } from '../../language/phrases.ts';
 import { linkToMedia } from '../../media/links.ts';
-import { visibleCredits } from '../contracts/credits.ts';
+import { visibleCredits } from '../contracts/access.ts';
 
 function matchesClientOrNumber(search = ''): Expression<SqlBool> {
   return sql`(${matchesSearch('clients.searchText', search)} or strpos(lower(receipts.number), ${foldForSearch(search)}) > 0)`;

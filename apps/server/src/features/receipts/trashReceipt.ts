@@ -3,8 +3,8 @@ import type { WriteContext } from '../../context.ts';
 import type { Tx } from '../../database/connect.ts';
 import { notFound } from '../../http/refusals.ts';
 import { lineOf, moneyText } from '../../language/phrases.ts';
-import { announceMoney } from '../contracts/access.ts';
-import { changeCredit, lockCredit } from '../contracts/credits.ts';
+import { announceMoney, lockCredit } from '../contracts/access.ts';
+import { changeCredit } from '../contracts/credits.ts';
 import { moveToTrash, type TrashKind } from '../trash/moveToTrash.ts';
 import { placeTakings, requireNoneStanding } from './checks.ts';
 

@@ -1,6 +1,6 @@
 import type { Report } from '@studio/domain/reports/report';
 import { sql } from 'kysely';
-import { isRealLead } from '../campaigns/readCampaigns.ts';
+import { isRealLead } from '../campaigns/access.ts';
 import { count, inEachCurrency, ranked, rowCount, share, trendMonths } from './measures.ts';
 import type { Scope } from './scope.ts';
 

@@ -5,7 +5,7 @@ import type { Database } from '../../database/connect.ts';
 import type { DB } from '../../database/tables.ts';
 import { dayText, lineOf } from '../../language/phrases.ts';
 import { recordArrival } from '../attendance/recordArrival.ts';
-import { announceAbout } from '../employment/access.ts';
+import { announceStaffRecord } from '../employment/access.ts';
 import { payHandlersOf, tellAsAssistant } from '../employment/assistant.ts';
 import { readEmployee } from '../employment/employees.ts';
 import { staffWithRole } from '../people/directory.ts';
@@ -59,5 +59,5 @@ export async function actOnVerdict(context: WriteContext, request: StoredRequest
   }
   if (GRANTED.includes(verdict)) await checkInByException(context, request);
 
-  await announceAbout(tx, 'requests', userId);
+  await announceStaffRecord(tx, 'requests', userId);
 }

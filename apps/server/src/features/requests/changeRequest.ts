@@ -6,10 +6,9 @@ import { dayOf } from '@studio/domain/time/calendar';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
 import type { Tx } from '../../database/connect.ts';
-import { announceAbout, requireSomeoneElse } from '../employment/access.ts';
+import { announceStaffRecord, lockEmployee, lockPayroll, requireSomeoneElse } from '../employment/access.ts';
 import { tellAsAssistant } from '../employment/assistant.ts';
-import { lockEmployee, readEmployee } from '../employment/employees.ts';
-import { lockPayroll } from '../employment/policy.ts';
+import { readEmployee } from '../employment/employees.ts';
 import { actOnVerdict } from './actOnVerdict.ts';
 import { awaitsPayingOut } from './advances.ts';
 import { readRequest } from './readRequests.ts';
@@ -123,5 +122,5 @@ export async function payOutAdvance(
     title: { en: 'Your advance was paid out', ar: 'صُرفت سلفتك' },
     body: { en: 'It will be deducted from your salary.', ar: 'ستُستقطع من راتبك.' },
   });
-  await announceAbout(tx, 'requests', person.id);
+  await announceStaffRecord(tx, 'requests', person.id);
 }

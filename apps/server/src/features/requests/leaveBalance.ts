@@ -11,8 +11,13 @@ import type { RequestContext, WriteContext } from '../../context.ts';
 import type { Database } from '../../database/connect.ts';
 import { isRetry } from '../../database/isRetry.ts';
 import { readWorkCalendar } from '../company/workCalendar.ts';
-import { announceAbout, requireOwnOrRole, requireSomeoneElse } from '../employment/access.ts';
-import { lockEmployee, readEmployee } from '../employment/employees.ts';
+import {
+  announceStaffRecord,
+  lockEmployee,
+  requireOwnOrRole,
+  requireSomeoneElse,
+} from '../employment/access.ts';
+import { readEmployee } from '../employment/employees.ts';
 import { readStaffPolicy } from '../employment/policy.ts';
 
 type LeaveBalance = OutputOf<typeof endpoints.getLeaveBalance>;
@@ -60,7 +65,6 @@ export async function adjustLeaveBalance(
   if (await isRetry(context, input)) return;
 
   await lockEmployee(tx, input.userId);
-
   await requireSomeoneElse(context, input.userId);
 
   await tx
@@ -69,5 +73,5 @@ export async function adjustLeaveBalance(
     .execute();
 
   await recordAudit(context, 'leave_balance_adjusted', input.userId, input);
-  await announceAbout(tx, 'requests', input.userId);
+  await announceStaffRecord(tx, 'requests', input.userId);
 }

@@ -1,56 +1,17 @@
 import type { InputOf, OutputOf } from '@studio/domain/api/endpoint';
-import type { Named } from '@studio/domain/api/fields';
 import type { Page } from '@studio/domain/api/paging';
-import { hasLeftBy, HR_ROLES, OVERSEER_ROLES, PAY_ROLES } from '@studio/domain/employment/employment';
+import { hasLeftBy, PAY_ROLES } from '@studio/domain/employment/employment';
 import type * as endpoints from '@studio/domain/requests/endpoints';
 import { GRANTED, type StaffRequest } from '@studio/domain/requests/request';
 import { dayOf } from '@studio/domain/time/calendar';
-import type { Selectable, SelectQueryBuilder } from 'kysely';
-import { hasRole, type Actor, type RequestContext } from '../../context.ts';
+import { hasRole, type RequestContext } from '../../context.ts';
 import type { Database } from '../../database/connect.ts';
-import { namedBy } from '../../database/expressions.ts';
 import { fetchPage, mapPage } from '../../database/paging.ts';
-import type { DB } from '../../database/tables.ts';
 import { notFound } from '../../http/refusals.ts';
 import { isSoleManager } from '../employment/access.ts';
 import { readEmployee } from '../employment/employees.ts';
-import { awaitsPayingOut, recovered } from './advances.ts';
-
-type RequestRow = Selectable<DB['requests']> & { name: string; decidedBy: Named | null; recovered: number };
-type Reader = Pick<RequestContext, 'actor' | 'language' | 'now' | 'timeZone'>;
-
-function visibleRequests(
-  db: Database,
-  actor: Actor,
-): SelectQueryBuilder<DB, 'requests' | 'users', RequestRow> {
-  const requests = db
-    .selectFrom('requests')
-    .innerJoin('users', 'users.id', 'requests.userId')
-    .selectAll('requests')
-    .select([
-      'users.name',
-      namedBy('users', 'requests.decidedById').as('decidedBy'),
-      recovered.as('recovered'),
-    ]);
-
-  return hasRole(actor, OVERSEER_ROLES) ? requests : requests.where('userId', '=', actor.id);
-}
-
-/** A person takes back what has not happened yet. HR and accounts also undo what was entered by mistake. */
-function mayCancel(request: RequestRow, { actor, now, timeZone }: Reader, decidesOwn: boolean): boolean {
-  const isOwn = request.userId === actor.id;
-  const mayOversee = !isOwn || decidesOwn;
-
-  if (request.verdict === 'referred') return isOwn;
-  if (!GRANTED.includes(request.verdict) || request.kind === 'zone_exception') return false;
-
-  if (request.kind === 'leave') {
-    return (isOwn && request.firstDay > dayOf(now, timeZone)) || (mayOversee && hasRole(actor, HR_ROLES));
-  }
-  return (
-    (isOwn && !request.paidOutOn) || (mayOversee && hasRole(actor, PAY_ROLES) && request.recovered === 0)
-  );
-}
+import { mayCancel, visibleRequests, type Reader, type RequestRow } from './access.ts';
+import { awaitsPayingOut } from './advances.ts';
 
 function toRequest(row: RequestRow, reader: Reader, decidesOwn: boolean): StaffRequest {
   const { actor, language } = reader;

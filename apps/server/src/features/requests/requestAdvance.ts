@@ -6,7 +6,7 @@ import type { StaffRequest } from '@studio/domain/requests/request';
 import { dayOf, monthOf } from '@studio/domain/time/calendar';
 import type { RequestContext, WriteContext } from '../../context.ts';
 import { isRetry } from '../../database/isRetry.ts';
-import { lockEmployee } from '../employment/employees.ts';
+import { lockEmployee } from '../employment/access.ts';
 import { baseSalaryOf, requireSalaryCurrency } from '../payroll/salaries.ts';
 import { hasOpenAdvance } from './advances.ts';
 import { readRequest } from './readRequests.ts';

@@ -9,7 +9,7 @@ import type { Tx } from '../../database/connect.ts';
 import { isRetry } from '../../database/isRetry.ts';
 import { rollEntryOf } from '../attendance/roll.ts';
 import { shiftToCheckInFor } from '../attendance/workplaces.ts';
-import { lockEmployee } from '../employment/employees.ts';
+import { lockEmployee } from '../employment/access.ts';
 import { readRequest } from './readRequests.ts';
 import { refusal } from './refusals.ts';
 import { submitRequest } from './submitRequest.ts';

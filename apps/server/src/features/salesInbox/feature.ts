@@ -6,7 +6,8 @@ import { emailReply, retryEmail } from './emailReply.ts';
 import { getResponseTimes, getSalesInboxSettings, updateSalesInboxSettings } from './monitoring.ts';
 import { findLead, listLeads } from './readLeads.ts';
 import { receiveMail } from './receiveMail.ts';
-import { cancelLeadReminder, remindSales, setLeadReminder } from './reminders.ts';
+import { cancelLeadReminder, setLeadReminder } from './reminders.ts';
+import { remindSales } from './remindSales.ts';
 import { createLead, makeClient, setLeadDismissed, updateLead } from './saveLead.ts';
 import { openSalesThread } from './startThread.ts';
 

@@ -34,7 +34,7 @@ export async function openSalesThread(
   context: WriteContext,
   { clientId }: { clientId: string },
 ): Promise<{ id: string }> {
-  const client = await lockVisibleClient(context.tx, context.actor, clientId);
+  const client = await lockVisibleClient(context, clientId);
   return { id: await threadOfClient(context, client) };
 }
 

@@ -3,8 +3,7 @@ import type { Bin, Deletion } from '@studio/domain/trash/endpoints';
 import type { AuditAction } from '../../audit/actions.ts';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
-import type { Database } from '../../database/connect.ts';
-import { announce } from '../../live/announce.ts';
+import { announceTrash } from './access.ts';
 
 type NameBeforeTrashed<Action> = Action extends `${infer Name}_trashed` ? Name : never;
 
@@ -17,10 +16,6 @@ export interface TrashKind {
   bin: Bin;
   /** Makes the record live again and announces it, or throws a refusal that says why it cannot be. */
   restore(context: WriteContext, id: string): Promise<void>;
-}
-
-export function announceTrash(db: Database): Promise<void> {
-  return announce(db, { topic: 'trash' }, { roles: ['accounts', 'management'] });
 }
 
 /** Lists and audits a record that the caller has locked and marked as deleted in its own table. */

@@ -1,20 +1,13 @@
 import type { InputOf } from '@studio/domain/api/endpoint';
 import type { Page } from '@studio/domain/api/paging';
 import * as endpoints from '@studio/domain/trash/endpoints';
-import type { SelectQueryBuilder } from 'kysely';
 import { recordAudit } from '../../audit/recordAudit.ts';
-import type { Actor, RequestContext, WriteContext } from '../../context.ts';
-import type { Database } from '../../database/connect.ts';
+import type { RequestContext, WriteContext } from '../../context.ts';
 import { fetchPage, mapPage } from '../../database/paging.ts';
-import type { DB } from '../../database/tables.ts';
 import { notFound } from '../../http/refusals.ts';
 import { route, writeRoute, type Route } from '../../http/route.ts';
-import { announceTrash, type TrashKind } from './moveToTrash.ts';
-
-function visibleTrash(db: Database, actor: Actor): SelectQueryBuilder<DB, 'trash', object> {
-  const trash = db.selectFrom('trash');
-  return actor.role === 'management' ? trash : trash.where('bin', '=', 'accounts');
-}
+import { announceTrash, visibleTrash } from './access.ts';
+import type { TrashKind } from './moveToTrash.ts';
 
 function kindNamed(kinds: TrashKind[], name: string): TrashKind {
   const kind = kinds.find((candidate) => candidate.name === name);
@@ -45,7 +38,7 @@ async function restoreFromTrash(context: WriteContext, id: string, kinds: TrashK
   const trashed = await visibleTrash(tx, actor)
     .select('kind')
     .where('id', '=', id)
-    .forUpdate()
+    .forNoKeyUpdate()
     .executeTakeFirstOrThrow(notFound);
 
   const kind = kindNamed(kinds, trashed.kind);

@@ -32,13 +32,26 @@ export function mayDownload(actor: Actor, stage: Stage): boolean {
 }
 
 /** An episode's lock guards its versions and their edit requests too. */
-export async function lockVisibleVersion({ tx, actor }: WriteContext, videoId: string): Promise<Version> {
-  const query = visibleVideos(tx, actor).where('videos.id', '=', videoId);
+export async function lockVisibleVersion(context: WriteContext, videoId: string): Promise<Version> {
+  const query = visibleVideos(context.tx, context.actor).where('videos.id', '=', videoId);
 
   const { episodeId } = await query.select('videos.episodeId').executeTakeFirstOrThrow(notFound);
-  const episode = await lockVisibleEpisode(tx, actor, episodeId);
+  const episode = await lockVisibleEpisode(context, episodeId);
 
   return { episode, video: await query.selectAll('videos').executeTakeFirstOrThrow(notFound) };
+}
+
+export async function lockVersion({ tx }: ChangeContext, videoId: string): Promise<Version> {
+  const query = tx.selectFrom('videos').where('id', '=', videoId);
+
+  const episode = await tx
+    .selectFrom('episodes')
+    .selectAll()
+    .where('id', '=', query.select('episodeId'))
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+
+  return { episode, video: await query.selectAll().executeTakeFirstOrThrow() };
 }
 
 export async function changeVideo(

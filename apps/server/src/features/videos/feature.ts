@@ -9,9 +9,10 @@ import { listEditRequests } from './editRequests/listEditRequests.ts';
 import { requestEdit } from './editRequests/requestEdit.ts';
 import { approveVideo, finishEditing } from './endEditing.ts';
 import { getReview, listAwaitingReview } from './readVideos.ts';
-import { sendReadyMessage, withdrawVideo } from './releaseVideo.ts';
+import { sendReadyMessage } from './releaseVideo.ts';
 import { completeVideoLadder, giveUpOnVideo, makeVideoPlayable } from './transcodeVideo.ts';
 import { videoPurpose } from './uploadVideo.ts';
+import { withdrawVideo } from './withdrawVideo.ts';
 
 export const videos: Feature = {
   routes: [

@@ -1,13 +1,13 @@
 import type { InputOf } from '@studio/domain/api/endpoint';
 import type * as endpoints from '@studio/domain/videos/endpoints';
-import { endedEditing, isOpenToEdits } from '@studio/domain/videos/video';
+import { isOpenToEdits } from '@studio/domain/videos/video';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
 import { announceEpisode } from '../episodes/access.ts';
 import { notify } from '../notifications/notify.ts';
 import { loginsOfClient } from '../people/directory.ts';
 import { changeVideo, lockVisibleVersion, moveVideoTo, type Version } from './access.ts';
-import { detachFilesOfRequests, tickOffEveryRequest } from './editRequests/changeEditRequest.ts';
+import { tickOffEveryRequest } from './editRequests/changeEditRequest.ts';
 import { publisherToWarn, videoNotice } from './notices.ts';
 import { refusal } from './refusals.ts';
 
@@ -35,17 +35,5 @@ export async function sendReadyMessage(
   await changeVideo(context, videoId, { readyMessage: message });
 
   await recordAudit(context, 'ready_message_sent', episode.id, { version: video.version });
-  await announceEpisode(context.tx, episode);
-}
-
-export async function withdrawVideo(context: WriteContext, { videoId }: { videoId: string }): Promise<void> {
-  const { video, episode } = await lockVisibleVersion(context, videoId);
-
-  if (endedEditing(video)) throw refusal('video_ended_editing');
-
-  await changeVideo(context, videoId, { withdrawnAt: context.now });
-  await detachFilesOfRequests(context.tx, { videoId });
-
-  await recordAudit(context, 'video_withdrawn', episode.id, { version: video.version });
   await announceEpisode(context.tx, episode);
 }

@@ -4,24 +4,11 @@ import { completeLadder, makePlayable, type Playable } from '../../media/video/t
 import { announceEpisode } from '../episodes/access.ts';
 import { notify } from '../notifications/notify.ts';
 import { operationsOrManagement } from '../people/directory.ts';
-import { changeVideo, moveVideoTo, type Version } from './access.ts';
+import { changeVideo, lockVersion, moveVideoTo } from './access.ts';
 import { videoNotice } from './notices.ts';
 
 /** Each pass has a queue of its own, so a new upload plays without waiting for another's whole ladder. */
 const PASS_LIMITS = { concurrency: 1, retryLimit: 5, timeLimitSeconds: 20 * 60 * 60 };
-
-async function lockVersion({ tx }: ChangeContext, videoId: string): Promise<Version> {
-  const query = tx.selectFrom('videos').where('id', '=', videoId);
-
-  const episode = await tx
-    .selectFrom('episodes')
-    .selectAll()
-    .where('id', '=', query.select('episodeId'))
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
-
-  return { episode, video: await query.selectAll().executeTakeFirstOrThrow() };
-}
 
 /** A version whose second pass fails goes on playing from what the first one made. */
 async function recordFailure(context: ChangeContext, videoId: string): Promise<void> {

@@ -1,41 +1,16 @@
 import type { InputOf } from '@studio/domain/api/endpoint';
 import { untranslated } from '@studio/domain/language/language';
 import * as endpoints from '@studio/domain/visitors/endpoints';
-import type { Selectable } from 'kysely';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
-import type { Tx } from '../../database/connect.ts';
 import { isRetry } from '../../database/isRetry.ts';
-import type { DB } from '../../database/tables.ts';
-import { defineRefusals, notFound } from '../../http/refusals.ts';
-import { announce } from '../../live/announce.ts';
 import { requireOwnUpload } from '../../media/ownMedia.ts';
 import { addVisitorAsGuest, removeVisitorAsGuest, renameVisitorAsGuest } from '../hospitality/arrivals.ts';
 import { notify } from '../notifications/notify.ts';
 import { retractNotices } from '../notifications/retractNotices.ts';
 import { staffOrOperations } from '../people/directory.ts';
-
-const refusal = defineRefusals({
-  photo_required: {
-    status: 400,
-    field: 'photoId',
-    en: "Take the visitor's photo.",
-    ar: 'التقط صورة الزائر.',
-  },
-});
-
-function lockVisitor(tx: Tx, visitorId: string): Promise<Selectable<DB['visitors']>> {
-  return tx
-    .selectFrom('visitors')
-    .selectAll()
-    .where('id', '=', visitorId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(notFound);
-}
-
-function announceVisitors(tx: Tx): Promise<void> {
-  return announce(tx, { topic: 'visitors' }, { roles: endpoints.VISITOR_READERS });
-}
+import { announceVisitors, lockVisitor } from './access.ts';
+import { refusal } from './refusals.ts';
 
 export async function logVisitor(
   context: WriteContext,

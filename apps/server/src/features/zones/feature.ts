@@ -2,7 +2,8 @@ import * as endpoints from '@studio/domain/zones/endpoints';
 import type { Feature } from '../../feature.ts';
 import { route, writeRoute } from '../../http/route.ts';
 import { deletionCheckRoute } from '../trash/deletionCheckRoute.ts';
-import { listZones, obstacleToDeletingZone, saveZone, trashedZone, trashZone } from './zones.ts';
+import { obstacleToDeletingZone, trashedZone, trashZone } from './trashZone.ts';
+import { listZones, saveZone } from './zones.ts';
 
 export const zones: Feature = {
   routes: [

@@ -3,29 +3,16 @@ import type * as endpoints from '@studio/domain/videos/editRequests';
 import { recordAudit } from '../../../audit/recordAudit.ts';
 import type { WriteContext } from '../../../context.ts';
 import type { Tx } from '../../../database/connect.ts';
-import { notFound } from '../../../http/refusals.ts';
-import { announceEpisode, lockVisibleEpisode, type EpisodeRow } from '../../episodes/access.ts';
+import { announceEpisode } from '../../episodes/access.ts';
 import { refusal } from '../refusals.ts';
-import { visibleEditRequests } from './access.ts';
-
-async function lockVisibleRequest(
-  { tx, actor }: WriteContext,
-  requestId: string,
-): Promise<{ authorId: string; episode: EpisodeRow }> {
-  const { authorId, episodeId } = await visibleEditRequests(tx, actor)
-    .select(['editRequests.authorId', 'videos.episodeId'])
-    .where('editRequests.id', '=', requestId)
-    .executeTakeFirstOrThrow(notFound);
-
-  return { authorId, episode: await lockVisibleEpisode(tx, actor, episodeId) };
-}
+import { lockVisibleEditRequest } from './access.ts';
 
 export async function setEditRequestDone(
   context: WriteContext,
   { requestId, isDone }: InputOf<typeof endpoints.setEditRequestDone>,
 ): Promise<void> {
   const { tx, now } = context;
-  const { episode } = await lockVisibleRequest(context, requestId);
+  const { episode } = await lockVisibleEditRequest(context, requestId);
 
   await tx
     .updateTable('editRequests')
@@ -60,7 +47,7 @@ export async function withdrawEditRequest(
   { requestId }: { requestId: string },
 ): Promise<void> {
   const { tx, actor, now } = context;
-  const { authorId, episode } = await lockVisibleRequest(context, requestId);
+  const { authorId, episode } = await lockVisibleEditRequest(context, requestId);
 
   if (authorId !== actor.id) throw refusal('not_own_edit_request');
 

@@ -5,10 +5,10 @@ import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
 import { isRetry } from '../../database/isRetry.ts';
 import { requireFuture } from '../../http/requireFuture.ts';
-import { requireSubject } from '../notes/access.ts';
+import { requireSubject } from '../clients/requireSubject.ts';
 import { notify } from '../notifications/notify.ts';
 import { requireRole } from '../people/directory.ts';
-import { announceTask, changeTask, lockTaskIn } from './access.ts';
+import { announceTask, changeTask, lockTaskInStatus } from './access.ts';
 import { requireOwnImages } from './images.ts';
 import { designNotice } from './notices.ts';
 
@@ -43,7 +43,7 @@ export async function updateDesignTask(
 ): Promise<void> {
   const { tx, actor, now } = context;
   const { title, designerId, dueAt } = details;
-  const before = await lockTaskIn(context, id, [...WITH_DESIGNER, 'delivered']);
+  const before = await lockTaskInStatus(context, id, [...WITH_DESIGNER, 'delivered']);
 
   const hasNewSubject = details.clientId !== before.clientId || details.episodeId !== before.episodeId;
   const newImageIds = details.imageIds.filter((imageId) => !before.imageIds.includes(imageId));

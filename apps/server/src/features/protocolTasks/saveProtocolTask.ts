@@ -1,22 +1,15 @@
-import { untranslated } from '@studio/domain/language/language';
 import type { ProtocolTaskFields } from '@studio/domain/protocolTasks/endpoints';
-import type { Deletion } from '@studio/domain/trash/endpoints';
 import { recordAudit } from '../../audit/recordAudit.ts';
 import type { WriteContext } from '../../context.ts';
 import type { Tx } from '../../database/connect.ts';
 import { isRetry } from '../../database/isRetry.ts';
-import { defineRefusals } from '../../http/refusals.ts';
 import { requireFuture } from '../../http/requireFuture.ts';
 import { notify } from '../notifications/notify.ts';
 import { areActiveStaff } from '../people/directory.ts';
-import { moveToTrash, type TrashKind } from '../trash/moveToTrash.ts';
 import { announceTask, lockVisibleTask } from './access.ts';
 import { replaceSteps, settleCompletion } from './checklist.ts';
 import { taskNotice } from './notices.ts';
-
-const refusal = defineRefusals({
-  not_staff: { field: 'assigneeId', en: 'Choose someone who works here.', ar: 'اختر أحد الموظفين الحاليين.' },
-});
+import { refusal } from './refusals.ts';
 
 async function requireStaff(tx: Tx, userId: string): Promise<void> {
   if (!(await areActiveStaff(tx, [userId]))) throw refusal('not_staff');
@@ -62,30 +55,4 @@ export async function updateProtocolTask(
   await recordAudit(context, 'protocol_task_changed', id, changes);
   await notify(context, [task.assigneeId], taskNotice(kind, task));
   await announceTask(tx, id, before.assigneeId, task.assigneeId);
-}
-
-export const trashedProtocolTask: TrashKind = {
-  name: 'protocol_task',
-  label: { en: 'Protocol task', ar: 'مهمة بروتوكول' },
-  bin: 'management',
-
-  async restore({ tx }, id) {
-    const { assigneeId } = await tx
-      .updateTable('protocolTasks')
-      .set({ deletedAt: null })
-      .where('id', '=', id)
-      .returning('assigneeId')
-      .executeTakeFirstOrThrow();
-    await announceTask(tx, id, assigneeId);
-  },
-};
-
-export async function trashProtocolTask(context: WriteContext, deletion: Deletion): Promise<void> {
-  const { tx, now } = context;
-  const { id, title, assigneeId } = await lockVisibleTask(context, deletion.id);
-
-  await tx.updateTable('protocolTasks').set({ deletedAt: now }).where('id', '=', id).execute();
-
-  await moveToTrash(context, trashedProtocolTask, deletion, untranslated(title));
-  await announceTask(tx, id, assigneeId);
 }
