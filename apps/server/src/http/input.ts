@@ -22,8 +22,12 @@ export class InvalidInput extends Error {
   }
 }
 
+export function languageFromHeader(acceptLanguage: string | null | undefined): Language {
+  return acceptLanguage?.startsWith('ar') ? 'ar' : 'en';
+}
+
 export function languageOf(request: FastifyRequest): Language {
-  return request.headers['accept-language']?.startsWith('ar') ? 'ar' : 'en';
+  return languageFromHeader(request.headers['accept-language']);
 }
 
 export function validate<Schema extends z.ZodType>(

@@ -8,7 +8,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { RequestContext, Runtime } from '../context.ts';
 import { authorize } from '../http/authorize.ts';
-import { validate } from '../http/input.ts';
+import { languageFromHeader, validate } from '../http/input.ts';
 import { notFound, refusal, type Refusal } from '../http/refusals.ts';
 import { beginUpload } from './beginUpload.ts';
 import { findOwnMedia } from './ownMedia.ts';
@@ -91,7 +91,7 @@ export function receiveUploads(
       const answer = refusalFor(error);
       if (answer.status >= 500) runtime.log.warn({ err: error }, 'upload chunk failed');
 
-      const language = request.headers.get('accept-language')?.startsWith('ar') ? 'ar' : 'en';
+      const language = languageFromHeader(request.headers.get('accept-language'));
       return { status_code: answer.status, body: JSON.stringify(answer.bodyIn(language)) };
     },
   });

@@ -25,7 +25,7 @@ export type LeadSummary = z.infer<typeof leadSummary>;
 
 /** With `none` nothing can reach the lead, so the thread records what was said by phone or in person. */
 const replyRoute = z.enum(['app', 'email', 'none']);
-export type ReplyRoute = z.infer<typeof replyRoute>;
+type ReplyRoute = z.infer<typeof replyRoute>;
 
 export const lead = leadSummary.extend({
   phone: z.string().nullable(),

@@ -18,7 +18,7 @@ import { attendeesOf, emailConfirmation, tellAbout } from './notices.ts';
 import { refusal } from './refusals.ts';
 import { lockSchedule } from './schedule.ts';
 
-/** Only confirming gives an appointment a photographer. */
+/** Only confirming gives an appointment a photographer, so one that has a photographer was confirmed. */
 function statusBeforeRequest({ photographerId }: AppointmentRow): AppointmentStatus {
   return photographerId ? 'confirmed' : 'booked';
 }

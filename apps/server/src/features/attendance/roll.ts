@@ -64,7 +64,7 @@ function countOf<Status extends DayStatus>(status: Status): AliasedRawBuilder<nu
   return sql<number>`count(*) filter (where status = ${status})`.as(status);
 }
 
-/** To select from a roll. */
+/** The columns that total the rows of a roll. */
 export const TOTALS = [
   countOf('present'),
   countOf('late'),

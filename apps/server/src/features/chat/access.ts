@@ -17,7 +17,7 @@ import { notFound } from '../../http/refusals.ts';
 type LeftJoined = 'clients' | 'episodes' | 'participants';
 
 /** One row for each conversation and each person, the `reader`, who may read it. */
-export type Readings = SelectQueryBuilder<
+type Readings = SelectQueryBuilder<
   Omit<DB, LeftJoined> & { [Table in LeftJoined]: Nullable<DB[Table]> } & { reader: DB['users'] },
   'conversations' | 'reader' | LeftJoined,
   object

@@ -62,7 +62,7 @@ interface Found extends Pick<endpoints.MessagePage, 'revision' | 'seenPosition'>
   rows: StoredMessage[];
 }
 
-/** In JSON PostgreSQL writes a time in a form of its own, which would have to be parsed and written again. */
+/** Written as an `Instant` here, so that the reply need not convert each message's time from PostgreSQL's form. */
 const createdAt = sql<string>`to_char(messages.created_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 /** One statement, so the messages and the revision come from the same moment. */

@@ -17,15 +17,6 @@ export function lockOwnNote({ tx, actor }: WriteContext, id: string): Promise<Se
     .executeTakeFirstOrThrow(notFound);
 }
 
-export async function announceNotes(db: Database, clientId: string): Promise<void> {
-  const userIds = await staffAssignedTo(db, clientId);
-  await announce(
-    db,
-    { topic: 'notes', about: { clientId } },
-    { roles: ['operations', 'management'], userIds },
-  );
-}
-
 export function lockOwnPrivateNote(
   { tx, actor }: WriteContext,
   id: string,
@@ -37,6 +28,15 @@ export function lockOwnPrivateNote(
     .where('authorId', '=', actor.id)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(notFound);
+}
+
+export async function announceNotes(db: Database, clientId: string): Promise<void> {
+  const userIds = await staffAssignedTo(db, clientId);
+  await announce(
+    db,
+    { topic: 'notes', about: { clientId } },
+    { roles: ['operations', 'management'], userIds },
+  );
 }
 
 export function announcePrivateNotes({ tx, actor }: WriteContext): Promise<void> {

@@ -12,6 +12,7 @@ import { announcePay } from './access.ts';
 
 const NAMES = { bonus: { en: 'Bonus', ar: 'مكافأة' }, deduction: { en: 'Deduction', ar: 'استقطاع' } };
 
+/** A time trashes a live adjustment, and null restores a trashed one. */
 async function setDeletedAt(
   context: WriteContext,
   id: string,

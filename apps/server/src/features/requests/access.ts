@@ -47,9 +47,10 @@ export function mayCancel(
   if (!GRANTED.includes(request.verdict) || request.kind === 'zone_exception') return false;
 
   if (request.kind === 'leave') {
-    return (isOwn && request.firstDay > dayOf(now, timeZone)) || (mayOversee && hasRole(actor, HR_ROLES));
+    const hasBegun = request.firstDay <= dayOf(now, timeZone);
+    return (isOwn && !hasBegun) || (mayOversee && hasRole(actor, HR_ROLES));
   }
-  return (
-    (isOwn && !request.paidOutOn) || (mayOversee && hasRole(actor, PAY_ROLES) && request.recovered === 0)
-  );
+
+  if (request.recovered > 0) return false;
+  return (isOwn && !request.paidOutOn) || (mayOversee && hasRole(actor, PAY_ROLES));
 }
