@@ -1,4 +1,5 @@
 import { execFile, spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -32,7 +33,7 @@ async function productionSettings() {
     NODE_COMPILE_CACHE,
     DATABASE_URL,
     MEDIA_DIR,
-    SECRET_KEY: crypto.randomUUID(),
+    SECRET_KEY: randomUUID(),
     PORT: '0',
   };
 }
@@ -83,7 +84,7 @@ test('the manager command, run again, lets a locked-out manager back in', async 
 test("the log names a request's route and not the token in its address", async () => {
   const { url, log } = await start(await productionSettings());
 
-  await fetch(`${url}/media/${crypto.randomUUID()}/a-secret-token/full.webp`);
+  await fetch(`${url}/media/${randomUUID()}/a-secret-token/full.webp`);
 
   await expect.poll(() => log.at(-1)?.route).toBe('/media/:mediaId/:token/:fileName');
   expect(JSON.stringify(log)).not.toContain('a-secret-token');

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { CLOSE_UNAUTHENTICATED } from '@studio/domain/api/live';
 import { finishPreparation } from '@studio/domain/episodes/steps';
 import { setLoginActive } from '@studio/domain/people/endpoints';
@@ -49,7 +50,7 @@ test('a write that rolls back announces nothing', async ({ company }) => {
 test('an audience of a thousand people is reached to its end', async ({ company }) => {
   const guard = await company.hire('guard');
   const socket = await openSocket(company, guard);
-  const others = Array.from({ length: 999 }, () => crypto.randomUUID());
+  const others = Array.from({ length: 999 }, () => randomUUID());
 
   await announce(company.db, LAST_EVENT, { userIds: [...others, guard.id] });
 

@@ -5,7 +5,9 @@ import { request } from 'node:http';
 import { STAMP_UPLOAD } from '@studio/domain/company/endpoints';
 import { finishUpload } from '@studio/domain/media/endpoints';
 import { createUploadRequest, uploadChunkRequest, uploadOffsetRequest } from '@studio/domain/media/tus';
-import { expect } from 'vitest';
+import { ERRORS } from '@tus/server';
+import { expect, vi } from 'vitest';
+import { beginUpload } from '../../test/builders/uploads.ts';
 import { test } from '../../test/companyTest.ts';
 import { picture } from '../../test/pictures.ts';
 import type { Company } from '../../test/startCompany.ts';
@@ -144,4 +146,47 @@ test.for([
   await expect(manager.upload(STAMP_UPLOAD, undefined, bytes)).rejects.toMatchObject({
     code: 'not_an_image',
   });
+});
+
+test('a chunk at the wrong offset is refused in words that the phone can read', async ({ company }) => {
+  const upload = await beginUpload(company);
+
+  expect(await (await upload.sendAt(50)).json()).toMatchObject({ code: 'upload_out_of_step' });
+});
+
+test('an upload that would not fit on the disk is refused at once', async ({ company }) => {
+  company.services.media.hasRoomFor = async () => false;
+
+  const { creation } = await beginUpload(company);
+
+  expect(await creation.json()).toMatchObject({ code: 'storage_full' });
+});
+
+test('a disk that fills during an upload is named as the cause', async ({ company }) => {
+  const upload = await beginUpload(company);
+  await upload.sendAt(0);
+  vi.spyOn(company.services.media.uploads, 'write').mockRejectedValueOnce(ERRORS.FILE_WRITE_ERROR);
+
+  expect(await (await upload.sendAt(10)).json()).toMatchObject({ code: 'storage_full' });
+});
+
+test('what had arrived before the disk filled stays', async ({ company }) => {
+  const upload = await beginUpload(company);
+  await upload.sendAt(0);
+  vi.spyOn(company.services.media.uploads, 'write').mockRejectedValueOnce(ERRORS.FILE_WRITE_ERROR);
+
+  await upload.sendAt(10);
+
+  expect(await upload.offset()).toBe('10');
+});
+
+test('finishing again removes the bytes that an interrupted finish left behind', async ({ company }) => {
+  const { media: store } = company.services;
+  const manager = await company.hire('management');
+  vi.spyOn(store.uploads, 'remove').mockResolvedValueOnce();
+  const mediaId = await manager.upload(STAMP_UPLOAD, undefined, await picture().jpeg().toBuffer());
+
+  await manager.call(finishUpload, { mediaId });
+
+  expect(await bytesReceived(store, mediaId)).toBeUndefined();
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
@@ -5,7 +6,7 @@ import { gunzipSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
 import { expoPushSender } from './expoPushSender.ts';
 
-const data = { accountKey: crypto.randomUUID(), kind: 'assigned', refId: crypto.randomUUID() };
+const data = { accountKey: randomUUID(), kind: 'assigned', refId: randomUUID() };
 const message = { to: 'ExponentPushToken[phone]', title: 'حلقة جديدة', body: 'Oud night', data };
 
 const ok = (id: string) => ({ status: 'ok', id });

@@ -186,17 +186,27 @@ test('while PayTabs is down, even an old payment stays pending', async ({ compan
   expect((await payment()).status).toBe('pending');
 });
 
-test("the browser's return leads back to the app and pays nothing", async ({ company }) => {
-  const { id, payment } = await atCardPage(company);
-  const headers = { 'content-type': 'application/x-www-form-urlencoded' };
-
-  const response = await company.stranger.send({
+function returnFromCardPage(company: Company, paymentId: string) {
+  return company.stranger.send({
     method: 'POST',
     path: RETURN_PATH,
-    headers,
-    body: `cartId=${id}&respStatus=A`,
+    headers: { 'content-type': 'application/x-www-form-urlencoded' },
+    body: `cartId=${paymentId}&respStatus=A`,
   });
+}
+
+test("the browser's return leads back to the app", async ({ company }) => {
+  const { id } = await atCardPage(company);
+
+  const response = await returnFromCardPage(company, id);
 
   expect(await response.text()).toContain('href="studio://payment"');
+});
+
+test("the browser's return pays nothing", async ({ company }) => {
+  const { id, payment } = await atCardPage(company);
+
+  await returnFromCardPage(company, id);
+
   expect((await payment()).status).toBe('pending');
 });

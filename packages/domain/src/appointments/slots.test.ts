@@ -18,7 +18,7 @@ test('exactly 24 hours is enough notice', () => {
   expect(isOffered(MONDAY_9_AM, SUNDAY_9_AM, RULES)).toBe(true);
 });
 
-test('a minute less is not', () => {
+test('a minute under 24 hours is too little notice', () => {
   expect(isOffered(MONDAY_9_AM, addTime(SUNDAY_9_AM, { minutes: 1 }), RULES)).toBe(false);
 });
 

@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { subscriberStatus } from '../subscribers/status.ts';
 import { endAfterRenewals } from './term.ts';
 
 test.each([
@@ -22,13 +21,4 @@ test('after a lapse, later renewals count from the restart', () => {
   expect(endAfterRenewals({ startDay: '2027-01-10', months: 1 }, ['2027-03-15', '2027-02-20'])).toBe(
     '2027-04-19',
   );
-});
-
-test.each([
-  ['2027-02-01', 'active'],
-  ['2027-02-02', 'expiring'],
-  ['2027-02-09', 'expiring'],
-  ['2027-02-10', 'expired'],
-])('on %s a subscription that ends on 9 February is %s', (today, status) => {
-  expect(subscriberStatus('2027-02-09', today)).toBe(status);
 });

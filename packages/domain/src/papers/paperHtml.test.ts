@@ -39,8 +39,12 @@ test.each([
   expect(printed(language, { method })).toContain(`<td>${word}</td>`);
 });
 
-test('an Arabic receipt reads right to left, and its number left to right', () => {
-  expect(printed('ar')).toMatch(/<html lang="ar" dir="rtl">.*<bdi dir="ltr">R-2027-0001<\/bdi>/s);
+test('an Arabic receipt reads right to left', () => {
+  expect(printed('ar')).toContain('<html lang="ar" dir="rtl">');
+});
+
+test("an Arabic receipt's number reads left to right", () => {
+  expect(printed('ar')).toContain('<bdi dir="ltr">R-2027-0001</bdi>');
 });
 
 test('a name that looks like markup is printed as typed', () => {

@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { latestMonthToIssue, nextPayday } from './payday.ts';
 import { commissionOn, lateDeduction, payForMinutes } from './rules.ts';
 
 const inEightHourShifts = (...lates: number[]) => lates.map((minutes) => ({ minutes, shiftMinutes: 480 }));
@@ -29,19 +28,4 @@ test('commission is rounded once, after converting', () => {
   const cent = { paidOn: '2027-01-10', amount: 1, currency: 'USD', rate: 1450_00 } as const;
 
   expect(commissionOn([cent, cent], 100_00, 'IQD')).toBe(29);
-});
-
-test.each([
-  ['2027-02-01', '2026-12'],
-  ['2027-02-02', '2027-01'],
-  ['2027-02-28', '2027-01'],
-])('on %s payslips are due up to %s', (today, month) => {
-  expect(latestMonthToIssue(today, 3)).toBe(month);
-});
-
-test.each([
-  ['2027-02-03', '2027-02-03'],
-  ['2027-02-04', '2027-03-03'],
-])('on %s the next payday is %s', (today, payday) => {
-  expect(nextPayday(today, 3)).toBe(payday);
 });

@@ -5,7 +5,7 @@ import { sum, totalOf } from '../money/sum.ts';
 import { weekdayOf } from '../time/calendar.ts';
 import { daysIn, monthsFrom, yearSpan } from '../time/spans.ts';
 import type { PayFacts } from './facts.ts';
-import { totalUnder, type Figures } from './lines.ts';
+import { totalUnder, type Figures, type Heading } from './lines.ts';
 import { workOutPay } from './workOutPay.ts';
 
 const SEEDED = { seed: 2027, numRuns: 200 };
@@ -89,19 +89,23 @@ function payEachMonth(career: Career, onlyCurrency?: Currency) {
   return { facts, payslips };
 }
 
-test("a payslip's lines add up to its net, which is never negative", async () => {
+test("a payslip's headings add up to its net", async () => {
   const property = fc.property(anyCareer, (career) => {
     for (const { lines, net } of payEachMonth(career).payslips) {
-      const added = (['base', 'bonuses', 'overtime', 'carriedForward'] as const).map((heading) =>
-        totalUnder(heading, lines),
-      );
-      const taken = (['deductions', 'advances', 'lateDeduction'] as const).map((heading) =>
-        totalUnder(heading, lines),
-      );
+      const total = (...headings: Heading[]) => sum(headings.map((heading) => totalUnder(heading, lines)));
+      const added = total('base', 'bonuses', 'overtime', 'carriedForward');
+      const taken = total('deductions', 'advances', 'lateDeduction');
 
-      expect(sum(added) - sum(taken)).toBe(net.amount);
-      expect(net.amount).toBeGreaterThanOrEqual(0);
+      expect(added - taken).toBe(net.amount);
     }
+  });
+
+  await fc.assert(property, SEEDED);
+});
+
+test('a net is never negative', async () => {
+  const property = fc.property(anyCareer, (career) => {
+    for (const { net } of payEachMonth(career).payslips) expect(net.amount).toBeGreaterThanOrEqual(0);
   });
 
   await fc.assert(property, SEEDED);

@@ -22,7 +22,7 @@ test('approval moves a confirmed appointment, which stays confirmed', async ({ c
   expect(await read()).toMatchObject({ status: 'confirmed', startsAt: THURSDAY, requestedStart: null });
 });
 
-test('rejection restores the old status and keeps the time', async ({ company }) => {
+test('rejection leaves the appointment as it was, with the reason', async ({ company }) => {
   const { appointmentId, operations, askToMove, read, startsAt } = await addAppointment(company);
   await askToMove(THURSDAY);
 

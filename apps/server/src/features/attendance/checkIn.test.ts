@@ -31,12 +31,19 @@ test("the day's first check-in is the one that counts", async ({ company }) => {
   expect(await dayOfWork('2027-01-10')).toMatchObject({ status: 'present' });
 });
 
-test('out of zone, the distance comes back and nothing is recorded', async ({ company }) => {
+test('out of zone, the distance comes back', async ({ company }) => {
   const { worker } = await openStudio(company);
 
   const judgement = await worker.call(checkIn, SIX_HUNDRED_METRES_AWAY);
 
   expect(judgement).toMatchObject({ outcome: 'out_of_zone', distanceM: 600 });
+});
+
+test('a position out of zone records nothing', async ({ company }) => {
+  const { worker } = await openStudio(company);
+
+  await worker.call(checkIn, SIX_HUNDRED_METRES_AWAY);
+
   expect(await worker.call(getMyShift)).toMatchObject({ checkedInAt: null });
 });
 

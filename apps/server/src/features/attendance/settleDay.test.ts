@@ -14,6 +14,7 @@ import { listNotifications } from '@studio/domain/notifications/endpoints';
 import { expect } from 'vitest';
 import { JANUARY, openStudio } from '../../../test/builders/staff.ts';
 import { test } from '../../../test/companyTest.ts';
+import type { Company } from '../../../test/startCompany.ts';
 
 test('excusing a late arrival turns the fourth back into a warning', async ({ company }) => {
   const { arriveLate, rule, payslip } = await openStudio(company);
@@ -24,7 +25,15 @@ test('excusing a late arrival turns the fourth back into a warning', async ({ co
   expect(await payslip(JANUARY)).toMatchObject({ lateDeduction: 0 });
 });
 
-test('a missing day costs nothing until HR confirms it', async ({ company }) => {
+test('a missing day costs nothing by itself', async ({ company }) => {
+  const { setClock, payslip } = await openStudio(company);
+
+  setClock('2027-01-10');
+
+  expect(await payslip(JANUARY)).toMatchObject({ deductions: 0 });
+});
+
+test("a confirmed absence costs a day's pay", async ({ company }) => {
   const { setClock, rule, payslip } = await openStudio(company);
   setClock('2027-01-10');
 
@@ -65,28 +74,46 @@ test.for([
   await expect(rule(day, 'absent')).rejects.toMatchObject({ code });
 });
 
-test("time past the shift's end is offered to HR, and is not paid by itself", async ({ company }) => {
-  const { hr, worker, arrive, setClock, payslip } = await openStudio(company);
-  await arrive('2027-01-10');
-  setClock('2027-01-10', '18:30');
+async function stayNinetyMinutesLonger(company: Company) {
+  const studio = await openStudio(company);
+  await studio.arrive('2027-01-10');
+  studio.setClock('2027-01-10', '18:30');
+  await studio.worker.call(checkOut);
+  return studio;
+}
 
-  await worker.call(checkOut);
+test("time past the shift's end is offered to HR", async ({ company }) => {
+  const { hr } = await stayNinetyMinutesLonger(company);
 
   expect((await hr.call(listDaysToSettle, { matter: 'overtime' })).items).toMatchObject([
     { extraMinutes: 90 },
   ]);
+});
+
+test("time past the shift's end is not paid by itself", async ({ company }) => {
+  const { payslip } = await stayNinetyMinutesLonger(company);
+
   expect(await payslip(JANUARY)).toMatchObject({ overtime: 0 });
 });
 
-test('a holiday added later lifts an absence for as long as it stands', async ({ company }) => {
+test('a holiday added later lifts an absence', async ({ company }) => {
   const { hr, setClock, rule, payslip } = await openStudio(company);
   setClock('2027-01-10');
   await rule('2027-01-04', 'absent');
 
   await hr.call(addHoliday, { firstDay: '2027-01-04', lastDay: '2027-01-04', name: 'Rain' });
-  expect(await payslip(JANUARY)).toMatchObject({ deductions: 0 });
 
+  expect(await payslip(JANUARY)).toMatchObject({ deductions: 0 });
+});
+
+test('removing a holiday brings its absence back', async ({ company }) => {
+  const { hr, setClock, rule, payslip } = await openStudio(company);
+  setClock('2027-01-10');
+  await rule('2027-01-04', 'absent');
+
+  await hr.call(addHoliday, { firstDay: '2027-01-04', lastDay: '2027-01-04', name: 'Rain' });
   await hr.call(removeHoliday, { day: '2027-01-04' });
+
   expect(await payslip(JANUARY)).toMatchObject({ deductions: 36_000 });
 });
 
@@ -136,12 +163,20 @@ test("a colleague cannot read someone's month", async ({ company }) => {
   });
 });
 
-test('a late warning leads its own person, and no colleague, to its month', async ({ company }) => {
-  const { worker, sales, userId, arrive } = await openStudio(company);
+test('a late warning leads its person to its month', async ({ company }) => {
+  const { worker, userId, arrive } = await openStudio(company);
   await arrive('2027-01-10', 5);
 
-  const [{ refId } = { refId: '' }] = (await worker.call(listNotifications, { feed: 'assistant' })).items;
+  const [{ refId }] = (await worker.call(listNotifications, { feed: 'assistant' })).items;
 
   expect(await worker.call(findPersonMonth, { refId })).toEqual({ userId, month: JANUARY });
+});
+
+test("a colleague cannot look up the month of another's late warning", async ({ company }) => {
+  const { worker, sales, arrive } = await openStudio(company);
+  await arrive('2027-01-10', 5);
+
+  const [{ refId }] = (await worker.call(listNotifications, { feed: 'assistant' })).items;
+
   await expect(sales.call(findPersonMonth, { refId })).rejects.toMatchObject({ code: 'not_found' });
 });

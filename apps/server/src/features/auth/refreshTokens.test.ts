@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 import { callerAt } from '../../../test/caller.ts';
 import { test } from '../../../test/companyTest.ts';
 import type { Company } from '../../../test/startCompany.ts';
+import { clearExpiredCredentials } from './clearExpiredCredentials.ts';
 
 async function signInEditor(company: Company) {
   const { username, password } = await company.hire('editor');
@@ -73,7 +74,7 @@ test('clearing expired tokens spares one that is still good', async ({ company }
   const tokens = await signInEditor(company);
   company.clock.advance({ days: 179 });
 
-  await company.runJob('clear-expired-credentials');
+  await company.runJob(clearExpiredCredentials.name);
 
   await expect(exchange(company, tokens)).resolves.toHaveProperty('accessToken');
 });

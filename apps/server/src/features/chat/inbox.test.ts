@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { countUnreadConversations, listOnlineConversations } from '@studio/domain/chat/endpoints';
 import { listMessages, markConversationRead } from '@studio/domain/chat/messageEndpoints';
 import { countUnread, listNotifications } from '@studio/domain/notifications/endpoints';
@@ -43,7 +44,7 @@ test("a chat's messages share one notification", async ({ company }) => {
   expect((await omar.call(listNotifications)).items).toMatchObject([{ title: 'Huda', body: 'Two' }]);
 });
 
-test("reading a chat clears the inbox's badge and the bell's", async ({ company }) => {
+test("reading a chat clears the inbox's badge", async ({ company }) => {
   const { huda, omar, conversationId } = await addDirectChat(company);
   const { position } = await say(huda, conversationId, 'Hello');
   expect(await omar.call(countUnreadConversations)).toEqual({ count: 1 });
@@ -51,6 +52,15 @@ test("reading a chat clears the inbox's badge and the bell's", async ({ company 
   await omar.call(markConversationRead, { conversationId, position });
 
   expect(await omar.call(countUnreadConversations)).toEqual({ count: 0 });
+});
+
+test('reading a chat clears its notification', async ({ company }) => {
+  const { huda, omar, conversationId } = await addDirectChat(company);
+  const { position } = await say(huda, conversationId, 'Hello');
+  expect(await omar.call(countUnread)).toMatchObject({ bell: 1 });
+
+  await omar.call(markConversationRead, { conversationId, position });
+
   expect(await omar.call(countUnread)).toMatchObject({ bell: 0 });
 });
 
@@ -134,7 +144,7 @@ test('a phone hears when a contact comes online', async ({ company }) => {
 
 test('someone on a server process that died stops showing as online', async ({ company }) => {
   const { huda, omar, conversationId } = await addDirectChat(company);
-  const connection = { id: crypto.randomUUID(), userId: omar.id, confirmedAt: company.clock.now() };
+  const connection = { id: randomUUID(), userId: omar.id, confirmedAt: company.clock.now() };
   await company.db.insertInto('liveConnections').values(connection).execute();
   expect(await huda.call(listOnlineConversations)).toEqual({ conversationIds: [conversationId] });
 

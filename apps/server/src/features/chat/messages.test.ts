@@ -5,13 +5,19 @@ import { expect } from 'vitest';
 import { addDirectChat, addHistory, inboxOf, say, textsIn } from '../../../test/builders/chats.ts';
 import { test } from '../../../test/companyTest.ts';
 
-test('one id sent three times, then the same text under a new id, makes two messages', async ({
-  company,
-}) => {
+test('one id sent three times makes one message', async ({ company }) => {
   const { huda, omar, conversationId } = await addDirectChat(company);
   const message = { id: randomUUID(), conversationId, body: 'Hello' };
 
   await Promise.all([1, 2, 3].map(() => huda.call(sendMessage, message)));
+
+  expect(await textsIn(omar, conversationId)).toEqual(['Hello']);
+});
+
+test('the same text under a new id is a new message', async ({ company }) => {
+  const { huda, omar, conversationId } = await addDirectChat(company);
+
+  await say(huda, conversationId, 'Hello');
   await say(huda, conversationId, 'Hello');
 
   expect(await textsIn(omar, conversationId)).toEqual(['Hello', 'Hello']);

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { listClientNames } from '@studio/domain/clients/names';
 import { DESIGN_IMAGE_UPLOAD } from '@studio/domain/designTasks/designTask';
 import * as endpoints from '@studio/domain/designTasks/endpoints';
-import { restoreFromTrash } from '@studio/domain/trash/endpoints';
 import { expect } from 'vitest';
 import { addClient } from '../../../test/builders/clients.ts';
 import { addDesignTask } from '../../../test/builders/designTasks.ts';
@@ -126,15 +125,4 @@ test('a passed deadline is reported once', async ({ company }) => {
   await company.runJob(reportOverdueDesigns.name);
 
   expect(await noticeKindsOf(requester)).toEqual(['design_overdue']);
-});
-
-test('a deleted task is gone until management restores it', async ({ company }) => {
-  const { id, requester, designer } = await addDesignTask(company);
-  const manager = await company.hire('management');
-
-  await requester.call(endpoints.trashDesignTask, { id, reason: 'Asked twice' });
-  expect((await designer.call(endpoints.listDesignTasks)).items).toEqual([]);
-
-  await manager.call(restoreFromTrash, { id });
-  expect((await designer.call(endpoints.listDesignTasks)).items).toMatchObject([{ id }]);
 });

@@ -15,12 +15,18 @@ async function mailSentTo(company: Company, clientId: string) {
   return company.services.messageChannel.sent;
 }
 
-test("a notice is in the language of the client's login, and marked as automatic", async ({ company }) => {
+test("a notice is in the language of the client's login", async ({ company }) => {
   const client = await addClient(company, { email: 'hello@cafe.example' });
 
   expect(await mailSentTo(company, client.id)).toMatchObject([
-    { to: 'hello@cafe.example', subject: 'Receipt', text: 'Thank you', isAutomatic: true },
+    { to: 'hello@cafe.example', subject: 'Receipt', text: 'Thank you' },
   ]);
+});
+
+test('a notice is marked as automatic', async ({ company }) => {
+  const client = await addClient(company, { email: 'hello@cafe.example' });
+
+  expect(await mailSentTo(company, client.id)).toMatchObject([{ isAutomatic: true }]);
 });
 
 test('a client without an address is sent nothing', async ({ company }) => {

@@ -6,12 +6,13 @@ import { dinars } from '../../../test/builders/clientMoney.ts';
 import { FEBRUARY, JANUARY, openStudio } from '../../../test/builders/staff.ts';
 import { test } from '../../../test/companyTest.ts';
 import { noticeKindsOf } from '../../../test/notifications.ts';
+import { runPayroll } from '../payroll/runPayroll.ts';
 
 test('a first day of years ago brings no payslips from before the app was set up', async ({ company }) => {
   const { hr, accounts, userId } = await openStudio(company);
   await hr.call(setEmployment, { userId, zoneId: null, joinedOn: '2019-05-01', leftOn: null });
 
-  await company.runJob('run-payroll');
+  await company.runJob(runPayroll.name);
 
   expect(await noticeKindsOf(accounts, 'assistant')).toEqual([]);
 });

@@ -66,7 +66,7 @@ test('filming cannot end before it starts', async ({ company }) => {
   });
 });
 
-test('filming that starts and ends leads to editing', async ({ company }) => {
+test('the end of filming leads to editing', async ({ company }) => {
   const { episodeId, photographer } = await addEpisode(company, { stage: 'filming' });
 
   await photographer.call(startFilming, { episodeId });

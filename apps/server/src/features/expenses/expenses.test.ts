@@ -20,22 +20,39 @@ async function openBooks(company: Company) {
   return { accounts, setRate, spend, totals: () => accounts.call(getExpenseTotals, { month: JANUARY }) };
 }
 
-test("the total is of live expenses, each at its day's rate", async ({ company }) => {
-  const { accounts, setRate, spend, totals } = await openBooks(company);
+test("the total takes each expense at its day's rate", async ({ company }) => {
+  const { setRate, spend, totals } = await openBooks(company);
   await setRate(1462_50, '2027-01-07');
+
   await spend(dollars(120.5));
   await spend(dollars(99.99), '2027-01-07');
   await spend(dinars(75_000));
-  const { id } = await spend(dinars(40_000));
 
-  await accounts.call(trashExpense, { id, reason: 'Entered twice' });
   expect(await totals()).toMatchObject({
     expenses: 399_575,
     departments: [{ name: 'Sales', dinars: 399_575 }],
   });
+});
+
+test('an expense in the trash is left out of the total', async ({ company }) => {
+  const { accounts, spend, totals } = await openBooks(company);
+  await spend(dinars(75_000));
+  const { id } = await spend(dinars(40_000));
+
+  await accounts.call(trashExpense, { id, reason: 'Entered twice' });
+
+  expect(await totals()).toMatchObject({ expenses: 75_000, departments: [{ dinars: 75_000 }] });
+});
+
+test('a restored expense counts again', async ({ company }) => {
+  const { accounts, spend, totals } = await openBooks(company);
+  await spend(dinars(75_000));
+  const { id } = await spend(dinars(40_000));
+  await accounts.call(trashExpense, { id, reason: 'Entered twice' });
 
   await accounts.call(restoreFromTrash, { id });
-  expect(await totals()).toMatchObject({ expenses: 439_575 });
+
+  expect(await totals()).toMatchObject({ expenses: 115_000 });
 });
 
 test('an expense keeps its rate until it is edited', async ({ company }) => {

@@ -38,7 +38,7 @@ test('a shoot elsewhere brings no guest', async ({ company }) => {
   expect(await guestsOn('2027-01-12', operations)).toEqual([]);
 });
 
-test('a guest moves with a postponed shoot, and keeps what PR filled in', async ({ company }) => {
+test('what PR filled in moves with a postponed shoot', async ({ company }) => {
   const pr = await company.hire('pr');
   const { appointmentId, confirm, askToMove, approveMove } = await addAppointment(company);
   await confirm();

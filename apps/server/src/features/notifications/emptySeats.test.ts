@@ -7,6 +7,7 @@ import { addProtocolTask } from '../../../test/builders/protocolTasks.ts';
 import { test } from '../../../test/companyTest.ts';
 import { noticeKindsOf } from '../../../test/notifications.ts';
 import type { Company, Person } from '../../../test/startCompany.ts';
+import { reportOverdueProtocolTasks } from '../protocolTasks/reportOverdueProtocolTasks.ts';
 
 function letGo(company: Company, person: Person) {
   return company.db.updateTable('users').set({ active: false }).where('id', '=', person.id).execute();
@@ -56,7 +57,7 @@ test('with nobody in HR, management hears of an overdue protocol task', async ({
   await letGo(company, hr);
 
   company.clock.advance({ days: 2 });
-  await company.runJob('report-overdue-protocol-tasks');
+  await company.runJob(reportOverdueProtocolTasks.name);
 
   expect(await noticeKindsOf(manager)).toEqual(['protocol_task_overdue']);
 });

@@ -168,14 +168,23 @@ describe('the recheck job', () => {
     expect(await status()).toBe(expected);
   });
 
-  test('keeps waiting for a held payment, and tells accounts once', async ({ company }) => {
-    const { accounts, paymentId, hearFromGateway, status } = await withPendingPayment(company);
+  test('keeps waiting for a held payment', async ({ company }) => {
+    const { paymentId, hearFromGateway, status } = await withPendingPayment(company);
     await hearFromGateway(paymentId, 'held');
     company.clock.advance({ days: 5 });
 
     await company.runJob(recheckPendingPayments.name);
 
     expect(await status()).toBe('pending');
+  });
+
+  test('does not tell accounts of a held payment again', async ({ company }) => {
+    const { accounts, paymentId, hearFromGateway } = await withPendingPayment(company);
+    await hearFromGateway(paymentId, 'held');
+    company.clock.advance({ days: 5 });
+
+    await company.runJob(recheckPendingPayments.name);
+
     expect(await noticeKindsOf(accounts)).toEqual(['payment_needs_review']);
   });
 

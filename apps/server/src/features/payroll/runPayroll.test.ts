@@ -14,12 +14,13 @@ import { test } from '../../../test/companyTest.ts';
 import { noticeKindsOf } from '../../../test/notifications.ts';
 import { rowsOf } from '../../../test/spreadsheets.ts';
 import type { Company } from '../../../test/startCompany.ts';
+import { runPayroll } from './runPayroll.ts';
 
 const USUAL_POLICY = { startDay: null, payday: 3, overtimePercent: 150, leaveDays: 21 };
 
 function runJobOn(company: Company, day: string) {
   company.clock.set(`${day}T00:00+03:00`);
-  return company.runJob('run-payroll');
+  return company.runJob(runPayroll.name);
 }
 
 test.for([

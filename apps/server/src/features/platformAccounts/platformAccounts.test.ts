@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import * as endpoints from '@studio/domain/platformAccounts/endpoints';
-import { listPlatformAccounts } from '@studio/domain/platformAccounts/endpoints';
 import { expect } from 'vitest';
 import { addClient } from '../../../test/builders/clients.ts';
 import { addEpisode } from '../../../test/builders/episodes.ts';
@@ -31,12 +30,17 @@ test('the assigned publisher gets the password exactly as it was typed', async (
   expect(await reveal(publisher)).toEqual({ password });
 });
 
-test('the photographer sees the handle and never the password', async ({ company }) => {
-  const { photographer, clientId, accountId, reveal } = await withAccount(company);
+test('the photographer sees the handle', async ({ company }) => {
+  const { photographer, clientId, accountId } = await withAccount(company);
 
   expect(await photographer.call(endpoints.listPlatformAccounts, { clientId })).toEqual([
     { id: accountId, platform: 'instagram', handle: 'dijla.cafe', hasPassword: true },
   ]);
+});
+
+test('the photographer cannot reveal the password', async ({ company }) => {
+  const { photographer, reveal } = await withAccount(company);
+
   await expect(reveal(photographer)).rejects.toMatchObject({ code: 'forbidden' });
 });
 
@@ -64,17 +68,30 @@ test.for([endpoints.changePlatformAccount, endpoints.removePlatformAccount])(
   },
 );
 
-test('reveals and copies are logged, without the password', async ({ company }) => {
+async function logAfterRevealAndCopy(company: Company) {
   const { owner, publisher, accountId, reveal } = await withAccount(company);
-
   await reveal(owner);
   await publisher.call(endpoints.takePlatformPassword, { accountId, use: 'copy' });
 
-  const log = await company.db.selectFrom('auditLog').selectAll().orderBy('id').execute();
+  return {
+    owner,
+    publisher,
+    log: await company.db.selectFrom('auditLog').selectAll().orderBy('id').execute(),
+  };
+}
+
+test('each use of a password is logged', async ({ company }) => {
+  const { owner, publisher, log } = await logAfterRevealAndCopy(company);
+
   expect(log.slice(1)).toMatchObject([
     { action: 'platform_password_revealed', actorId: owner.id },
     { action: 'platform_password_copied', actorId: publisher.id },
   ]);
+});
+
+test('the audit log never holds the password', async ({ company }) => {
+  const { log } = await logAfterRevealAndCopy(company);
+
   expect(JSON.stringify(log)).not.toContain('cardamom');
 });
 
@@ -110,7 +127,7 @@ test('marketing no longer reaches the handles of a client in the trash', async (
   const marketing = await company.hire('marketing');
   const { id: clientId } = await addClient(company, { deletedAt: company.clock.now() });
 
-  await expect(marketing.call(listPlatformAccounts, { clientId })).rejects.toMatchObject({
+  await expect(marketing.call(endpoints.listPlatformAccounts, { clientId })).rejects.toMatchObject({
     code: 'not_found',
   });
 });

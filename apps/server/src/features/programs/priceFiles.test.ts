@@ -18,19 +18,20 @@ async function analyse(company: Company, file: Uint8Array<ArrayBuffer>, programI
 }
 
 describe('analysing', () => {
-  test('unreadable rows are listed by number with their cause, and the rest are read', async ({
-    company,
-  }) => {
-    const file = csv('name,price', 'Reel,"1,250,000"', 'Drone,call us', '', 'Logo,#N/A', 'Story,');
+  const PARTLY_READABLE = csv('name,price', 'Reel,"1,250,000"', 'Drone,call us', '', 'Logo,#N/A', 'Story,');
 
-    expect(await analyse(company, file)).toMatchObject({
-      rows: [{ name: 'Reel', price: dinars(1_250_000) }],
-      problems: [
-        { row: 3, cause: 'not_a_number', message: 'The price is not a number.', value: 'call us' },
-        { row: 5, cause: 'not_a_number' },
-        { row: 6, cause: 'no_price' },
-      ],
-    });
+  test('unreadable rows are listed by number, with their cause', async ({ company }) => {
+    expect((await analyse(company, PARTLY_READABLE)).problems).toMatchObject([
+      { row: 3, cause: 'not_a_number', message: 'The price is not a number.', value: 'call us' },
+      { row: 5, cause: 'not_a_number' },
+      { row: 6, cause: 'no_price' },
+    ]);
+  });
+
+  test('unreadable rows do not keep the rest from being read', async ({ company }) => {
+    expect((await analyse(company, PARTLY_READABLE)).rows).toEqual([
+      { name: 'Reel', price: dinars(1_250_000) },
+    ]);
   });
 
   test("a file is compared with the program's last", async ({ company }) => {
@@ -101,10 +102,17 @@ describe('the limits', () => {
     });
   });
 
-  test('a sheet that expands without bound is refused, and the next file is read', async ({ company }) => {
+  test('a sheet that expands without bound is refused', async ({ company }) => {
     const endless = await workbookWithRows(ENDLESS_ROWS);
 
     await expect(analyse(company, endless)).rejects.toMatchObject({ code: 'sheet_too_large' });
+  });
+
+  test('a refused sheet does not hold up the next file', async ({ company }) => {
+    const endless = await workbookWithRows(ENDLESS_ROWS);
+
+    await Promise.allSettled([analyse(company, endless)]);
+
     expect((await analyse(company, JANUARY)).rows).toHaveLength(2);
   });
 });
@@ -146,7 +154,7 @@ describe('confirming', () => {
     expect(program?.priceFile?.ranges).toMatchObject([{ mean: 250_000 }, { mean: 1200_00 }]);
   });
 
-  test('an export reads back the same, and a name of =1+1 stays text', async ({ company }) => {
+  test('an export reads back the same, even a name of =1+1', async ({ company }) => {
     const { pr, programId, confirm } = await addProgram(company);
     await confirm(csv('name,price', '=1+1,250000', 'Film,"$1,250.50"'));
 

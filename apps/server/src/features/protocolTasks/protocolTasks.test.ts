@@ -7,6 +7,7 @@ import { addClient } from '../../../test/builders/clients.ts';
 import { addProtocolTask } from '../../../test/builders/protocolTasks.ts';
 import { test } from '../../../test/companyTest.ts';
 import { noticeKindsOf } from '../../../test/notifications.ts';
+import { reportOverdueProtocolTasks } from './reportOverdueProtocolTasks.ts';
 
 test('the assignee is told of a new task', async ({ company }) => {
   const { assignee } = await addProtocolTask(company);
@@ -75,9 +76,9 @@ test('a missed deadline is reported once', async ({ company }) => {
   const { hr } = await addProtocolTask(company);
   company.clock.advance({ days: 3 });
 
-  await company.runJob('report-overdue-protocol-tasks');
+  await company.runJob(reportOverdueProtocolTasks.name);
   await company.db.updateTable('notifications').set({ readAt: company.clock.now() }).execute();
-  await company.runJob('report-overdue-protocol-tasks');
+  await company.runJob(reportOverdueProtocolTasks.name);
 
   expect(await noticeKindsOf(hr)).toEqual(['protocol_task_overdue']);
 });

@@ -60,15 +60,22 @@ test('a promotion that is restarted spends its budget once', async ({ company })
   });
 });
 
-test('dollars count as income at the rate of their day, and a trashed receipt not at all', async ({
-  company,
-}) => {
-  const { takeCash, accounts, setRate } = await addSubscriber(company);
+test('dollars count as income at the rate that their receipt stored', async ({ company }) => {
+  const { takeCash, setRate } = await addSubscriber(company);
   await takeCash(dollars(400));
-  await accounts.call(trashReceipt, { id: await takeCash(dinars(100_000)), reason: 'Wrong client' });
+
   await setRate(1500_00, '2027-01-10');
 
   expect((await readReport(company, 'money')).figures.Income).toBe(592_000);
+});
+
+test('a trashed receipt is no income', async ({ company }) => {
+  const { takeCash, accounts } = await addSubscriber(company);
+  await takeCash(dinars(250_000));
+
+  await accounts.call(trashReceipt, { id: await takeCash(dinars(100_000)), reason: 'Wrong client' });
+
+  expect((await readReport(company, 'money')).figures.Income).toBe(250_000);
 });
 
 test('what is left is income less expenses and the payroll paid that month', async ({ company }) => {

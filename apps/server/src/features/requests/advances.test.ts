@@ -53,12 +53,19 @@ test('of two advances asked at once, one is approved', async ({ company }) => {
   expect(requests.map(({ verdict }) => verdict).sort()).toEqual(['auto_approved', 'referred']);
 });
 
-test('an approved advance waits for accounts, and is not deducted meanwhile', async ({ company }) => {
-  const { accounts, askAdvance, payslip } = await openStudio(company);
+test('accounts is told to pay out an approved advance', async ({ company }) => {
+  const { accounts, askAdvance } = await openStudio(company);
 
   await askAdvance(dinars(180_000));
 
   expect(await noticeKindsOf(accounts, 'assistant')).toEqual(['advance_to_pay']);
+});
+
+test('an advance is not deducted before it is paid out', async ({ company }) => {
+  const { askAdvance, payslip } = await openStudio(company);
+
+  await askAdvance(dinars(180_000));
+
   expect(await payslip(JANUARY)).toMatchObject({ advances: 0 });
 });
 
@@ -134,7 +141,7 @@ test('a sole manager decides their own request', async ({ company }) => {
   });
 });
 
-test('one of two managers does not', async ({ company }) => {
+test('one of two managers cannot decide their own request', async ({ company }) => {
   await company.hire('management');
 
   await expect(approveOwnAdvance(await company.hire('management'))).rejects.toMatchObject({

@@ -10,7 +10,7 @@ async function referredException({ askException }: Studio) {
   return (await askException('2027-01-12', '09:20')).id;
 }
 
-test('the first two exceptions of each month pass, and the third is referred', async ({ company }) => {
+test('only the first two exceptions of each month pass by themselves', async ({ company }) => {
   const { askException } = await openStudio(company);
 
   const verdicts = [];

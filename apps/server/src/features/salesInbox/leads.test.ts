@@ -7,24 +7,31 @@ import {
   openSalesThread,
   updateLead,
 } from '@studio/domain/salesInbox/endpoints';
-import { expect, onTestFinished } from 'vitest';
+import { expect } from 'vitest';
 import { addDirectChat, inboxOf, say, textsIn } from '../../../test/builders/chats.ts';
 import { addClient } from '../../../test/builders/clients.ts';
 import { addLead, RANA } from '../../../test/builders/leads.ts';
 import { test } from '../../../test/companyTest.ts';
 import { noticeKindsOf } from '../../../test/notifications.ts';
-import { startCompany } from '../../../test/startCompany.ts';
 
 const BAKERY = { name: 'Rana Bakery', phone: '07701234567' };
 
-test("the first to reply owns the lead, which leaves the others' inboxes", async ({ company }) => {
+test('the first to reply owns the lead', async ({ company }) => {
+  const { seller, leadId } = await addLead(company);
+  const colleague = await company.hire('sales');
+
+  await say(seller, leadId, 'Hello');
+
+  expect(await colleague.call(getLead, { leadId })).toMatchObject({ owner: { id: seller.id } });
+});
+
+test("a lead that gets an owner leaves the others' inboxes", async ({ company }) => {
   const { seller, leadId } = await addLead(company);
   const colleague = await company.hire('sales');
   expect(await inboxOf(colleague)).toMatchObject([{ name: RANA.name, isUnanswered: true }]);
 
   await say(seller, leadId, 'Hello');
 
-  expect(await colleague.call(getLead, { leadId })).toMatchObject({ owner: { id: seller.id } });
   expect(await inboxOf(colleague)).toEqual([]);
 });
 
@@ -99,9 +106,8 @@ test('a staff chat cannot be read as a lead', async ({ company }) => {
   });
 });
 
-test('with no mail settings a client is answered in the app', async () => {
-  const company = await startCompany({ messageChannel: undefined });
-  onTestFinished(company.stop);
+test('with no mail settings a client is answered in the app', async ({ company }) => {
+  company.services.messageChannel = undefined;
   const [client, seller] = [await addClient(company, { email: RANA.address }), await company.hire('sales')];
   const { id: leadId } = await client.login.call(openSalesThread, { clientId: client.id });
   await say(client.login, leadId, 'Can I renew?');

@@ -137,12 +137,17 @@ async function failToReply(company: Company) {
   return { seller, leadId, messageId: reply.id };
 }
 
-test('a reply that could not be sent shows as failed, and the lead still waits', async ({ company }) => {
+test('a reply that could not be sent shows as failed', async ({ company }) => {
   const { seller, leadId } = await failToReply(company);
 
   const { items } = await seller.call(listMessages, { conversationId: leadId });
 
   expect(items[0]).toMatchObject({ emailState: 'failed' });
+});
+
+test('a reply that could not be sent leaves the lead waiting', async ({ company }) => {
+  const { seller, leadId } = await failToReply(company);
+
   expect(await seller.call(getLead, { leadId })).toMatchObject({ waitingSince: company.clock.now() });
 });
 

@@ -13,6 +13,7 @@ import { addLead, receiveEmail } from '../../../test/builders/leads.ts';
 import { test } from '../../../test/companyTest.ts';
 import { noticeKindsOf } from '../../../test/notifications.ts';
 import type { Company, Person } from '../../../test/startCompany.ts';
+import { remindSales } from './remindSales.ts';
 
 function setTime(company: Company, time: string) {
   company.clock.set(`2027-01-10T${time}+03:00`);
@@ -20,7 +21,7 @@ function setTime(company: Company, time: string) {
 
 async function remindersBy(company: Company, time: string, person: Person) {
   setTime(company, time);
-  await company.runJob('remind-sales');
+  await company.runJob(remindSales.name);
   return (await noticeKindsOf(person)).filter((kind) => kind !== 'message');
 }
 
@@ -40,7 +41,7 @@ test('a lead who writes at 11:50 and 12:10 causes one reminder, at 12:20', async
   expect(await remindersBy(company, '12:45', seller)).toEqual(['sales_reminder']);
 });
 
-test('a reply to them at 12:35 has a response time of 45 minutes', async ({ company }) => {
+test('the response time runs from the first unanswered message', async ({ company }) => {
   const { seller, leadId } = await leadWritesTwice(company);
   const manager = await company.hire('management');
 
@@ -73,7 +74,7 @@ test("the reminder follows management's setting", async ({ company }) => {
   expect(await remindersBy(company, '10:05', seller)).toEqual(['sales_reminder']);
 });
 
-test('a lead added by hand is unanswered, and reminds only its owner', async ({ company }) => {
+test('an unanswered lead that was added by hand reminds only its owner', async ({ company }) => {
   const [owner, colleague] = [await company.hire('sales'), await company.hire('sales')];
 
   await owner.call(createLead, { id: randomUUID(), name: 'Walk-in', phone: '07701234567' });

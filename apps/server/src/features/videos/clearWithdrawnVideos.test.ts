@@ -5,6 +5,7 @@ import { addEpisode } from '../../../test/builders/episodes.ts';
 import { addVideo } from '../../../test/builders/videos.ts';
 import { test } from '../../../test/companyTest.ts';
 import type { Company } from '../../../test/startCompany.ts';
+import { clearWithdrawnVideos } from './clearWithdrawnVideos.ts';
 
 async function addVersion(company: Company) {
   const episode = await addEpisode(company, { stage: 'editing' });
@@ -12,7 +13,7 @@ async function addVersion(company: Company) {
 
   async function sweepAfter(days: number) {
     company.clock.advance({ days });
-    await company.runJob('clear-withdrawn-videos');
+    await company.runJob(clearWithdrawnVideos.name);
   }
 
   return { ...episode, videoId, sweepAfter, removeFiles: vi.spyOn(company.services.media, 'removeAll') };

@@ -190,9 +190,7 @@ test('the editor is told when a video cannot be processed', async ({ company }) 
   expect(await noticeKindsOf(video.editor)).toEqual(['video_failed']);
 });
 
-test('a version whose worker is killed at every attempt fails, and does not stay processing', async ({
-  company,
-}) => {
+test('a version whose worker is killed at every attempt ends as failed', async ({ company }) => {
   const video = await upload(company, await makeClip());
   const { queue } = company.runtime;
   const { name, retryLimit } = makeVideoPlayable;

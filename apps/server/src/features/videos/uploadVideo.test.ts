@@ -101,12 +101,16 @@ test.for(['filming', 'promotion'] as const)('no version is taken during %s', asy
   });
 });
 
-test('during editing the client streams and cannot download', async ({ company }) => {
+test('during editing the client can stream', async ({ company }) => {
   const { client, urlFor } = await releaseClip(company);
-  const url = await urlFor(client.login);
 
-  expect((await fetch(`${url}/master.m3u8`)).status).toBe(200);
-  expect((await fetch(`${url}/original.mp4`)).status).toBe(404);
+  expect((await fetch(`${await urlFor(client.login)}/master.m3u8`)).status).toBe(200);
+});
+
+test('during editing the client cannot download', async ({ company }) => {
+  const { client, urlFor } = await releaseClip(company);
+
+  expect((await fetch(`${await urlFor(client.login)}/original.mp4`)).status).toBe(404);
 });
 
 test('once editing has ended the client downloads, by ranges too', async ({ company }) => {

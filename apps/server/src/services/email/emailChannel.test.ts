@@ -67,7 +67,7 @@ test('Arabic survives in the name, the subject and the text', async () => {
   ]);
 });
 
-test("a notice is labelled as automatic, and a person's reply is not", async () => {
+test('only mail that no person wrote is labelled as automatic', async () => {
   const { channel, received } = await startSmtp();
 
   await channel.send({ ...REPLY, isAutomatic: true });

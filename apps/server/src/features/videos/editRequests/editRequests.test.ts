@@ -42,6 +42,13 @@ test('the editor gets the request with its moment', async ({ company }) => {
   await ask({ atSeconds: 12.4 });
 
   expect(await openRequestsOf(editor)).toMatchObject([{ text: 'Louder', version: 1, atSeconds: 12.4 }]);
+});
+
+test('the editor is told of a request', async ({ company }) => {
+  const { editor, ask } = await reviewIn(company, 'editing');
+
+  await ask();
+
   expect(await noticeKindsOf(editor)).toEqual(['edit_requested']);
 });
 
@@ -137,12 +144,19 @@ test("operations cannot withdraw the client's request", async ({ company }) => {
   await expect(attempt).rejects.toMatchObject({ code: 'not_own_edit_request' });
 });
 
-test('a request after approval keeps the stage and warns the publisher', async ({ company }) => {
+test('a request after approval keeps the stage', async ({ company }) => {
   const { publisher, episodeId, ask } = await reviewIn(company, 'publishing');
 
   await ask();
 
   expect((await publisher.call(getEpisode, { episodeId })).stage).toBe('publishing');
+});
+
+test('a request after approval warns the publisher', async ({ company }) => {
+  const { publisher, ask } = await reviewIn(company, 'publishing');
+
+  await ask();
+
   expect(await noticeKindsOf(publisher)).toEqual(['edit_requested']);
 });
 

@@ -18,15 +18,17 @@ import { addVideo } from '../../../test/builders/videos.ts';
 import { test } from '../../../test/companyTest.ts';
 import { picture } from '../../../test/pictures.ts';
 import type { Company } from '../../../test/startCompany.ts';
+import { clearAbandonedUploads } from './clearAbandonedUploads.ts';
+import { releaseUnusedMedia } from './releaseUnusedMedia.ts';
 
 const PHOTO = await picture().resize(16).jpeg().toBuffer();
 
 /** Runs the jobs now, and again after so many days. */
 async function letDaysPass(company: Company, days: number) {
-  await company.runJob('release-unused-media');
+  await company.runJob(releaseUnusedMedia.name);
   company.clock.advance({ days });
-  await company.runJob('release-unused-media');
-  await company.runJob('clear-abandoned-uploads');
+  await company.runJob(releaseUnusedMedia.name);
+  await company.runJob(clearAbandonedUploads.name);
 }
 
 async function isKept(company: Company, mediaId: string) {
