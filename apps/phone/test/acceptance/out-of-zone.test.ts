@@ -1,4 +1,6 @@
 import { openStudio, SIX_HUNDRED_METRES_AWAY } from '@studio/server/test/builders/staff';
+import { waitFor } from '@testing-library/react-native/pure';
+import { AccessibilityInfo } from 'react-native';
 import { checkInFrom } from '../checkingIn.ts';
 import { startCompany } from '../company.ts';
 import { phoneOf } from '../phone.tsx';
@@ -17,6 +19,16 @@ test('500 m outside a 100 m zone, a check-in shows the distance and offers an ex
 
   await phone.see('You are 600 m from Studio. Check-in works within 100 m.');
   await phone.see('Ask for an exception');
+});
+
+test('a screen reader says why the check-in was refused', async () => {
+  await checkInOutOfZone();
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringContaining('You are 600 m from Studio.'),
+    ),
+  );
 });
 
 test('an approved exception checks the person in', async () => {

@@ -12,6 +12,7 @@ import { useIsOnline } from '../../api/api.ts';
 import { useRead } from '../../api/queries.ts';
 import { useFormat } from '../../language/useFormat.ts';
 import {
+  AlertText,
   Button,
   ErrorText,
   IconTile,
@@ -58,7 +59,7 @@ function Problem({ attempt }: { attempt: Attempt }): ReactElement | null {
   if (attempt.outcome === 'in_zone' || attempt.outcome === 'denied') return null;
 
   return (
-    <Text role="alert" variant="secondary" color="warning">
+    <AlertText variant="secondary" color="warning">
       {attempt.outcome === 'out_of_zone'
         ? t('outOfZone', {
             distance: formatNumber(attempt.distanceM),
@@ -66,7 +67,7 @@ function Problem({ attempt }: { attempt: Attempt }): ReactElement | null {
             radius: attempt.radiusM,
           })
         : t(attempt.outcome)}
-    </Text>
+    </AlertText>
   );
 }
 

@@ -8,6 +8,7 @@ import { useRead } from '../../api/queries.ts';
 import { useFormat } from '../../language/useFormat.ts';
 import { useStack } from '../../navigation/useStack.ts';
 import {
+  AlertText,
   Button,
   Card,
   ErrorText,
@@ -79,9 +80,9 @@ function Result({ payment }: PaymentProps): ReactElement {
       <Card>
         <Stack gap="xs" align="center">
           <IconTile icon={icon} tone={tone} size={64} />
-          <Text variant="heading" color={tone} role="alert">
+          <AlertText variant="heading" color={tone}>
             {t(label)}
-          </Text>
+          </AlertText>
           <Text variant="figure">{format.money(payment)}</Text>
           <Text variant="secondary" color="muted" centered>
             {t(hint)}

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useApi } from '../../api/api.ts';
 import { useDevice } from '../../device/device.ts';
 import type { VideoPlayerProps } from '../../device/VideoPlayer.tsx';
-import { Button, Stack, Text, useColors, useCommonText } from '../../ui/index.ts';
+import { AlertText, Button, Stack, useColors, useCommonText } from '../../ui/index.ts';
 import { FixedScheme } from '../../ui/theme.ts';
 import { NotPlayable } from './posters.tsx';
 import { useText } from './text.ts';
@@ -26,9 +26,9 @@ function Picture({ video, ...player }: PaneProps): ReactElement {
   if (hasFailed) {
     return (
       <Stack align="center">
-        <Text role="alert" color="muted" centered>
+        <AlertText variant="body" color="muted" centered>
           {t('playbackFailed')}
-        </Text>
+        </AlertText>
         <Button look="secondary" label={common('retry')} onPress={() => setHasFailed(false)} />
       </Stack>
     );
