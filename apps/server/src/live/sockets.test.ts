@@ -8,7 +8,10 @@ import { addClient } from '../../test/builders/clients.ts';
 import { addEpisode } from '../../test/builders/episodes.ts';
 import { test } from '../../test/companyTest.ts';
 import { openSocket } from '../../test/liveSocket.ts';
-import { announce } from './announce.ts';
+import { countLockWaits } from '../../test/locks.ts';
+import { announce, disconnect } from './announce.ts';
+
+const CLOSE_TRY_AGAIN = 1013;
 
 // Events arrive in order, so whatever has not come before this one never will.
 const LAST_EVENT = { topic: 'company' } as const;
@@ -73,6 +76,23 @@ test("deactivation closes the person's socket", async ({ company }) => {
   await expect.poll(() => socket.closeCode).toBe(CLOSE_UNAUTHENTICATED);
 });
 
+test('a socket whose token is being checked does not slip past a disconnection', async ({ company }) => {
+  const guard = await company.hire('guard');
+  const admitted = await openSocket(company, guard);
+
+  const { arriving } = await company.db.transaction().execute(async (delaying) => {
+    await sql`lock table tokens`.execute(delaying);
+    const arriving = openSocket(company, guard);
+    await expect.poll(() => countLockWaits(company)).toBe(1);
+
+    await disconnect(company.db, guard.id);
+    await expect.poll(() => admitted.closeCode).toBe(CLOSE_UNAUTHENTICATED);
+    return { arriving };
+  });
+
+  expect((await arriving).closeCode).toBe(CLOSE_TRY_AGAIN);
+});
+
 const cutListeningConnection = sql`
   select pg_terminate_backend(pid, 5000) from pg_stat_activity
   where application_name = 'studio-live' and datname = current_database()
@@ -83,7 +103,7 @@ test('losing the listening connection closes the sockets', async ({ company }) =
 
   await cutListeningConnection.execute(company.db);
 
-  await expect.poll(() => socket.closeCode).toBe(1013);
+  await expect.poll(() => socket.closeCode).toBe(CLOSE_TRY_AGAIN);
 });
 
 test('sockets are admitted again once the server is listening again', async ({ company }) => {

@@ -47,14 +47,20 @@ export async function serveLiveSockets(
 ): Promise<void> {
   const { db, clock, log } = runtime;
   const phones = new Map<WebSocket, Actor>();
+  let disconnectionCount = 0;
+
+  function disconnect(userId: string): void {
+    disconnectionCount += 1;
+    for (const [socket, actor] of phones) {
+      if (actor.id === userId) socket.close(CLOSE_UNAUTHENTICATED);
+    }
+  }
 
   function deliver(message: Broadcast): void {
+    if ('disconnectUserId' in message) return disconnect(message.disconnectUserId);
+
     for (const [socket, actor] of phones) {
-      if ('event' in message) {
-        if (isInAudience(actor, message.audience)) send(socket, { type: 'changed', ...message.event });
-      } else if (actor.id === message.disconnectUserId) {
-        socket.close(CLOSE_UNAUTHENTICATED);
-      }
+      if (isInAudience(actor, message.audience)) send(socket, { type: 'changed', ...message.event });
     }
   }
 
@@ -71,10 +77,13 @@ export async function serveLiveSockets(
 
   async function admit(socket: WebSocket, firstMessage: string): Promise<void> {
     const { accessToken } = greeting.parse(JSON.parse(firstMessage));
+    const disconnectionsBefore = disconnectionCount;
     const caller = await callerWithToken(db, accessToken, clock.now());
 
     if (!caller || caller.mustChoosePassword) return socket.close(CLOSE_UNAUTHENTICATED);
     if (!listener.isListening() || socket.readyState !== socket.OPEN) return socket.close(CLOSE_TRY_AGAIN);
+    // A sign-in that ended while the token was being looked up may have been this one.
+    if (disconnectionCount !== disconnectionsBefore) return socket.close(CLOSE_TRY_AGAIN);
 
     phones.set(socket, caller);
     socket.on('close', presence.arrive(caller.id));
