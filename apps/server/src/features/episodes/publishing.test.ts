@@ -76,6 +76,7 @@ test('a postponement must be in the future', async ({ company }) => {
 
   await expect(publisher.call(postponePublishing, { episodeId, dueAt: TUESDAY })).rejects.toMatchObject({
     code: 'date_in_past',
+    fields: { dueAt: 'Choose a time in the future.' },
   });
 });
 
