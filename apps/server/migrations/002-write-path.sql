@@ -38,3 +38,5 @@ create table notifications (
 create index on notifications (user_id, feed, created_at, position);
 create index on notifications (user_id, ref_id) where read_at is null;
 create unique index on notifications (user_id, kind, ref_id) where is_grouped and read_at is null;
+-- The kinds that can be taken back.
+create index on notifications (ref_id) where kind in ('dispute', 'visitor');
