@@ -1,5 +1,6 @@
 import type { Company } from '@studio/server/test/startCompany';
-import { fireEvent, within } from '@testing-library/react-native/pure';
+import { act, fireEvent, within } from '@testing-library/react-native/pure';
+import { AppState } from 'react-native';
 import { App } from '../src/App.tsx';
 import { afterThisTest } from './cleanUps.ts';
 import { testDevice } from './device/testDevice.tsx';
@@ -48,6 +49,13 @@ export async function newPhone(company: Company, asShown = inEnglish) {
     async kill() {
       await app?.stop();
       app = undefined;
+    },
+
+    /** The app comes to the front again, as after a system dialog or a visit to Settings. */
+    async returnToApp() {
+      await act(async () => {
+        for (const [, onChange] of jest.mocked(AppState.addEventListener).mock.calls) onChange('active');
+      });
     },
 
     /** Fails unless the text comes into view. */

@@ -1,11 +1,5 @@
 import type { Audio as DeviceAudio } from '@studio/phone/src/device/audio.ts';
-import type { Permissions } from '@studio/phone/src/device/permissions.ts';
 import { asLocalFile } from './files.ts';
-
-// The browser asks by itself, when the microphone is opened.
-const granted = { isDenied: async () => false, request: async () => true };
-
-export const permissions: Permissions = { camera: granted, location: granted, microphone: granted };
 
 export const audio: DeviceAudio = {
   async record() {

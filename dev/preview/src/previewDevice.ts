@@ -1,10 +1,11 @@
 import type { Device } from '@studio/phone/src/device/device.ts';
 import { VideoPlayer } from '@studio/phone/src/device/VideoPlayer.tsx';
-import { audio, permissions } from './audio.ts';
+import { audio } from './audio.ts';
 import { DatePicker } from './DatePicker.tsx';
 import { files, pickDocument, pickFiles } from './files.ts';
 import { location } from './location.ts';
 import { watchNetwork } from './network.ts';
+import { permissions } from './permissions.ts';
 import { locale } from './PhoneFrame.tsx';
 import { push } from './push.ts';
 import { storage } from './storage.ts';

@@ -9,6 +9,7 @@ import { PushRegistration } from '../features/push/PushRegistration.ts';
 import type { TappedPush } from '../features/push/useTappedPush.ts';
 import { UploadsProvider } from '../features/uploads/UploadsProvider.tsx';
 import { Navigator } from '../navigation/Navigator.tsx';
+import { OfflineAnnouncer } from '../ui/OfflineAnnouncer.ts';
 import { FirstPasswordScreen } from './FirstPasswordScreen.tsx';
 import { AccountContext, useAccounts } from './hooks.ts';
 import { ProfileWatcher } from './ProfileWatcher.ts';
@@ -39,6 +40,7 @@ export function AccountScope({ account, tappedPush }: AccountScopeProps): ReactE
           ) : (
             <>
               <KeepFresh />
+              <OfflineAnnouncer />
               <PushRegistration />
               <UploadsProvider>
                 <UnsentProvider>

@@ -1,6 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
+import { Text } from '../ui/index.ts';
 import { Viewfinder } from './Viewfinder.tsx';
 
 jest.mock('react-native-compressor', () => ({ Image: { compress: async (uri: string) => `${uri}.small` } }));
@@ -13,7 +14,7 @@ async function openCamera() {
   const client = new QueryClient({ defaultOptions: { mutations: { gcTime: 0 } } });
   await render(
     <QueryClientProvider client={client}>
-      <Viewfinder shutterLabel="Take the photo" onPhoto={onPhoto} />
+      <Viewfinder shutterLabel="Take the photo" onPhoto={onPhoto} fallback={<Text>Skip the photo</Text>} />
     </QueryClientProvider>,
   );
 
@@ -40,4 +41,13 @@ test('a camera that cannot start says so', async () => {
   await fireEvent(await openCamera(), 'mountError', { nativeEvent: { message: 'In use' } });
 
   expect(screen.getByText(/The camera did not start/)).toBeOnTheScreen();
+});
+
+test('the fallback appears only once the camera has failed to start', async () => {
+  const camera = await openCamera();
+  expect(screen.queryByText('Skip the photo')).toBeNull();
+
+  await fireEvent(camera, 'mountError', { nativeEvent: { message: 'In use' } });
+
+  expect(screen.getByText('Skip the photo')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { CameraView } from 'expo-camera';
 import Camera from 'lucide-react-native/icons/camera';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { defineText } from '../language/defineText.ts';
 import { Button } from '../ui/Button.tsx';
@@ -21,9 +21,11 @@ const useText = defineText({
 export interface ViewfinderProps {
   shutterLabel: string;
   onPhoto(photo: LocalFile): void;
+  /** Shown under the shutter when the camera does not start. */
+  fallback: ReactNode;
 }
 
-export function Viewfinder({ shutterLabel, onPhoto }: ViewfinderProps): ReactElement {
+export function Viewfinder({ shutterLabel, onPhoto, fallback }: ViewfinderProps): ReactElement {
   const t = useText();
   const [camera, setCamera] = useState<CameraView | null>(null);
   // On Android a picture that is asked for too early never comes, and never fails.
@@ -55,6 +57,7 @@ export function Viewfinder({ shutterLabel, onPhoto }: ViewfinderProps): ReactEle
         onPress={shutter.mutate}
       />
       <ErrorText error={shutter.error} />
+      {hasFailed && fallback}
     </>
   );
 }

@@ -13,25 +13,28 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 test.each([
-  { granted: true, canAskAgain: false, isDenied: false },
-  { granted: false, canAskAgain: true, isDenied: false },
-  { granted: false, canAskAgain: false, isDenied: true },
-])('granted $granted and canAskAgain $canAskAgain is denied: $isDenied', async ({ isDenied, ...answer }) => {
+  { granted: true, canAskAgain: false, status: 'granted' },
+  { granted: false, canAskAgain: true, status: 'askable' },
+  { granted: false, canAskAgain: false, status: 'blocked' },
+])('granted $granted and canAskAgain $canAskAgain is $status', async ({ status, ...answer }) => {
   jest.mocked(getCameraPermissionsAsync).mockResolvedValue(answer as PermissionResponse);
 
-  expect(await permissions.camera.isDenied()).toBe(isDenied);
+  expect(await permissions.camera.status()).toBe(status);
 });
 
 test('a permission that is already granted is not asked for again', async () => {
   jest.mocked(getCameraPermissionsAsync).mockResolvedValue({ granted: true });
 
-  expect(await permissions.camera.request()).toBe(true);
+  expect(await permissions.camera.request()).toBe('granted');
   expect(requestCameraPermissionsAsync).not.toHaveBeenCalled();
 });
 
-test.each([true, false])("an open question gives the person's answer: %s", async (granted) => {
+test.each([
+  { granted: true, status: 'granted' },
+  { granted: false, status: 'blocked' },
+])("an open question gives the person's answer: $status", async ({ granted, status }) => {
   jest.mocked(getCameraPermissionsAsync).mockResolvedValue({ granted: false });
-  jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted });
+  jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted, canAskAgain: false });
 
-  expect(await permissions.camera.request()).toBe(granted);
+  expect(await permissions.camera.request()).toBe(status);
 });

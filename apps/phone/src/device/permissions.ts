@@ -1,24 +1,28 @@
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import { statusOf, type PermissionStatus, type SystemAnswer } from './permissionStatus.ts';
 
 interface Permission {
-  /** Whether the person has said no. Asks nothing. */
-  isDenied(): Promise<boolean>;
-  /** Shows the system's question if it is still open, and tells whether the answer is yes. */
-  request(): Promise<boolean>;
+  /** Asks the person nothing. */
+  status(): Promise<PermissionStatus>;
+  /** Shows the system's question if it is still open. */
+  request(): Promise<PermissionStatus>;
 }
 
 export type Permissions = Record<'camera' | 'location' | 'microphone', Permission>;
 
-type Ask = () => Promise<{ granted: boolean; canAskAgain: boolean }>;
+type Ask = () => Promise<SystemAnswer>;
 
 function permission(check: Ask, request: Ask): Permission {
   return {
-    // Android reports a lapsed "only this time" as a denial that may be asked again.
-    isDenied: () => check().then(({ granted, canAskAgain }) => !granted && !canAskAgain),
-    // On Android even a needless request pauses the app, which drops the socket and refetches everything.
-    request: async () => (await check()).granted || (await request()).granted,
+    status: () => check().then(statusOf),
+
+    async request() {
+      // On Android even a needless request pauses the app, which drops the socket and refetches everything.
+      const { granted } = await check();
+      return granted ? 'granted' : statusOf(await request());
+    },
   };
 }
 

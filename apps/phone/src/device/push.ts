@@ -1,12 +1,12 @@
 import { ANDROID_CHANNEL } from '@studio/domain/push/endpoints';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { statusOf, type PermissionStatus } from './permissionStatus.ts';
 
 export interface Push {
   /** Android shows no push, and no permission prompt, until the channel exists. */
   nameChannel(name: string): Promise<void>;
-  /** `blocked` means that only the system's settings can change it. */
-  permission(): Promise<'granted' | 'askable' | 'blocked'>;
+  permission(): Promise<PermissionStatus>;
   askPermission(): Promise<void>;
   token(): Promise<string>;
   /** Reports each tapped push's data once, starting with the tap that opened the app. */
@@ -32,11 +32,7 @@ export const push: Push = {
     });
   },
 
-  async permission() {
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (granted) return 'granted';
-    return canAskAgain ? 'askable' : 'blocked';
-  },
+  permission: () => Notifications.getPermissionsAsync().then(statusOf),
 
   async askPermission() {
     await Notifications.requestPermissionsAsync();

@@ -17,6 +17,8 @@ interface SubmitProps {
   form: Submission;
   /** "Save" unless it is given. */
   submitLabel?: string;
+  /** What is still missing, such as a signature. A tap then marks the fields in red as usual. */
+  notReadyBecause?: string;
 }
 
 interface FormProps extends SubmitProps {
@@ -37,19 +39,19 @@ function useMayDiscard(): () => Promise<boolean> {
     });
 }
 
-export function SubmitButton({ form, submitLabel }: SubmitProps): ReactElement {
+export function SubmitButton({ form, submitLabel, notReadyBecause }: SubmitProps): ReactElement {
   const t = useCommonText();
   const label = form.error instanceof Unreachable ? t('retry') : (submitLabel ?? t('save'));
 
   return (
     <Stack gap="sm">
       {form.hasFieldErrors ? <AlertText>{t('checkFields')}</AlertText> : <ErrorText error={form.error} />}
-      <Button label={label} isBusy={form.isSaving} onPress={form.submit} />
+      <Button label={label} isBusy={form.isSaving} notReadyBecause={notReadyBecause} onPress={form.submit} />
     </Stack>
   );
 }
 
-export function FormScreen({ title, children, form, submitLabel }: FormProps): ReactElement {
+export function FormScreen({ title, children, form, ...button }: FormProps): ReactElement {
   const navigation = useNavigation();
   const mayDiscard = useMayDiscard();
 
@@ -58,7 +60,7 @@ export function FormScreen({ title, children, form, submitLabel }: FormProps): R
   });
 
   return (
-    <Screen title={title} canRefresh={false} footer={<SubmitButton form={form} submitLabel={submitLabel} />}>
+    <Screen title={title} canRefresh={false} footer={<SubmitButton form={form} {...button} />}>
       {children}
     </Screen>
   );
@@ -75,9 +77,9 @@ export function FormSheet({
   title,
   children,
   form,
-  submitLabel,
   onClose,
   stepBefore,
+  ...button
 }: FormSheetProps): ReactElement {
   const mayDiscard = useMayDiscard();
 
@@ -90,7 +92,7 @@ export function FormSheet({
       {stepBefore || (
         <>
           {children}
-          <SubmitButton form={form} submitLabel={submitLabel} />
+          <SubmitButton form={form} {...button} />
         </>
       )}
     </Sheet>

@@ -87,7 +87,7 @@ export function PlaceField<Values extends FieldValues>({
           )}
         </FieldBox>
       </Field>
-      {!permission.isDenied && (
+      {!permission.isBlocked && (
         <Button
           look="secondary"
           icon={LocateFixed}

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { CountBadge } from './Badge.tsx';
+import { useCommonText } from './commonText.ts';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
 import { radius, space, TOUCH_TARGET, useColors, type ColorName } from './theme.ts';
@@ -23,6 +24,11 @@ export interface ButtonProps {
   isBusy?: boolean;
   /** Disables the button, and says under it what is missing. */
   disabledBecause?: string;
+  /**
+   * Looks and reads like `disabledBecause`, but a tap still calls `onPress`. It is not marked as disabled,
+   * because Android passes no taps to a view that is.
+   */
+  notReadyBecause?: string;
 }
 
 export function Button({
@@ -32,14 +38,18 @@ export function Button({
   icon,
   isBusy = false,
   disabledBecause,
+  notReadyBecause,
 }: ButtonProps): ReactElement {
+  const t = useCommonText();
   const colors = useColors();
-  const { background, ink } = disabledBecause ? DISABLED_LOOK : LOOKS[look];
+  const reason = disabledBecause ?? notReadyBecause;
+  const { background, ink } = reason ? DISABLED_LOOK : LOOKS[look];
 
   return (
     <View style={styles.withReason}>
       <Touchable
         aria-label={label}
+        aria-valuetext={notReadyBecause && t('unavailable', { reason: notReadyBecause })}
         aria-busy={isBusy}
         disabled={isBusy || Boolean(disabledBecause)}
         onPress={() => onPress()}
@@ -51,9 +61,9 @@ export function Button({
           {label}
         </Text>
       </Touchable>
-      {disabledBecause ? (
+      {reason ? (
         <Text variant="secondary" color="muted" centered>
-          {disabledBecause}
+          {reason}
         </Text>
       ) : null}
     </View>

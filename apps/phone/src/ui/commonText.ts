@@ -36,6 +36,7 @@ export const useCommonText = defineText({
     ar: 'تعذّر الوصول إلى الخادم. تحقق من اتصالك وحاول مجدداً.',
   },
   unexpected: { en: 'Something went wrong. Try again.', ar: 'حدث خطأ. حاول مجدداً.' },
+  unavailable: { en: 'Unavailable. {{reason}}', ar: 'غير متاح. {{reason}}' },
   checkFields: { en: 'Check the fields marked in red.', ar: 'راجع الحقول المعلّمة بالأحمر.' },
   discardTitle: { en: 'Discard your changes?', ar: 'هل تتجاهل تعديلاتك؟' },
   discardMessage: { en: 'What you entered has not been saved.', ar: 'لم يُحفظ ما أدخلته.' },

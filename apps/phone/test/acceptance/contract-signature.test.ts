@@ -1,7 +1,8 @@
 import { getSubscription } from '@studio/domain/subscribers/endpoints';
 import { addProspect } from '@studio/server/test/builders/clientMoney';
+import { waitFor } from '@testing-library/react-native/pure';
 import { startCompany } from '../company.ts';
-import { phoneOf } from '../phone.tsx';
+import { phoneOf, type Name } from '../phone.tsx';
 import { signOn } from '../signaturePad.ts';
 
 async function atFilledContract() {
@@ -17,6 +18,17 @@ async function atFilledContract() {
   await phone.type('Number of posts', '8');
   return { phone, contracts: async () => (await operations.call(getSubscription, { clientId })).contracts };
 }
+
+test('Save reads as unavailable until the client has signed', async () => {
+  const { phone } = await atFilledContract();
+  const saveThatReads = (text: Name) =>
+    phone.screen.queryAllByRole('button', { name: 'Save', value: { text } });
+  expect(saveThatReads('Unavailable. The client’s signature is missing.')).toHaveLength(1);
+
+  await signOn(phone, 'Client’s signature');
+
+  await waitFor(() => expect(saveThatReads(/Unavailable/)).toHaveLength(0));
+});
 
 test('saving without a signature is blocked with a message', async () => {
   const { phone, contracts } = await atFilledContract();

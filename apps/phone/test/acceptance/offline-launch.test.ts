@@ -1,4 +1,5 @@
 import { addEpisode } from '@studio/server/test/builders/episodes';
+import { AccessibilityInfo } from 'react-native';
 import { untilSavedOnPhone } from '../accounts.ts';
 import { startCompany } from '../company.ts';
 import { phoneOf } from '../phone.tsx';
@@ -43,4 +44,16 @@ test('Home is drawn although the server never answers', async () => {
 
   await phone.see('Oud night');
   expect(phone.screen.queryByText(/^Offline/)).toBeNull();
+});
+
+test('a screen reader says "Offline" once, however many screens are open', async () => {
+  const phone = await usedYesterday();
+  phone.network.goOffline();
+  await phone.launch();
+
+  await phone.tap('Profile');
+  await phone.see('Change password');
+
+  const spoken = jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat();
+  expect(spoken.filter((words) => words === 'Offline')).toHaveLength(1);
 });

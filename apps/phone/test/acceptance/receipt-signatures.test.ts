@@ -16,6 +16,12 @@ async function atReceiptSignedByClient() {
   return { phone, sales };
 }
 
+test('the button says whose signature is missing', async () => {
+  const { phone } = await atReceiptSignedByClient();
+
+  await phone.see('The salesperson’s signature is missing.');
+});
+
 test("a receipt with only the client's signature is refused", async () => {
   const { phone, sales } = await atReceiptSignedByClient();
 

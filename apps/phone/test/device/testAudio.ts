@@ -16,7 +16,3 @@ export function testAudio(files: { add(bytes: Uint8Array): LocalFile }) {
     })),
   };
 }
-
-export function grantedPermission() {
-  return { isDenied: jest.fn(async () => false), request: jest.fn(async () => true) };
-}

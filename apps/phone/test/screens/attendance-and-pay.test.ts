@@ -1,5 +1,6 @@
 import { dinars } from '@studio/server/test/builders/clientMoney';
 import { AT_THE_STUDIO, JANUARY, openStudio, type Studio } from '@studio/server/test/builders/staff';
+import { Linking } from 'react-native';
 import { checkInFrom } from '../checkingIn.ts';
 import { startCompany } from '../company.ts';
 import { phoneOf } from '../phone.tsx';
@@ -17,13 +18,23 @@ async function phoneAtStudio(
 
 test('a denied location gets an explanation, a way to Settings and the offer of an exception', async () => {
   const phone = await phoneAtStudio('worker');
-  phone.device.permissions.location.request.mockResolvedValue(false);
+  phone.device.permissions.location.answerWith('blocked');
 
   await checkInFrom(phone, AT_THE_STUDIO);
 
   await phone.see(/Location is turned off for this app/);
   await phone.see('Open Settings');
   await phone.see('Ask for an exception');
+});
+
+test('a position that is too rough leads to Settings', async () => {
+  const phone = await phoneAtStudio('worker');
+  await checkInFrom(phone, { ...AT_THE_STUDIO, accuracyM: 2000 });
+  await phone.see(/Your position is too rough/);
+
+  await phone.tap('Open Settings');
+
+  expect(Linking.openSettings).toHaveBeenCalled();
 });
 
 test('when no position arrives, trying again checks the person in', async () => {

@@ -3,7 +3,7 @@ import { addDirectChat, addHistory, inboxOf, say, textsIn } from '@studio/server
 import { makeClip } from '@studio/server/test/clips';
 import { act, fireEvent, waitFor } from '@testing-library/react-native/pure';
 import { tokenize } from 'linkifyjs';
-import { AppState, Linking } from 'react-native';
+import { Linking } from 'react-native';
 import { openFromInbox, write } from '../chatting.ts';
 import { startCompany } from '../company.ts';
 import { phoneOf } from '../phone.tsx';
@@ -143,12 +143,39 @@ test('a voice message that was recorded and sent plays with its progress', async
 
 test('a denied microphone disables its button until it is allowed in Settings', async () => {
   const { phone } = await openChatOf(1);
-  phone.device.permissions.microphone.request.mockResolvedValueOnce(false);
+  phone.device.permissions.microphone.answerWith('blocked');
 
   await phone.tap('Record a voice message');
   await phone.see(/The microphone is turned off/);
   await phone.screen.findByRole('button', { name: 'Record a voice message', disabled: true });
 
-  for (const [, onChange] of jest.mocked(AppState.addEventListener).mock.calls) onChange('active');
+  phone.device.permissions.microphone.changeInSettings('granted');
+  await phone.returnToApp();
   await phone.screen.findByRole('button', { name: 'Record a voice message', disabled: false });
+});
+
+async function refuseTheMicrophoneOnce() {
+  const { phone } = await openChatOf(1);
+  phone.device.permissions.microphone.answerWith('askable');
+
+  await phone.tap('Record a voice message');
+  await phone.see(/The microphone is turned off/);
+  return phone;
+}
+
+test("the notice of a first refusal stays when Android's dialog closes", async () => {
+  const phone = await refuseTheMicrophoneOnce();
+
+  await phone.returnToApp();
+
+  expect(phone.screen.queryByText(/The microphone is turned off/)).not.toBeNull();
+});
+
+test('after a first refusal the button asks again', async () => {
+  const phone = await refuseTheMicrophoneOnce();
+  phone.device.permissions.microphone.answerWith('granted');
+
+  await phone.tap('Record a voice message');
+
+  await phone.see('Recording');
 });

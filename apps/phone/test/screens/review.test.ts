@@ -68,7 +68,7 @@ test('a request is not sent without the voice note that is still being recorded'
 
 test('a denied microphone disables its button and says why', async () => {
   const { phone } = await clientWatching();
-  phone.device.permissions.microphone.isDenied.mockResolvedValue(true);
+  phone.device.permissions.microphone.changeInSettings('blocked');
 
   await phone.tap('Request an edit');
 

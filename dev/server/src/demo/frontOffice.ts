@@ -31,7 +31,7 @@ export async function seedFrontOffice(demo: Demo): Promise<void> {
   for (const { name, minutesAgo, stayMinutes, shirt } of VISITORS) {
     const gate = earlier(guard, minutesAgo);
     const photoId = await storeDrawing(gate, visitorPhotoPurpose, null, drawPortrait(shirt));
-    const { id } = await logVisitor(gate, { id: randomUUID(), name, photoId, isCameraDenied: false });
+    const { id } = await logVisitor(gate, { id: randomUUID(), name, photoId, hasNoCamera: false });
 
     if (stayMinutes) {
       await markGuestServed(earlier(pr, minutesAgo), { id, isServed: true });

@@ -22,12 +22,16 @@ function inkLength(path: string): number {
   return length;
 }
 
+export function isSigned(path: string): boolean {
+  return inkLength(path) >= MIN_INK_LENGTH;
+}
+
 export function signature(whenBlank: Bilingual): z.ZodString {
   return z
     .string()
     .max(MAX_PATH_LENGTH, { abort: true })
     .regex(STROKES)
-    .refine((path) => inkLength(path) >= MIN_INK_LENGTH, explained(whenBlank));
+    .refine(isSigned, explained(whenBlank));
 }
 
 export const clientSignature = signature({

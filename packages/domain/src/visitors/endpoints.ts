@@ -56,14 +56,14 @@ export const getVisitor = endpoint({
 export const logVisitor = endpoint({
   method: 'POST',
   path: '/visitors',
-  summary: 'Log a visitor, and tell sales and PR. The photo may be left out only when the camera is denied',
+  summary: 'Log a visitor, and tell sales and PR. The photo may be left out only without a working camera',
   roles: GATEKEEPERS,
   topics: ['visitors', 'hospitality'],
   input: z.object({
     id,
     name: shortText,
     photoId: id.optional(),
-    isCameraDenied: z.boolean().default(false),
+    hasNoCamera: z.boolean().default(false),
   }),
   output: created,
 });

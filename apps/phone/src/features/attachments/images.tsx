@@ -94,7 +94,7 @@ export function ImageTools({ count, limit, onAdd, children }: ImageToolsProps): 
           icon={Camera}
           color="accent"
           label={t('takePhoto')}
-          disabled={room === 0 || camera.permission.isDenied}
+          disabled={room === 0 || camera.permission.isBlocked}
           onPress={() => adding.mutate(camera.takePhoto)}
         />
         {children}

@@ -26,6 +26,7 @@ import {
   useIsTextLarge,
   WriteButton,
 } from '../../ui/index.ts';
+import { OpenSettingsButton } from '../attachments/OpenSettingsButton.tsx';
 import { PermissionNotice } from '../attachments/PermissionNotice.tsx';
 import { usePermission } from '../attachments/usePermission.ts';
 import { ExceptionButton } from '../requests/ExceptionButton.tsx';
@@ -105,6 +106,7 @@ function NotCheckedIn({ shift }: { shift: MyShift }): ReactElement {
       {hasFailed && (
         <>
           <Problem attempt={attempt} />
+          {attempt.outcome === 'inexact' && <OpenSettingsButton />}
           <PermissionNotice permission={permission} />
           <ExceptionButton place={attempt.place} />
         </>

@@ -84,7 +84,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
                 icon={Camera}
                 color="muted"
                 label={t('takePhoto')}
-                disabled={camera.permission.isDenied}
+                disabled={camera.permission.isBlocked}
                 onPress={() => attach.mutate(takePhoto)}
               />
             </>
@@ -100,7 +100,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
               icon={Mic}
               color="accent"
               label={t('record')}
-              disabled={microphone.isDenied}
+              disabled={microphone.isBlocked}
               onPress={() => void microphone.request().then(setIsRecording)}
             />
           </View>

@@ -3,6 +3,7 @@ import type { RequestOf } from '@studio/domain/api/endpoint';
 import type { Named } from '@studio/domain/api/fields';
 import type { Contract } from '@studio/domain/contracts/contract';
 import { signContract } from '@studio/domain/contracts/endpoints';
+import { isSigned } from '@studio/domain/contracts/signature';
 import { lastDayOf } from '@studio/domain/contracts/term';
 import { CURRENCY_DECIMALS } from '@studio/domain/money/money';
 import { useState, type ReactElement } from 'react';
@@ -88,11 +89,18 @@ export function ContractFormScreen({
     onSaved: ({ id }) => stack.replace('Contract', { contractId: id }),
   });
   const { control } = form;
-  const [startDay, months] = useWatch({ control, name: ['startDay', 'months'] });
+  const [startDay, months, clientSignature] = useWatch({
+    control,
+    name: ['startDay', 'months', 'clientSignature'],
+  });
   const hasTerm = signContract.input.shape.months.safeParse(months).success;
 
   return (
-    <FormScreen title={t(newContractLink.label)} form={form}>
+    <FormScreen
+      title={t(newContractLink.label)}
+      form={form}
+      notReadyBecause={isSigned(clientSignature) ? undefined : t('needsSignature')}
+    >
       <LetterheadWarning />
       {mistaken ? (
         <>

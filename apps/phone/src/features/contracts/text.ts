@@ -29,6 +29,7 @@ export const useText = defineText({
   },
   postsBefore: { en: 'Posted so far', ar: 'المنشور حتى الآن' },
   clientSignature: { en: 'Client’s signature', ar: 'توقيع العميل' },
+  needsSignature: { en: 'The client’s signature is missing.', ar: 'ينقص توقيع العميل.' },
   finalOnceSigned: { en: 'A saved contract cannot be edited.', ar: 'لا يمكن تعديل العقد بعد حفظه.' },
 
   replace: { en: 'Replace with a corrected contract', ar: 'استبداله بعقد مصحّح' },

@@ -1,10 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useDevice } from '../../device/device.ts';
-import type { Push } from '../../device/push.ts';
+import type { PermissionStatus } from '../../device/permissionStatus.ts';
 import { useText } from './text.ts';
 
 /** Like any read it is refetched on returning to the app, which is how a change in Settings is noticed. */
-export function usePushPermission(): UseQueryResult<Awaited<ReturnType<Push['permission']>>> {
+export function usePushPermission(): UseQueryResult<PermissionStatus> {
   const t = useText();
   const { push } = useDevice();
 

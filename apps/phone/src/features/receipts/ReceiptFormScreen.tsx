@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { Named } from '@studio/domain/api/fields';
 import { PURPOSE_NAMES, PURPOSES } from '@studio/domain/contracts/pricing';
+import { isSigned } from '@studio/domain/contracts/signature';
 import {
   issueReceipt,
   listReplaceableReceipts,
@@ -8,6 +9,7 @@ import {
   METHODS,
 } from '@studio/domain/receipts/endpoints';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useRead } from '../../api/queries.ts';
 import { ChoiceField, FormScreen, PickerField, useNewId, useWriteForm } from '../../forms/index.ts';
 import { useStack } from '../../navigation/useStack.ts';
@@ -17,6 +19,14 @@ import { SignatureField } from '../papers/SignatureField.tsx';
 import { AmountFields } from './AmountFields.tsx';
 import { newReceiptLink } from './links.ts';
 import { useText } from './text.ts';
+
+function missingSignatures(
+  client: string,
+  issuer: string,
+): 'needsBoth' | 'needsClient' | 'needsIssuer' | undefined {
+  if (isSigned(client)) return isSigned(issuer) ? undefined : 'needsIssuer';
+  return isSigned(issuer) ? 'needsClient' : 'needsBoth';
+}
 
 export function ReceiptFormScreen({ route }: StaticScreenProps<{ client?: Named }>): ReactElement {
   const t = useText();
@@ -36,9 +46,19 @@ export function ReceiptFormScreen({ route }: StaticScreenProps<{ client?: Named 
     onSaved: ({ id }) => stack.replace('Receipt', { receiptId: id }),
   });
   const { control } = form;
+  const [clientSignature, issuerSignature] = useWatch({
+    control,
+    name: ['clientSignature', 'issuerSignature'],
+  });
+  const missing = missingSignatures(clientSignature, issuerSignature);
 
   return (
-    <FormScreen title={t(newReceiptLink.label)} form={form} submitLabel={t('issue')}>
+    <FormScreen
+      title={t(newReceiptLink.label)}
+      form={form}
+      submitLabel={t('issue')}
+      notReadyBecause={missing && t(missing)}
+    >
       <LetterheadWarning />
       <ClientField control={control} name="clientId" initial={client} />
       <ChoiceField

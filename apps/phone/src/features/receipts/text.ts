@@ -29,6 +29,9 @@ export const useText = defineText({
   },
   clientSignature: { en: 'Client’s signature', ar: 'توقيع العميل' },
   issuerSignature: { en: 'Salesperson’s signature', ar: 'توقيع مسؤول المبيعات' },
+  needsBoth: { en: 'Both signatures are missing.', ar: 'ينقص التوقيعان.' },
+  needsClient: { en: 'The client’s signature is missing.', ar: 'ينقص توقيع العميل.' },
+  needsIssuer: { en: 'The salesperson’s signature is missing.', ar: 'ينقص توقيع مسؤول المبيعات.' },
   issue: { en: 'Issue the receipt', ar: 'إصدار الوصل' },
   delete: { en: 'Delete the receipt', ar: 'حذف الوصل' },
   deleteConsequence: {

@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import Cross from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { Linking } from 'react-native';
 import { useDevice } from '../../device/device.ts';
 import { AlertText, Button, IconButton, Inline, ProgressBar, Stack, Text, useToast } from '../../ui/index.ts';
+import { OpenSettingsButton } from '../attachments/OpenSettingsButton.tsx';
 import { useText } from './text.ts';
 
 /** The download goes on, and reports how it ended, after the person has left the screen. */
@@ -51,7 +51,7 @@ export function DownloadButton({ url, fileName }: { url: string; fileName: strin
       {download.data === 'denied' && (
         <>
           <AlertText>{t('galleryDenied')}</AlertText>
-          <Button look="plain" label={t('openSettings')} onPress={() => void Linking.openSettings()} />
+          <OpenSettingsButton />
         </>
       )}
     </>

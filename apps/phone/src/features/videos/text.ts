@@ -55,5 +55,4 @@ export const useText = defineText({
     en: 'This app may not save to your gallery. Allow it in Settings.',
     ar: 'لا يُسمح للتطبيق بالحفظ في المعرض. اسمح له من الإعدادات.',
   },
-  openSettings: { en: 'Open Settings', ar: 'فتح الإعدادات' },
 });

@@ -14,7 +14,7 @@ export function NewVisitorCard(): ReactElement {
   const colors = useColors();
   const permission = usePermission('camera');
   const [isLogging, setIsLogging] = useState(false);
-  const ink = permission.isDenied ? 'muted' : 'onAccent';
+  const ink = permission.isBlocked ? 'muted' : 'onAccent';
 
   const capture = useMutation({ mutationFn: async () => setIsLogging(await permission.request()) });
 
@@ -22,9 +22,9 @@ export function NewVisitorCard(): ReactElement {
     <Stack gap="sm">
       <Touchable
         aria-label={t('newVisitor')}
-        disabled={permission.isDenied || capture.isPending}
+        disabled={permission.isBlocked || capture.isPending}
         onPress={() => capture.mutate()}
-        style={[styles.button, { backgroundColor: permission.isDenied ? colors.fill : colors.accent }]}
+        style={[styles.button, { backgroundColor: permission.isBlocked ? colors.fill : colors.accent }]}
       >
         <Icon icon={Camera} color={ink} size={48} />
         <Text variant="title" color={ink} centered>

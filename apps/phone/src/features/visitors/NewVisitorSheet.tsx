@@ -21,13 +21,14 @@ export function NewVisitorSheet({ isCameraDenied, onClose }: NewVisitorSheetProp
   const log = useCall(logVisitor);
   const { Viewfinder } = useDevice();
   const [photo, setPhoto] = useState<Attachment>();
+  const [hasNoCamera, setHasNoCamera] = useState(isCameraDenied);
 
   const form = useSavingForm({
     schema: logVisitor.input,
     defaults: { id: useNewId(), name: '' },
     async save(values) {
       if (photo) await sendPhotos([photo]);
-      return log({ ...values, photoId: photo?.id, isCameraDenied });
+      return log({ ...values, photoId: photo?.id, hasNoCamera });
     },
     onSaved() {
       toast(t('sent'));
@@ -35,7 +36,13 @@ export function NewVisitorSheet({ isCameraDenied, onClose }: NewVisitorSheetProp
     },
   });
 
-  const viewfinder = <Viewfinder shutterLabel={t('takePhoto')} onPhoto={(file) => setPhoto(attach(file))} />;
+  const viewfinder = (
+    <Viewfinder
+      shutterLabel={t('takePhoto')}
+      onPhoto={(file) => setPhoto(attach(file))}
+      fallback={<Button label={t('withoutPhoto')} onPress={() => setHasNoCamera(true)} />}
+    />
+  );
 
   return (
     <FormSheet
@@ -43,7 +50,7 @@ export function NewVisitorSheet({ isCameraDenied, onClose }: NewVisitorSheetProp
       form={form}
       submitLabel={t('send')}
       onClose={onClose}
-      stepBefore={!photo && !isCameraDenied && viewfinder}
+      stepBefore={!photo && !hasNoCamera && viewfinder}
     >
       {photo && (
         <Inline>

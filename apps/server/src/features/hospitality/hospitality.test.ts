@@ -61,7 +61,7 @@ test('cancelling the shoot takes its guest off the list', async ({ company }) =>
 
 test('a visitor is listed once, under their corrected name', async ({ company }) => {
   const guard = await company.hire('guard');
-  const { id } = await guard.call(logVisitor, { id: randomUUID(), name: 'Ahmd', isCameraDenied: true });
+  const { id } = await guard.call(logVisitor, { id: randomUUID(), name: 'Ahmd', hasNoCamera: true });
 
   await guard.call(renameVisitor, { visitorId: id, name: 'Ahmed' });
 
@@ -73,7 +73,7 @@ test('a visitor is listed once, under their corrected name', async ({ company })
 test("correcting a visitor's name does not put them back on the list", async ({ company }) => {
   const guard = await company.hire('guard');
   const pr = await company.hire('pr');
-  const { id } = await guard.call(logVisitor, { id: randomUUID(), name: 'Ahmd', isCameraDenied: true });
+  const { id } = await guard.call(logVisitor, { id: randomUUID(), name: 'Ahmd', hasNoCamera: true });
   await pr.call(removeGuest, { id });
 
   await guard.call(renameVisitor, { visitorId: id, name: 'Ahmed' });
@@ -83,7 +83,7 @@ test("correcting a visitor's name does not put them back on the list", async ({ 
 
 test('a visitor whom the guard removes leaves the list', async ({ company }) => {
   const guard = await company.hire('guard');
-  const { id } = await guard.call(logVisitor, { id: randomUUID(), name: 'Ahmed', isCameraDenied: true });
+  const { id } = await guard.call(logVisitor, { id: randomUUID(), name: 'Ahmed', hasNoCamera: true });
 
   await guard.call(removeVisitor, { visitorId: id });
 

@@ -46,7 +46,7 @@ test('with nobody in sales or public relations, operations hears of a visitor', 
   const guard = await company.hire('guard');
   const operations = await company.hire('operations');
 
-  await guard.call(logVisitor, { id: randomUUID(), name: 'Samer', isCameraDenied: true });
+  await guard.call(logVisitor, { id: randomUUID(), name: 'Samer', hasNoCamera: true });
 
   expect(await noticeKindsOf(operations)).toEqual(['visitor']);
 });

@@ -17,17 +17,17 @@ export async function logVisitor(
   input: InputOf<typeof endpoints.logVisitor>,
 ): Promise<{ id: string }> {
   const { tx, actor, now } = context;
-  const { id, name, photoId, isCameraDenied } = input;
+  const { id, name, photoId, hasNoCamera } = input;
   if (await isRetry(context, input)) return { id };
 
-  if (!photoId && !isCameraDenied) throw refusal('photo_required');
+  if (!photoId && !hasNoCamera) throw refusal('photo_required');
   if (photoId) await requireOwnUpload(context, photoId, endpoints.VISITOR_PHOTO_UPLOAD);
 
   const visitor = { id, name, photoId, inAt: now, loggedById: actor.id };
   await tx.insertInto('visitors').values(visitor).execute();
   await addVisitorAsGuest(context, visitor);
 
-  await recordAudit(context, 'visitor_logged', id, { name, isCameraDenied });
+  await recordAudit(context, 'visitor_logged', id, { name, hasNoCamera });
   await notify(context, await staffOrOperations(tx, 'sales', 'pr'), {
     kind: 'visitor',
     refId: id,

@@ -18,7 +18,7 @@ const name = 'Ahmed Sami';
 
 async function withVisitor(company: Company) {
   const guard = await company.hire('guard');
-  const { id: visitorId } = await guard.call(logVisitor, { id: randomUUID(), name, isCameraDenied: true });
+  const { id: visitorId } = await guard.call(logVisitor, { id: randomUUID(), name, hasNoCamera: true });
   return { guard, visitorId };
 }
 

@@ -55,7 +55,7 @@ function Tools({ control, images, onImagesChange, hasVoice, onRecorded }: ToolsP
           icon={Mic}
           color="accent"
           label={t('record')}
-          disabled={hasVoice || microphone.isDenied}
+          disabled={hasVoice || microphone.isBlocked}
           onPress={() => void microphone.request().then(setIsRecording)}
         />
       </ImageTools>
