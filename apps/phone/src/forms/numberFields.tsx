@@ -1,6 +1,6 @@
 import { formatNumber, parseTypedNumber } from '@studio/domain/language/typing';
 import { CURRENCIES, CURRENCY_DECIMALS, type Currency, type Money } from '@studio/domain/money/money';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { get, useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { Inline, Segmented, space, Stack, Text, useCommonText } from '../ui/index.ts';
@@ -35,12 +35,18 @@ export function NumberField<Values extends FieldValues>({
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useState(() => textToShow('', value ?? null, decimals));
 
   function type(text: string): void {
     setTyped(text);
     onChange(unitsIn(text, decimals));
   }
+
+  // When the currency changes, a typed 500 must become $500 and not 500 cents.
+  const readAgain = useEffectEvent(() => {
+    if (typed) onChange(unitsIn(typed, decimals));
+  });
+  useEffect(() => readAgain(), [decimals]);
 
   return (
     <Field {...labelling} error={fieldState.error?.message}>
