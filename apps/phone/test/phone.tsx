@@ -92,6 +92,12 @@ export async function newPhone(company: Company, asShown = inEnglish) {
       await phone.type('Date picker', time);
     },
 
+    /** What the system's own header shows for the top screen. */
+    title() {
+      return app.container.queryAll((element) => element.type === 'RNSScreenStackHeaderConfig').at(-1).props
+        .title;
+    },
+
     /** The system's own back button or swipe, which closes the top screen. */
     async goBack() {
       const screens = app.container.queryAll((element) => Boolean(element.props.onDismissed));

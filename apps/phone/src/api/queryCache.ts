@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import { accountStorageKey, type SavedAccount } from '../accounts/savedAccounts.ts';
 import type { Storage } from '../device/storage.ts';
@@ -14,11 +14,17 @@ const REPLY_FORMAT = 1;
 
 /** The default would drop a list whose last refetch failed, which is when it is needed most. */
 function isWorthSaving({ state }: Query): boolean {
-  return Date.now() - state.dataUpdatedAt < KEEP_FOR_MS && !isRefusal(state.error);
+  return Date.now() - state.dataUpdatedAt < KEEP_FOR_MS;
+}
+
+/** A saved copy outlasts any failure, except the server's word that it may no longer be seen. */
+function forgetIfRefused(error: Error, query: Query<unknown, unknown>): void {
+  if (isRefusal(error)) query.setState({ data: undefined, dataUpdatedAt: 0 });
 }
 
 export function createQueryCache(storage: Storage, account: SavedAccount): PersistQueryClientProviderProps {
   const client = new QueryClient({
+    queryCache: new QueryCache({ onError: forgetIfRefused }),
     defaultOptions: {
       queries: {
         networkMode: 'always',

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { QueryView, Screen } from '../ui/index.ts';
+import { LoadingScreen } from '../ui/index.ts';
 
 interface LoadedFormProps<Data> {
   title: string;
@@ -16,9 +16,5 @@ export function LoadedForm<Data>({ title, query, children }: LoadedFormProps<Dat
   if (startingValues !== undefined) return children(startingValues);
   if (data !== undefined && !isFetching && !error) setStartingValues(data);
 
-  return (
-    <Screen title={title}>
-      <QueryView query={{ data: undefined, error }}>{children}</QueryView>
-    </Screen>
-  );
+  return <LoadingScreen title={title} error={error} />;
 }

@@ -15,11 +15,16 @@ import { useAccount } from '../accounts/hooks.ts';
 import { defineText } from './defineText.ts';
 import { useLanguage } from './language.ts';
 
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+export const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+
+/** Shown where there is nothing to work a figure out from. */
+export const NO_FIGURE = '—';
+
 const NO_MONEY: Money = { amount: 0, currency: 'IQD' };
 
 const useText = defineText({
+  span: { en: '{{from}} to {{until}}', ar: 'من {{from}} إلى {{until}}' },
   minutes: {
     en: '{{count}} min',
     ar: {
@@ -65,6 +70,8 @@ export interface Format {
   totals(totals: Money[]): string;
   /** In its largest whole unit: "40 min", "3 hours", "2 days". */
   roughDuration(minutes: number): string;
+  /** Takes two formatted times or days: "9:00 AM to 5:00 PM". */
+  span(from: string, until: string): string;
   /** Joins the parts that are there with a dot, and keeps each in its own direction. */
   line(...parts: (string | null | undefined | false)[]): string;
 }
@@ -89,6 +96,7 @@ export function useFormat(): Format {
       dinars: (amount) => formatMoney({ amount, currency: 'IQD' }, language),
       totals: (totals) =>
         (totals.length > 0 ? totals : [NO_MONEY]).map((total) => formatMoney(total, language)).join(' + '),
+      span: (from, until) => t('span', { from, until }),
       line: (...parts) => parts.flatMap((part) => (part ? isolateIn(language, part) : [])).join(' · '),
 
       roughDuration(minutes) {

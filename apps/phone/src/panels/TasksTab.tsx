@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { MyProtocolTasks } from '../features/protocolTasks/MyProtocolTasks.tsx';
-import { LinkChips, LinkMenu } from '../navigation/LinkMenu.tsx';
+import { LinkChips } from '../navigation/LinkChips.tsx';
+import { LinkMenu } from '../navigation/LinkMenu.tsx';
 import { Screen, Section } from '../ui/index.ts';
 import { usePanelRole } from './panelRole.ts';
 import { PANELS } from './panels.ts';

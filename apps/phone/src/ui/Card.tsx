@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Text } from './Text.tsx';
 import { radius, space, TINTS, useColors, type Tone } from './theme.ts';
 import { Touchable } from './Touchable.tsx';
 
@@ -17,6 +18,15 @@ export function Card({ children, tone, onPress }: CardProps): ReactElement {
     <Touchable onPress={() => onPress()} style={style}>
       {children}
     </Touchable>
+  );
+}
+
+/** Says in a form what stands in the way or what saving will undo. */
+export function WarningCard({ children }: { children: string }): ReactElement {
+  return (
+    <Card tone="warning">
+      <Text color="warning">{children}</Text>
+    </Card>
   );
 }
 

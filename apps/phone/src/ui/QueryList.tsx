@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { isRefusal } from '../api/http.ts';
 import type { ListQuery } from '../api/queries.ts';
+import { useCommonText } from './commonText.ts';
 import { useBottomClearance } from './Page.tsx';
 import { QueryView } from './QueryView.tsx';
 import { EmptyState, FailedState } from './states.tsx';
@@ -16,6 +17,8 @@ interface QueryListProps<Item> {
   /** Search, filters or a summary, which scroll with the rows. */
   header?: ReactNode;
   empty?: ReactElement;
+  /** Under a search or a filter, an empty list says "Nothing matches" in place of `empty`. */
+  isFiltered?: boolean;
   /** For items that are each a `Card`. Otherwise they are `Row`s, joined into one. */
   asCards?: boolean;
 }
@@ -42,12 +45,14 @@ export function QueryList<Item extends { id: string | number }>({
   renderRow,
   header,
   empty = <EmptyState />,
+  isFiltered,
   asCards,
 }: QueryListProps<Item>): ReactElement {
+  const t = useCommonText();
   const colors = useColors();
   const paddingBottom = useBottomClearance();
   const refreshControl = usePullToRefresh(query.refetch);
-  const items = isRefusal(query.error) ? [] : (query.data ?? []);
+  const items = query.data ?? [];
 
   function loadMore(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage({ cancelRefetch: false });
@@ -76,7 +81,7 @@ export function QueryList<Item extends { id: string | number }>({
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={
         <QueryView query={query} skeletonRows={5}>
-          {() => empty}
+          {() => (isFiltered ? <EmptyState icon={Search} title={t('nothingFound')} /> : empty)}
         </QueryView>
       }
       ListFooterComponent={

@@ -1,6 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { isRefusal } from '../api/http.ts';
 import { useIsSaidAbove } from './FailedParts.tsx';
 import { FailedState, NotLoaded, Skeleton, useErrorMessage } from './states.tsx';
 
@@ -15,7 +14,7 @@ interface QueryViewProps<Data> {
   skeletonRows?: number;
 }
 
-/** A saved copy is shown through any failure, except when the server says that it may no longer be seen. */
+/** Shows the data, even a saved copy whose refetch failed. With none, it shows the failure or a skeleton. */
 export function QueryView<Data>({
   query: { data, error },
   children,
@@ -23,15 +22,14 @@ export function QueryView<Data>({
 }: QueryViewProps<Data>): ReactNode {
   const client = useQueryClient();
   const messageOf = useErrorMessage();
-  const mayShow = data !== undefined && !isRefusal(error);
-  const isSaidAbove = useIsSaidAbove(error && !mayShow ? messageOf(error) : undefined);
+  const isSaidAbove = useIsSaidAbove(error && data === undefined ? messageOf(error) : undefined);
 
   // The parts of a screen tend to fail together, so one tap tries them all again.
   function retry(): void {
     void client.refetchQueries({ type: 'active', predicate: ({ state }) => state.status === 'error' });
   }
 
-  if (mayShow) return children(data);
+  if (data !== undefined) return children(data);
   if (isSaidAbove) return <NotLoaded />;
   if (error) return <FailedState error={error} onRetry={retry} />;
   return <Skeleton rows={skeletonRows} />;

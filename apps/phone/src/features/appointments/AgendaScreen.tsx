@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useToday } from '../../accounts/clock.ts';
 import { useMayCall } from '../../accounts/hooks.ts';
 import { useList } from '../../api/queries.ts';
+import { LinkButton } from '../../navigation/LinkButton.tsx';
 import { DayStepper, EmptyState, QueryList, Screen } from '../../ui/index.ts';
 import { AppointmentRow } from './AppointmentRow.tsx';
-import { BookButton } from './BookButton.tsx';
-import { agendaLink } from './links.ts';
+import { agendaLink, bookLink } from './links.ts';
 import { useText } from './text.ts';
 
 export function AgendaScreen(): ReactElement {
@@ -15,7 +15,7 @@ export function AgendaScreen(): ReactElement {
   const [day, setDay] = useState(useToday());
 
   return (
-    <Screen holdsList title={t(agendaLink.label)} footer={mayBook && <BookButton />}>
+    <Screen holdsList title={t(agendaLink.label)} footer={mayBook && <LinkButton link={bookLink} />}>
       <QueryList
         query={useList(listAgenda, { day })}
         header={<DayStepper day={day} onChange={setDay} />}

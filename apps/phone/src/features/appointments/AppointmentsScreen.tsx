@@ -6,10 +6,10 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useMayCall } from '../../accounts/hooks.ts';
 import { useList } from '../../api/queries.ts';
+import { LinkButton } from '../../navigation/LinkButton.tsx';
 import { EmptyState, QueryList, Screen, Segmented } from '../../ui/index.ts';
 import { AppointmentRow } from './AppointmentRow.tsx';
-import { BookButton } from './BookButton.tsx';
-import { appointmentsLink } from './links.ts';
+import { appointmentsLink, bookLink } from './links.ts';
 import { useText } from './text.ts';
 
 const VIEWS: AppointmentView[] = ['upcoming', 'past'];
@@ -20,7 +20,7 @@ export function AppointmentsScreen(): ReactElement {
   const [view, setView] = useState<AppointmentView>('upcoming');
 
   return (
-    <Screen holdsList title={t(appointmentsLink.label)} footer={mayBook && <BookButton />}>
+    <Screen holdsList title={t(appointmentsLink.label)} footer={mayBook && <LinkButton link={bookLink} />}>
       <QueryList
         query={useList(listAppointments, { view })}
         header={

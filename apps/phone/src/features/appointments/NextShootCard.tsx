@@ -5,7 +5,17 @@ import { STAGE_NAMES } from '@studio/domain/episodes/stages';
 import type { ReactElement } from 'react';
 import { useRead } from '../../api/queries.ts';
 import { useFormat } from '../../language/useFormat.ts';
-import { Badge, Card, Inline, QueryView, space, Stack, Text, Touchable } from '../../ui/index.ts';
+import {
+  Badge,
+  Card,
+  Inline,
+  LeadHeading,
+  QueryView,
+  space,
+  Stack,
+  Text,
+  Touchable,
+} from '../../ui/index.ts';
 import { NextEpisodeCard } from '../episodes/homeCards.tsx';
 import { openEpisode } from '../episodes/links.ts';
 import { FilmingButton } from '../episodes/timeline/FilmingStage.tsx';
@@ -42,15 +52,11 @@ function Shoot({ shoot }: { shoot: Appointment }): ReactElement {
 
   return (
     <Card>
-      <Stack gap="none">
-        <Text variant="secondary" weight="medium" color="accent">
-          {format.line(t('nextShoot'), day)}
-        </Text>
-        <Text variant="title" lines={2}>
-          {shoot.clientName}
-        </Text>
-        <Text color="muted">{format.line(hours, shoot.placeName ?? t(THE_STUDIO))}</Text>
-      </Stack>
+      <LeadHeading
+        label={format.line(t('nextShoot'), day)}
+        title={shoot.clientName}
+        subtitle={format.line(hours, shoot.placeName ?? t(THE_STUDIO))}
+      />
       {shoot.status !== 'confirmed' && <StatusBadges appointment={shoot} />}
       <Remarks appointment={shoot} />
       <SocialLinks clientId={shoot.clientId} />

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useNow } from '../../accounts/clock.ts';
 import { useRead } from '../../api/queries.ts';
 import { useFormat } from '../../language/useFormat.ts';
-import { Badge, Button, Card, Inline, QueryView, Row, RowGroup, Stack, Text } from '../../ui/index.ts';
+import { Badge, Button, Card, Inline, LeadHeading, QueryView, Row, RowGroup, Stack } from '../../ui/index.ts';
 import { NextEpisodeCard } from '../episodes/homeCards.tsx';
 import { openEpisode } from '../episodes/links.ts';
 import { useText } from './text.ts';
@@ -35,17 +35,7 @@ export function UnpreparedShootsCard(): ReactElement {
         next ? (
           <Stack gap="sm">
             <Card>
-              <Stack gap="none">
-                <Text variant="secondary" weight="medium" color="accent">
-                  {t('toPrepare')}
-                </Text>
-                <Text variant="title" lines={2}>
-                  {next.title}
-                </Text>
-                <Text color="muted" lines={2}>
-                  {next.clientName}
-                </Text>
-              </Stack>
+              <LeadHeading label={t('toPrepare')} title={next.title} subtitle={next.clientName} />
               <ShootBadge shootAt={next.shootAt} />
               <Button label={t('openEpisode')} onPress={() => openEpisode(navigation, next.id)} />
             </Card>

@@ -4,16 +4,7 @@ import type { ReactElement } from 'react';
 import { useToday } from '../../accounts/clock.ts';
 import { useRead } from '../../api/queries.ts';
 import type { Link } from '../../navigation/links.ts';
-import {
-  CountBadge,
-  EmptyRow,
-  IconTile,
-  QueryView,
-  Row,
-  RowGroup,
-  Section,
-  ShortList,
-} from '../../ui/index.ts';
+import { CountBadge, EmptyRow, IconTile, Row, RowGroup, Section, ShortList } from '../../ui/index.ts';
 import { AppointmentRow } from './AppointmentRow.tsx';
 import {
   agendaLink,
@@ -30,22 +21,19 @@ export function NextAppointment(): ReactElement {
 
   return (
     <Section title={t('nextAppointment')} onSeeAll={() => appointmentsLink.open(navigation)}>
-      <QueryView query={useRead(listAppointments, { limit: 1 })} skeletonRows={1}>
-        {({ items: [next] }) => (
-          <RowGroup>
-            {next ? (
-              <AppointmentRow appointment={next} />
-            ) : (
-              <Row
-                title={t('noneBooked')}
-                subtitle={t('pickTime')}
-                leading={<IconTile icon={bookLink.icon} />}
-                onPress={() => bookLink.open(navigation)}
-              />
-            )}
-          </RowGroup>
-        )}
-      </QueryView>
+      <ShortList
+        query={useRead(listAppointments, { limit: 1 })}
+        skeletonRows={1}
+        renderRow={(appointment) => <AppointmentRow appointment={appointment} />}
+        empty={
+          <Row
+            title={t('noneBooked')}
+            subtitle={t('pickTime')}
+            leading={<IconTile icon={bookLink.icon} />}
+            onPress={() => bookLink.open(navigation)}
+          />
+        }
+      />
     </Section>
   );
 }

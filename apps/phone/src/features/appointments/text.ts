@@ -18,7 +18,6 @@ export const useText = defineText({
     ar: 'تظهر طلبات العملاء هنا فور وصولها.',
   },
   appointment: { en: 'Appointment', ar: 'الموعد' },
-  hours: { en: '{{from}} to {{until}}', ar: 'من {{from}} إلى {{until}}' },
   client: { en: 'Client', ar: 'العميل' },
   photographer: { en: 'Photographer', ar: 'المصوّر' },
   noPhotographer: { en: 'No photographer', ar: 'بلا مصوّر' },

@@ -18,6 +18,7 @@ import {
   Fact,
   IconButton,
   Inline,
+  LoadingScreen,
   QueryView,
   Screen,
   Stack,
@@ -101,9 +102,5 @@ export function NotifiedDayScreen({ route }: StaticScreenProps<{ refId: string }
   const found = useRead(findAttendanceDay, route.params);
   if (found.data) return <PersonsDay {...found.data} />;
 
-  return (
-    <Screen>
-      <QueryView query={found}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <LoadingScreen error={found.error} />;
 }

@@ -13,12 +13,11 @@ import {
   Card,
   IconTile,
   Inline,
+  LeadFigure,
   QueryView,
   Row,
   RowGroup,
   Section,
-  Stack,
-  Text,
 } from '../../ui/index.ts';
 import { CountTile } from './CountTile.tsx';
 import { DayRow, STATUS_TONES } from './DayRow.tsx';
@@ -40,12 +39,7 @@ function Headcount({ totals }: { totals: AttendanceTotals }): ReactElement {
 
   return (
     <Card>
-      <Stack gap="none">
-        <Text variant="secondary" color="muted">
-          {t('today')}
-        </Text>
-        <Text variant="figure">{expected > 0 ? t('outOf', { here, expected }) : t('off')}</Text>
-      </Stack>
+      <LeadFigure label={t('today')} value={expected > 0 ? t('outOf', { here, expected }) : t('off')} />
       <Inline align="stretch">
         {COUNTED.map((status) => (
           <CountTile

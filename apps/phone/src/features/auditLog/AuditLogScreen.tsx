@@ -12,7 +12,7 @@ import User from 'lucide-react-native/icons/user';
 import { useState, type ReactElement } from 'react';
 import { useToday } from '../../accounts/clock.ts';
 import { useList } from '../../api/queries.ts';
-import { PickerSheet } from '../../forms/PickerField.tsx';
+import { PickerSheet } from '../../forms/index.ts';
 import { useFormat } from '../../language/useFormat.ts';
 import {
   Chip,
@@ -47,7 +47,6 @@ function FilterBar({
   const { area, actor, day } = filters;
 
   function change(changes: Filters): void {
-    setIsPickingActor(false);
     onChange({ ...filters, ...changes });
   }
 
@@ -121,12 +120,8 @@ export function AuditLogScreen(): ReactElement {
       <QueryList
         query={useList(listAuditLog, { area, actorId: actor?.id, day })}
         header={<FilterBar filters={filters} onChange={setFilters} />}
-        empty={
-          <EmptyState
-            icon={auditLogLink.icon}
-            title={t(area || actor || day ? 'nothingFound' : 'nothingYet')}
-          />
-        }
+        empty={<EmptyState icon={auditLogLink.icon} />}
+        isFiltered={Boolean(area || actor || day)}
         renderRow={(entry) => <EntryRow entry={entry} />}
       />
     </Screen>

@@ -9,7 +9,7 @@ import {
 import { formatNumber } from '@studio/domain/language/typing';
 import type { ReactElement } from 'react';
 import { useToday } from '../../accounts/clock.ts';
-import { useFormat } from '../../language/useFormat.ts';
+import { NO_FIGURE, useFormat } from '../../language/useFormat.ts';
 import { Badge, Card, Figure, Inline, ProgressBar, Stack, Text, type Tone } from '../../ui/index.ts';
 import { useText } from './text.ts';
 
@@ -23,7 +23,7 @@ export function CampaignSummary({ campaign }: { campaign: Campaign }): ReactElem
 
   const costPerLead = costOfEach(spend, leadCount);
   const isOverBudget = spend.amount > budget.amount;
-  const dates = t('dates', { first: format.day(startsOn), last: format.day(endsOn) });
+  const dates = format.span(format.day(startsOn), format.day(endsOn));
   const spending = t('spentOf', { spend: format.money(spend), budget: format.money(budget) });
 
   return (
@@ -38,7 +38,7 @@ export function CampaignSummary({ campaign }: { campaign: Campaign }): ReactElem
         </Text>
       </Stack>
       <Inline gap="xl" align="flex-start" wrap>
-        <Figure label={t('costPerLead')} value={costPerLead ? format.money(costPerLead) : '—'} />
+        <Figure label={t('costPerLead')} value={costPerLead ? format.money(costPerLead) : NO_FIGURE} />
         <Figure label={t('leads')} value={formatNumber(leadCount)} />
         <Figure label={t('clients')} value={formatNumber(clientCount)} />
       </Inline>

@@ -1,7 +1,7 @@
 import { getLeadCampaign, listCampaigns, setLeadCampaign } from '@studio/domain/campaigns/endpoints';
 import { useState, type ReactElement } from 'react';
 import { useRead, useWrite } from '../../api/queries.ts';
-import { PickerSheet } from '../../forms/PickerField.tsx';
+import { PickerSheet } from '../../forms/index.ts';
 import { ErrorText, IconTile, Row, RowGroup } from '../../ui/index.ts';
 import { campaignsLink } from './links.ts';
 import { useText } from './text.ts';
@@ -13,11 +13,6 @@ export function LeadCampaign({ leadId }: { leadId: string }): ReactElement | nul
   const write = useWrite(setLeadCampaign);
   const [isPicking, setIsPicking] = useState(false);
   if (!data || data.wasAlreadyClient) return null;
-
-  function choose(campaignId: string | null): void {
-    setIsPicking(false);
-    write.mutate({ leadId, campaignId });
-  }
 
   return (
     <RowGroup>
@@ -36,8 +31,8 @@ export function LeadCampaign({ leadId }: { leadId: string }): ReactElement | nul
           filters={{}}
           emptyHint={t('emptyHint')}
           chosenId={data.campaign?.id}
-          onPick={({ id }) => choose(id)}
-          onClear={data.campaign ? () => choose(null) : undefined}
+          onPick={({ id }) => write.mutate({ leadId, campaignId: id })}
+          onClear={data.campaign ? () => write.mutate({ leadId, campaignId: null }) : undefined}
           onClose={() => setIsPicking(false)}
         />
       )}

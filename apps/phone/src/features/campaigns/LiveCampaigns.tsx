@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { listCampaigns } from '@studio/domain/campaigns/endpoints';
 import type { ReactElement } from 'react';
 import { useRead } from '../../api/queries.ts';
-import { IconTile, QueryView, Row, RowGroup, Section } from '../../ui/index.ts';
+import { EmptyRow, QueryView, RowGroup, Section } from '../../ui/index.ts';
 import { CampaignCard } from './CampaignCard.tsx';
 import { campaignsLink } from './links.ts';
 import { useText } from './text.ts';
@@ -15,7 +15,7 @@ export function LiveCampaigns(): ReactElement {
 
   const noneLive = (
     <RowGroup>
-      <Row title={t('noneLive')} leading={<IconTile icon={campaignsLink.icon} tone="muted" />} />
+      <EmptyRow title={t('noneLive')} icon={campaignsLink.icon} />
     </RowGroup>
   );
 

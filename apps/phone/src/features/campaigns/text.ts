@@ -17,7 +17,6 @@ export const useText = defineText({
   platform: { en: 'Platform', ar: 'المنصة' },
   startsOn: { en: 'First day', ar: 'يوم البداية' },
   endsOn: { en: 'Last day', ar: 'يوم النهاية' },
-  dates: { en: '{{first}} to {{last}}', ar: '{{first}} إلى {{last}}' },
   budget: { en: 'Budget', ar: 'الميزانية' },
   spend: { en: 'Spent so far', ar: 'المصروف حتى الآن' },
   spendHint: {

@@ -5,7 +5,7 @@ import { openSalesThread } from '@studio/domain/salesInbox/endpoints';
 import type { ReactElement } from 'react';
 import { useAccount } from '../../accounts/hooks.ts';
 import { useRead } from '../../api/queries.ts';
-import { QueryView, Screen } from '../../ui/index.ts';
+import { LoadingScreen } from '../../ui/index.ts';
 import { Chat } from './Chat.tsx';
 
 export function ChatScreen({ route }: StaticScreenProps<{ conversationId: string }>): ReactElement {
@@ -32,9 +32,5 @@ export function ChatWithScreen({ route }: ChatWithProps): ReactElement {
 
   if (opened.data) return <Chat key={opened.data.id} conversationId={opened.data.id} />;
 
-  return (
-    <Screen>
-      <QueryView query={opened}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <LoadingScreen error={opened.error} />;
 }

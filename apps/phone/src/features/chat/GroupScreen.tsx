@@ -33,7 +33,7 @@ function GroupForm({ group }: { group: Conversation }): ReactElement {
   const others = group.members.filter((member) => member.id !== myId);
   const form = useWriteForm(updateGroup, {
     defaults: { conversationId: group.id, title: group.name, memberIds: others.map((member) => member.id) },
-    onSaved: () => stack.goBack(),
+    onSaved: stack.goBack,
   });
 
   return (

@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useAccount } from '../../accounts/hooks.ts';
 import { Field, type FieldProps } from '../../forms/Field.tsx';
-import { PickerSheet } from '../../forms/PickerField.tsx';
+import { PickerSheet } from '../../forms/index.ts';
 import { Avatar, IconButton, Row, RowGroup, SheetButton, Stack } from '../../ui/index.ts';
 import { useText } from './text.ts';
 
@@ -62,10 +62,7 @@ export function MembersField<Values extends FieldValues>({
               endpoint={listStaff}
               filters={{}}
               onClose={close}
-              onPick={(person) => {
-                add(person);
-                close();
-              }}
+              onPick={add}
             />
           )}
         />

@@ -6,22 +6,12 @@ import { useAccount, useMayCall } from '../../accounts/hooks.ts';
 import { useList } from '../../api/queries.ts';
 import { LinkMenu } from '../../navigation/LinkMenu.tsx';
 import { useStack } from '../../navigation/useStack.ts';
-import {
-  Avatar,
-  Button,
-  EmptyState,
-  QueryList,
-  Row,
-  Screen,
-  SearchBar,
-  useCommonText,
-} from '../../ui/index.ts';
+import { Avatar, Button, QueryList, Row, Screen, SearchBar } from '../../ui/index.ts';
 import { clientChatLinks } from './links.ts';
 import { useText } from './text.ts';
 
 function Colleagues(): ReactElement {
   const t = useText();
-  const common = useCommonText();
   const stack = useStack();
   const { id: myId } = useAccount();
   const [search, setSearch] = useState<string>();
@@ -41,7 +31,8 @@ function Colleagues(): ReactElement {
           />
         </>
       }
-      empty={<EmptyState title={common('nothingFound')} />}
+      isFiltered={Boolean(search)}
+
       renderRow={({ id, name, role }) => (
         <Row
           title={name}

@@ -20,7 +20,7 @@ import {
 } from '../../forms/index.ts';
 import { useFormat } from '../../language/useFormat.ts';
 import { useStack } from '../../navigation/useStack.ts';
-import { Button, Card, Inline, Stack, Text } from '../../ui/index.ts';
+import { Button, Inline, Stack, WarningCard } from '../../ui/index.ts';
 import { ClientField } from '../clients/ClientField.tsx';
 import { LetterheadWarning } from '../papers/LetterheadWarning.tsx';
 import { SignatureField } from '../papers/SignatureField.tsx';
@@ -104,9 +104,7 @@ export function ContractFormScreen({
       <LetterheadWarning />
       {mistaken ? (
         <>
-          <Card tone="warning">
-            <Text color="warning">{t('replacing', { number: mistaken.number })}</Text>
-          </Card>
+          <WarningCard>{t('replacing', { number: mistaken.number })}</WarningCard>
           <TextField control={control} name="replaces.reason" label={t('voidReason')} />
         </>
       ) : (

@@ -7,8 +7,10 @@ import type { ReactElement } from 'react';
 import { useRead } from '../../api/queries.ts';
 import { useFormat } from '../../language/useFormat.ts';
 import type { OpenRecord } from '../../navigation/links.ts';
-import { Card, QueryView, Row, RowGroup, Screen, Stack, Text } from '../../ui/index.ts';
-import { openContract, openPayment, openReceipt } from './links.ts';
+import { Card, LeadFigure, QueryView, Row, RowGroup, Screen, Text } from '../../ui/index.ts';
+import { openPayment } from '../payments/links.ts';
+import { openReceipt } from '../receipts/links.ts';
+import { openContract } from './links.ts';
 import { useText } from './text.ts';
 
 const OPENERS: Record<StatementLine['kind'], OpenRecord> = {
@@ -58,12 +60,10 @@ export function StatementScreen({ route }: StaticScreenProps<{ contractId: strin
         {({ contract: { number, remaining, currency }, lines }) => (
           <>
             <Card>
-              <Stack gap="none">
-                <Text variant="secondary" color="muted">
-                  {format.line(t(remaining < 0 ? 'inCredit' : 'remaining'), number)}
-                </Text>
-                <Text variant="figure">{format.money({ amount: Math.abs(remaining), currency })}</Text>
-              </Stack>
+              <LeadFigure
+                label={format.line(t(remaining < 0 ? 'inCredit' : 'remaining'), number)}
+                value={format.money({ amount: Math.abs(remaining), currency })}
+              />
             </Card>
             <RowGroup>
               {lines.map((line, position) => (

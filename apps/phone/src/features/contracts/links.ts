@@ -1,6 +1,8 @@
 import type { MoneyNoticeKind } from '@studio/domain/contracts/contract';
 import Signature from 'lucide-react-native/icons/signature';
 import type { Link, OpenRecord } from '../../navigation/links.ts';
+import { openPayment } from '../payments/links.ts';
+import { openReceipt } from '../receipts/links.ts';
 
 export const newContractLink: Link = {
   label: { en: 'New contract', ar: 'عقد جديد' },
@@ -10,10 +12,6 @@ export const newContractLink: Link = {
 
 export const openContract: OpenRecord = (navigation, contractId) =>
   navigation.navigate('Contract', { contractId });
-export const openReceipt: OpenRecord = (navigation, receiptId) =>
-  navigation.navigate('Receipt', { receiptId });
-export const openPayment: OpenRecord = (navigation, paymentId) =>
-  navigation.navigate('Payment', { paymentId });
 
 export const moneyNoticeTargets: Record<MoneyNoticeKind, OpenRecord> = {
   contract_signed: openContract,

@@ -32,8 +32,7 @@ export function DesignTaskFormScreen({
   const newId = useNewId();
   const id = task?.id ?? newId;
   const sendImages = useSendImages(id);
-  const request = useCall(requestDesign);
-  const update = useCall(updateDesignTask);
+  const send = useCall(task ? updateDesignTask : requestDesign);
 
   const form = useSavingForm({
     schema: draft,
@@ -47,10 +46,7 @@ export function DesignTaskFormScreen({
       dueAt: task?.dueAt,
       images: task?.images ?? [],
     },
-    async save({ images, ...values }): Promise<unknown> {
-      const details = { ...values, imageIds: await sendImages(images) };
-      return task ? update(details) : request(details);
-    },
+    save: async ({ images, ...values }) => send({ ...values, imageIds: await sendImages(images) }),
     onSaved: navigation.goBack,
   });
   const { control } = form;

@@ -7,9 +7,8 @@ import {
 import type { ReactElement } from 'react';
 import { useAccount } from '../../accounts/hooks.ts';
 import { useFormat } from '../../language/useFormat.ts';
-import { Badge, Inline, Row, type Tone } from '../../ui/index.ts';
+import { Badge, Inline, Row, Thumbnail, type Tone } from '../../ui/index.ts';
 import { Deadline } from '../episodes/Deadline.tsx';
-import { Thumbnail } from '../videos/posters.tsx';
 import { designTasksLink, openDesignTask } from './links.ts';
 import { useText } from './text.ts';
 

@@ -5,7 +5,6 @@ import type { MediaLink } from '@studio/domain/media/endpoints';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useMayCall } from '../../accounts/hooks.ts';
-import { isRefusal } from '../../api/http.ts';
 import { useRead } from '../../api/queries.ts';
 import { useFormat } from '../../language/useFormat.ts';
 import {
@@ -90,7 +89,7 @@ export function DesignTaskScreen({ route }: StaticScreenProps<{ id: string }>): 
   const t = useText();
   const navigation = useNavigation();
   const query = useRead(getDesignTask, route.params);
-  const task = isRefusal(query.error) ? undefined : query.data;
+  const task = query.data;
   const mayEdit = useMayCall(updateDesignTask) && task && task.status !== 'accepted';
 
   return (

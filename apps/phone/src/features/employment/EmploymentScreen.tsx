@@ -17,7 +17,7 @@ function EmploymentForm({
   const navigation = useNavigation();
   const form = useWriteForm(setEmployment, {
     defaults: { userId: person.id, zoneId: zone?.id ?? null, ...dates },
-    onSaved: () => navigation.goBack(),
+    onSaved: navigation.goBack,
   });
   const { control } = form;
 

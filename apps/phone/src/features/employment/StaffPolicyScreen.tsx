@@ -9,7 +9,7 @@ import { useText } from './text.ts';
 function PolicyForm({ policy }: { policy: StaffPolicy }): ReactElement {
   const t = useText();
   const navigation = useNavigation();
-  const form = useWriteForm(updateStaffPolicy, { defaults: policy, onSaved: () => navigation.goBack() });
+  const form = useWriteForm(updateStaffPolicy, { defaults: policy, onSaved: navigation.goBack });
   const { control } = form;
 
   return (

@@ -4,7 +4,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useToday } from '../../accounts/clock.ts';
 import { useAccount } from '../../accounts/hooks.ts';
 import { useRead } from '../../api/queries.ts';
-import { QueryView, Screen } from '../../ui/index.ts';
+import { LoadingScreen } from '../../ui/index.ts';
 
 /** My present month, unless it names another, or the record that a notification is about. */
 export type MonthParams = Partial<PersonMonth> & { refId?: string };
@@ -23,9 +23,5 @@ export function WhoseMonth({ title, params: { refId, ...named }, children }: Who
   // The key starts the screen afresh when a notification points an open one at another month.
   if (shown) return <Fragment key={shown.userId + shown.month}>{children(shown)}</Fragment>;
 
-  return (
-    <Screen title={title}>
-      <QueryView query={found}>{children}</QueryView>
-    </Screen>
-  );
+  return <LoadingScreen title={title} error={found.error} />;
 }

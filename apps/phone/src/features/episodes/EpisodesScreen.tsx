@@ -1,8 +1,9 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { createEpisodes } from '@studio/domain/episodes/endpoints';
 import type { ReactElement } from 'react';
 import { useMayCall } from '../../accounts/hooks.ts';
-import { Button, Screen } from '../../ui/index.ts';
+import { LinkButton } from '../../navigation/LinkButton.tsx';
+import { Screen } from '../../ui/index.ts';
 import { EpisodeList } from './EpisodeList.tsx';
 import type { EpisodeFilters } from './filters.ts';
 import { episodesLink, newEpisodeLink } from './links.ts';
@@ -10,22 +11,13 @@ import { useText } from './text.ts';
 
 export function EpisodesScreen({ route }: StaticScreenProps<EpisodeFilters>): ReactElement {
   const t = useText();
-  const navigation = useNavigation();
   const mayCreate = useMayCall(createEpisodes);
 
   return (
     <Screen
       holdsList
       title={t(episodesLink.label)}
-      footer={
-        mayCreate && (
-          <Button
-            icon={newEpisodeLink.icon}
-            label={t(newEpisodeLink.label)}
-            onPress={() => newEpisodeLink.open(navigation)}
-          />
-        )
-      }
+      footer={mayCreate && <LinkButton link={newEpisodeLink} />}
     >
       <EpisodeList {...route.params} />
     </Screen>

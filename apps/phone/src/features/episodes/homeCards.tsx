@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useRead } from '../../api/queries.ts';
 import { useFormat } from '../../language/useFormat.ts';
 import { usePanelRole } from '../../panels/panelRole.ts';
-import { Button, Card, EmptyState, Inline, QueryView, RowGroup, Stack, Text } from '../../ui/index.ts';
+import { Button, Card, EmptyState, Inline, LeadHeading, QueryView, RowGroup } from '../../ui/index.ts';
 import { SocialLinks } from '../platformAccounts/SocialLinks.tsx';
 import { Deadline } from './Deadline.tsx';
 import { EpisodeSection } from './EpisodeSection.tsx';
@@ -22,17 +22,11 @@ function UpNext({ episode }: { episode: EpisodeSummary }): ReactElement {
 
   return (
     <Card>
-      <Stack gap="none">
-        <Text variant="secondary" weight="medium" color="accent">
-          {format.line(t('upNext'), t(STAGE_NAMES[episode.stage]))}
-        </Text>
-        <Text variant="title" lines={2}>
-          {episode.title}
-        </Text>
-        <Text color="muted" lines={2}>
-          {episode.clientName}
-        </Text>
-      </Stack>
+      <LeadHeading
+        label={format.line(t('upNext'), t(STAGE_NAMES[episode.stage]))}
+        title={episode.title}
+        subtitle={episode.clientName}
+      />
       <Inline wrap>
         <Deadline work={episode} />
       </Inline>

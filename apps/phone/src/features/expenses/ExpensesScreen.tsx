@@ -12,12 +12,12 @@ import {
   Card,
   EmptyState,
   Fact,
+  LeadFigure,
   MonthStepper,
   QueryList,
   QueryView,
   Row,
   Screen,
-  Stack,
   Text,
 } from '../../ui/index.ts';
 import { expensesLink } from './links.ts';
@@ -31,12 +31,7 @@ function MonthTotals({ month }: { month: Month }): ReactElement {
     <QueryView query={useRead(getExpenseTotals, { month })}>
       {({ expenses, payroll, departments }) => (
         <Card>
-          <Stack gap="none">
-            <Text variant="secondary" color="muted">
-              {t('totalExpenses')}
-            </Text>
-            <Text variant="figure">{format.dinars(expenses)}</Text>
-          </Stack>
+          <LeadFigure label={t('totalExpenses')} value={format.dinars(expenses)} />
           {departments.length > 0 && (
             <BarList
               bars={departments.map(({ id, name, dinars }) => ({

@@ -17,8 +17,6 @@ import { useText } from './text.ts';
 export function GuestFormScreen({ route }: StaticScreenProps<{ guest?: Guest }>): ReactElement {
   const t = useText();
   const navigation = useNavigation();
-  const add = useCall(addGuest);
-  const update = useCall(updateGuest);
   const { guest } = route.params;
   const form = useSavingForm({
     schema: addGuest.input,
@@ -30,7 +28,7 @@ export function GuestFormScreen({ route }: StaticScreenProps<{ guest?: Guest }>)
       ...guest,
       hostId: guest?.host?.id ?? null,
     },
-    save: (values): Promise<unknown> => (guest ? update(values) : add(values)),
+    save: useCall(guest ? updateGuest : addGuest),
     onSaved: navigation.goBack,
   });
   const { control } = form;

@@ -13,14 +13,12 @@ interface NoteSheetProps {
 
 export function NoteSheet({ subject, note, onClose }: NoteSheetProps): ReactElement {
   const t = useText();
-  const add = useCall(addNote);
-  const edit = useCall(editNote);
   const newId = useNewId();
 
   const form = useSavingForm({
     schema: addNote.input,
     defaults: { ...subject, id: note?.id ?? newId, text: note?.text ?? '' },
-    save: (values): Promise<unknown> => (note ? edit(values) : add(values)),
+    save: useCall(note ? editNote : addNote),
     onSaved: onClose,
   });
 

@@ -1,7 +1,7 @@
 import { getSettings } from '@studio/domain/company/endpoints';
 import type { ReactElement } from 'react';
 import { useRead } from '../../api/queries.ts';
-import { Card, Text } from '../../ui/index.ts';
+import { WarningCard } from '../../ui/index.ts';
 import { useText } from './text.ts';
 
 /** Says, before anybody signs, that the document would be refused. Shows nothing once the company is set up. */
@@ -10,9 +10,5 @@ export function LetterheadWarning(): ReactElement | null {
   const company = useRead(getSettings, {}).data;
   if (!company || (company.name && company.stamp)) return null;
 
-  return (
-    <Card tone="warning">
-      <Text color="warning">{t('noLetterhead')}</Text>
-    </Card>
-  );
+  return <WarningCard>{t('noLetterhead')}</WarningCard>;
 }

@@ -8,7 +8,7 @@ import Share from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useAccount } from '../../accounts/hooks.ts';
 import { useApi } from '../../api/api.ts';
-import { isRefusal, Unreachable } from '../../api/http.ts';
+import { Unreachable } from '../../api/http.ts';
 import { useDevice } from '../../device/device.ts';
 import { LANGUAGE_CHOICES, useLanguage } from '../../language/language.ts';
 import { Button, ButtonRow, ErrorText, QueryView, Screen, Segmented } from '../../ui/index.ts';
@@ -76,7 +76,7 @@ export function PaperScreen<Signed>({
 }: PaperScreenProps<Signed>): ReactElement {
   const { timeZone } = useAccount();
   const [language, setLanguage] = useState(useLanguage());
-  const paper = query.data && !isRefusal(query.error) ? toPaper(query.data, language, timeZone) : undefined;
+  const paper = query.data && toPaper(query.data, language, timeZone);
 
   return (
     <Screen title={title} footer={paper && <OutputButtons paper={paper} />}>

@@ -4,7 +4,7 @@ import type { Payment } from '@studio/domain/payments/endpoints';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../language/useFormat.ts';
 import { Badge, Row, Stack, Text } from '../../ui/index.ts';
-import { openPayment } from '../contracts/links.ts';
+import { openPayment } from './links.ts';
 import { paymentLook } from './paymentLook.ts';
 import { useText } from './text.ts';
 

@@ -1,14 +1,13 @@
 import { listPayments, PAYMENT_STATUSES, type PaymentStatus } from '@studio/domain/payments/endpoints';
 import { useState, type ReactElement } from 'react';
 import { useList } from '../../api/queries.ts';
-import { EmptyState, FilterChips, QueryList, Screen, SearchBar, useCommonText } from '../../ui/index.ts';
+import { EmptyState, FilterChips, QueryList, Screen, SearchBar } from '../../ui/index.ts';
 import { paymentsLink } from './links.ts';
 import { PaymentRow } from './PaymentRow.tsx';
 import { useText } from './text.ts';
 
 export function PaymentsScreen(): ReactElement {
   const t = useText();
-  const common = useCommonText();
   const [search, setSearch] = useState<string>();
   const [status, setStatus] = useState<PaymentStatus>();
 
@@ -27,13 +26,8 @@ export function PaymentsScreen(): ReactElement {
             />
           </>
         }
-        empty={
-          <EmptyState
-            icon={paymentsLink.icon}
-            hint={t('emptyHint')}
-            title={(search ?? status) && common('nothingFound')}
-          />
-        }
+        empty={<EmptyState icon={paymentsLink.icon} hint={t('emptyHint')} />}
+        isFiltered={Boolean(search || status)}
         renderRow={(payment) => <PaymentRow payment={payment} />}
       />
     </Screen>

@@ -1,5 +1,5 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import type { Link } from '../../navigation/links.ts';
+import type { Link, OpenRecord } from '../../navigation/links.ts';
 
 export const payLink: Link = {
   label: { en: 'Pay', ar: 'الدفع' },
@@ -12,3 +12,6 @@ export const paymentsLink: Link = {
   icon: CreditCard,
   open: (navigation) => navigation.navigate('Payments'),
 };
+
+export const openPayment: OpenRecord = (navigation, paymentId) =>
+  navigation.navigate('Payment', { paymentId });

@@ -20,6 +20,7 @@ import {
   ExportButton,
   Fact,
   Inline,
+  LeadFigure,
   MonthStepper,
   QueryList,
   QueryView,
@@ -45,10 +46,7 @@ function Summary({ month, totalDinars, payday, counts }: Run & { month: Month })
   return (
     <Card>
       <Stack gap="none">
-        <Text variant="secondary" color="muted">
-          {t('total')}
-        </Text>
-        <Text variant="figure">{format.dinars(totalDinars)}</Text>
+        <LeadFigure label={t('total')} value={format.dinars(totalDinars)} />
         <Inline wrap gap="xs">
           {statuses.map((status) => (
             <Badge

@@ -16,7 +16,6 @@ import {
   Screen,
   SearchBar,
   Segmented,
-  useCommonText,
 } from '../../ui/index.ts';
 import { peopleLink } from './links.ts';
 import { useText } from './text.ts';
@@ -39,7 +38,6 @@ function LoginRow({ login }: { login: Login }): ReactElement {
 
 export function PeopleScreen(): ReactElement {
   const t = useText();
-  const common = useCommonText();
   const navigation = useNavigation();
   const [accountType, setAccountType] = useState<AccountType>('staff');
   const [search, setSearch] = useState<string>();
@@ -72,7 +70,8 @@ export function PeopleScreen(): ReactElement {
             <SearchBar onSearch={setSearch} />
           </>
         }
-        empty={<EmptyState icon={peopleLink.icon} title={search && common('nothingFound')} />}
+        empty={<EmptyState icon={peopleLink.icon} />}
+        isFiltered={Boolean(search)}
         renderRow={(login) => <LoginRow login={login} />}
       />
     </Screen>

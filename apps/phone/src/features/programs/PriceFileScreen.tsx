@@ -1,7 +1,12 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { InputOf } from '@studio/domain/api/endpoint';
 import type { Named } from '@studio/domain/api/fields';
-import { analysePriceFile, confirmPriceFile, type PriceAnalysis } from '@studio/domain/programs/endpoints';
+import {
+  analysePriceFile,
+  confirmPriceFile,
+  listPrograms,
+  type PriceAnalysis,
+} from '@studio/domain/programs/endpoints';
 import { MAX_PRICE_FILE_BYTES, MAX_PRICE_FILE_MEGABYTES } from '@studio/domain/programs/prices';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
@@ -10,9 +15,9 @@ import { useState, type ReactElement } from 'react';
 import { useApi } from '../../api/api.ts';
 import { ApiError } from '../../api/http.ts';
 import { useDevice } from '../../device/device.ts';
+import { Picker } from '../../forms/index.ts';
 import { Button, EmptyState, ErrorText, Screen, Stack, useToast, WriteButton } from '../../ui/index.ts';
 import { Analysis } from './Analysis.tsx';
-import { ProgramPicker } from './ProgramPicker.tsx';
 import { useText } from './text.ts';
 
 interface AnalysedFile {
@@ -81,7 +86,14 @@ export function PriceFileScreen({ route }: StaticScreenProps<{ program?: Named }
 
   return (
     <Screen title={t('priceFile')} canRefresh={false} footer={footer}>
-      <ProgramPicker chosen={program} onPick={setProgram} />
+      <Picker
+        label={t('program')}
+        endpoint={listPrograms}
+        filters={{}}
+        emptyHint={t('addProgramFirst')}
+        chosen={program}
+        onPick={setProgram}
+      />
       {analysed ? (
         <Analysis
           key={analysed.confirmation.id}

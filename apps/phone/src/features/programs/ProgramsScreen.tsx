@@ -6,16 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useMayCall } from '../../accounts/hooks.ts';
 import { useList } from '../../api/queries.ts';
 import { useFormat } from '../../language/useFormat.ts';
-import {
-  Button,
-  EmptyState,
-  IconTile,
-  QueryList,
-  Row,
-  Screen,
-  SearchBar,
-  useCommonText,
-} from '../../ui/index.ts';
+import { Button, EmptyState, IconTile, QueryList, Row, Screen, SearchBar } from '../../ui/index.ts';
 import { programsLink } from './links.ts';
 import { useText } from './text.ts';
 
@@ -41,7 +32,6 @@ function ProgramRow({ program: { id, name, priceFile } }: { program: Program }):
 
 export function ProgramsScreen(): ReactElement {
   const t = useText();
-  const common = useCommonText();
   const navigation = useNavigation();
   const mayCreate = useMayCall(createProgram);
   const [search, setSearch] = useState<string>();
@@ -63,13 +53,8 @@ export function ProgramsScreen(): ReactElement {
       <QueryList
         query={useList(listPrograms, { search })}
         header={<SearchBar onSearch={setSearch} />}
-        empty={
-          search ? (
-            <EmptyState title={common('nothingFound')} />
-          ) : (
-            <EmptyState icon={programsLink.icon} hint={t('programsHint')} />
-          )
-        }
+        empty={<EmptyState icon={programsLink.icon} hint={t('programsHint')} />}
+        isFiltered={Boolean(search)}
         renderRow={(program) => <ProgramRow program={program} />}
       />
     </Screen>

@@ -66,7 +66,7 @@ export function ProtocolTaskFormScreen({ route }: StaticScreenProps<{ task?: Pro
     schema: createProtocolTask.input,
     defaults: { id, title, dueAt, steps, assigneeId: task?.assignee?.id },
     save: useCall(task ? updateProtocolTask : createProtocolTask),
-    onSaved: () => navigation.goBack(),
+    onSaved: navigation.goBack,
   });
   const { control } = form;
 

@@ -23,7 +23,7 @@ export function TemplateFormScreen({
 
   const form = useWriteForm(saveQuestionTemplate, {
     defaults: template ?? blank,
-    onSaved: () => navigation.goBack(),
+    onSaved: navigation.goBack,
   });
   const { control } = form;
 
@@ -50,7 +50,7 @@ export function TemplateFormScreen({
           endpoint={removeQuestionTemplate}
           input={{ id: template.id }}
           question={{ title: t('removeQuestion') }}
-          onDone={() => navigation.goBack()}
+          onDone={navigation.goBack}
         />
       )}
     </FormScreen>

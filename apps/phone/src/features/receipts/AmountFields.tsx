@@ -9,7 +9,7 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useRead } from '../../api/queries.ts';
 import { ChoiceField, MoneyField } from '../../forms/index.ts';
 import { useFormat } from '../../language/useFormat.ts';
-import { Card, Chip, Inline, Stack, Text } from '../../ui/index.ts';
+import { Chip, Inline, Stack, WarningCard } from '../../ui/index.ts';
 import { useText } from './text.ts';
 
 /** What would have the receipt refused, said before anybody signs. */
@@ -47,11 +47,7 @@ export function AmountFields({
 
   return (
     <>
-      {obstacle && (
-        <Card tone="warning">
-          <Text color="warning">{t(obstacle)}</Text>
-        </Card>
-      )}
+      {obstacle && <WarningCard>{t(obstacle)}</WarningCard>}
       {contracts.length > 1 && purpose === 'remaining' && (
         <ChoiceField
           control={control}

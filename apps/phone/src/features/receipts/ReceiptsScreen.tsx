@@ -7,18 +7,9 @@ import { useState, type ReactElement } from 'react';
 import { useAccount, useMayCall } from '../../accounts/hooks.ts';
 import { useList } from '../../api/queries.ts';
 import { useFormat } from '../../language/useFormat.ts';
-import {
-  Button,
-  EmptyState,
-  QueryList,
-  Row,
-  Screen,
-  SearchBar,
-  Text,
-  useCommonText,
-} from '../../ui/index.ts';
-import { openPayment, openReceipt } from '../contracts/links.ts';
-import { myReceiptsLink, newReceiptLink, receiptsLink } from './links.ts';
+import { Button, EmptyState, QueryList, Row, Screen, SearchBar, Text } from '../../ui/index.ts';
+import { openPayment } from '../payments/links.ts';
+import { myReceiptsLink, newReceiptLink, openReceipt, receiptsLink } from './links.ts';
 import { useText } from './text.ts';
 
 const OPENERS = { receipt: openReceipt, payment: openPayment };
@@ -45,7 +36,6 @@ function CreditRow({ credit, namesClient }: { credit: Credit; namesClient: boole
 
 export function ReceiptsScreen({ route }: StaticScreenProps<{ client?: Named }>): ReactElement {
   const t = useText();
-  const common = useCommonText();
   const navigation = useNavigation();
   const mayIssue = useMayCall(issueReceipt);
   const isClient = useAccount().role === 'client';
@@ -73,10 +63,11 @@ export function ReceiptsScreen({ route }: StaticScreenProps<{ client?: Named }>)
         empty={
           <EmptyState
             icon={receiptsLink.icon}
-            title={search && common('nothingFound')}
+
             hint={t('emptyHint')}
           />
         }
+        isFiltered={Boolean(search)}
         renderRow={(credit) => <CreditRow credit={credit} namesClient={coversAllClients} />}
       />
     </Screen>

@@ -1,7 +1,7 @@
 import type { Named } from '@studio/domain/api/fields';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import type { Link } from '../../navigation/links.ts';
+import type { Link, OpenRecord } from '../../navigation/links.ts';
 
 export const receiptsLink: Link = {
   label: { en: 'Receipts', ar: 'الوصولات' },
@@ -20,3 +20,6 @@ export const newReceiptLink: Link = {
   icon: HandCoins,
   open: (navigation) => navigation.navigate('ReceiptForm', {}),
 };
+
+export const openReceipt: OpenRecord = (navigation, receiptId) =>
+  navigation.navigate('Receipt', { receiptId });

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { listSubscribers } from '@studio/domain/subscribers/endpoints';
 import { useState, type ReactElement } from 'react';
 import { useList } from '../../api/queries.ts';
-import { Avatar, EmptyState, QueryList, Row, Screen, SearchBar, useCommonText } from '../../ui/index.ts';
+import { Avatar, QueryList, Row, Screen, SearchBar } from '../../ui/index.ts';
 import { StatusBadge } from '../subscribers/StatusBadge.tsx';
 import { useText } from './text.ts';
 
 export function ClientJourneysScreen(): ReactElement {
   const t = useText();
-  const common = useCommonText();
   const navigation = useNavigation();
   const [search, setSearch] = useState<string>();
 
@@ -17,7 +16,8 @@ export function ClientJourneysScreen(): ReactElement {
       <QueryList
         query={useList(listSubscribers, { search })}
         header={<SearchBar onSearch={setSearch} />}
-        empty={<EmptyState title={search && common('nothingFound')} />}
+        isFiltered={Boolean(search)}
+
         renderRow={(subscriber) => (
           <Row
             title={subscriber.name}

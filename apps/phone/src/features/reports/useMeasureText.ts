@@ -1,10 +1,7 @@
 import { formatNumber } from '@studio/domain/language/typing';
 import type { Measure } from '@studio/domain/reports/report';
-import { useFormat } from '../../language/useFormat.ts';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR, NO_FIGURE, useFormat } from '../../language/useFormat.ts';
 import { useText } from './text.ts';
-
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 export function useMeasureText(): (measure: Omit<Measure, 'label'>) => string {
   const t = useText();
@@ -16,7 +13,7 @@ export function useMeasureText(): (measure: Omit<Measure, 'label'>) => string {
   }
 
   return ({ unit, amount }) => {
-    if (amount === null) return '—';
+    if (amount === null) return NO_FIGURE;
 
     switch (unit) {
       case 'count':

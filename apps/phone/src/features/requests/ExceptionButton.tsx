@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useNow } from '../../accounts/clock.ts';
 import { useRead } from '../../api/queries.ts';
 import { Button } from '../../ui/index.ts';
+import { openRequest } from './links.ts';
 import { useText } from './text.ts';
 
 /** Asks for an exception, or opens the one that is waiting. It shows only while the person could check in. */
@@ -18,11 +19,7 @@ export function ExceptionButton({ place }: { place?: Place }): ReactElement | nu
 
   const requestId = shift.waitingExceptionId;
   return requestId ? (
-    <Button
-      look="secondary"
-      label={t('seeException')}
-      onPress={() => navigation.navigate('Request', { requestId })}
-    />
+    <Button look="secondary" label={t('seeException')} onPress={() => openRequest(navigation, requestId)} />
   ) : (
     <Button
       look="secondary"

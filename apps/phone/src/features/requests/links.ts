@@ -28,7 +28,8 @@ export const advancesLink: Link = {
   open: (navigation) => navigation.navigate('Advances'),
 };
 
-const openRequest: OpenRecord = (navigation, requestId) => navigation.navigate('Request', { requestId });
+export const openRequest: OpenRecord = (navigation, requestId) =>
+  navigation.navigate('Request', { requestId });
 
 export const requestNoticeTargets: Record<RequestNoticeKind, OpenRecord> = {
   verdict: openRequest,

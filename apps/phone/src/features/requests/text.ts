@@ -32,7 +32,6 @@ export const useText = defineText({
   },
   waiting: { en: 'Waiting', ar: 'قيد النظر' },
   granted: { en: 'Approved', ar: 'مقبول' },
-  span: { en: '{{first}} to {{last}}', ar: 'من {{first}} إلى {{last}}' },
 
   request: { en: 'Request', ar: 'الطلب' },
   assistant: { en: 'The assistant', ar: 'المساعد' },

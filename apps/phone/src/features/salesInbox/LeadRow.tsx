@@ -4,6 +4,7 @@ import type { LeadSummary } from '@studio/domain/salesInbox/lead';
 import type { ReactElement } from 'react';
 import { directionOf } from '../../language/directionOf.ts';
 import { Avatar, Inline, Row, Stack, Text } from '../../ui/index.ts';
+import { openChat } from '../chat/links.ts';
 import { LeadBadges } from './LeadBadges.tsx';
 import { useText } from './text.ts';
 
@@ -17,7 +18,7 @@ export function LeadRow({ lead }: { lead: LeadSummary }): ReactElement {
       title={lead.name}
       leading={<Avatar name={lead.name} />}
       trailing={null}
-      onPress={() => navigation.navigate('Chat', { conversationId: lead.id })}
+      onPress={() => openChat(navigation, lead.id)}
     >
       <Stack gap="xs">
         {preview !== null && (

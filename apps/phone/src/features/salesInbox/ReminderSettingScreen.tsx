@@ -11,7 +11,7 @@ function SettingForm({ reminderMinutes }: { reminderMinutes: number }): ReactEle
   const navigation = useNavigation();
   const form = useWriteForm(updateSalesInboxSettings, {
     defaults: { reminderMinutes },
-    onSaved: () => navigation.goBack(),
+    onSaved: navigation.goBack,
   });
 
   return (

@@ -3,29 +3,19 @@ import { LEAD_FILTERS, listLeads, type LeadFilter } from '@studio/domain/salesIn
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useList } from '../../api/queries.ts';
-import {
-  Button,
-  EmptyState,
-  FilterChips,
-  QueryList,
-  Screen,
-  SearchBar,
-  useCommonText,
-} from '../../ui/index.ts';
+import { Button, EmptyState, FilterChips, QueryList, Screen, SearchBar } from '../../ui/index.ts';
 import { LeadRow } from './LeadRow.tsx';
 import { newLeadLink, salesInboxLink } from './links.ts';
 import { useText } from './text.ts';
 
 export function SalesInboxScreen({ route }: StaticScreenProps<{ filter: LeadFilter }>): ReactElement {
   const t = useText();
-  const common = useCommonText();
   const navigation = useNavigation();
   const [search, setSearch] = useState<string>();
   const [filter, setFilter] = useState(route.params.filter);
   const leads = useList(listLeads, { filter, search });
 
   function whenEmpty(): ReactElement {
-    if (search) return <EmptyState title={common('nothingFound')} />;
     if (filter === 'unanswered') return <EmptyState title={t('nobodyWaiting')} />;
     return <EmptyState hint={filter === 'all' ? t('inboxHint') : undefined} />;
   }
@@ -45,6 +35,7 @@ export function SalesInboxScreen({ route }: StaticScreenProps<{ filter: LeadFilt
           </>
         }
         empty={whenEmpty()}
+        isFiltered={Boolean(search)}
         renderRow={(lead) => <LeadRow lead={lead} />}
       />
     </Screen>

@@ -6,14 +6,13 @@ import {
 } from '@studio/domain/subscribers/endpoints';
 import { useState, type ReactElement } from 'react';
 import { useList } from '../../api/queries.ts';
-import { EmptyState, FilterChips, QueryList, Screen, SearchBar, useCommonText } from '../../ui/index.ts';
+import { EmptyState, FilterChips, QueryList, Screen, SearchBar } from '../../ui/index.ts';
 import { subscribersLink } from './links.ts';
 import { SubscriberRow } from './SubscriberRow.tsx';
 import { useText } from './text.ts';
 
 export function SubscribersScreen({ route }: StaticScreenProps<{ filter?: SubscriberFilter }>): ReactElement {
   const t = useText();
-  const common = useCommonText();
   const [filter, setFilter] = useState(route.params.filter);
   const [search, setSearch] = useState<string>();
 
@@ -34,13 +33,8 @@ export function SubscribersScreen({ route }: StaticScreenProps<{ filter?: Subscr
       <QueryList
         query={useList(listSubscribers, { filter, search })}
         header={header}
-        empty={
-          <EmptyState
-            icon={subscribersLink.icon}
-            hint={t('emptyHint')}
-            title={(search ?? filter) && common('nothingFound')}
-          />
-        }
+        empty={<EmptyState icon={subscribersLink.icon} hint={t('emptyHint')} />}
+        isFiltered={Boolean(search || filter)}
         renderRow={(subscriber) => <SubscriberRow subscriber={subscriber} />}
       />
     </Screen>

@@ -6,6 +6,7 @@ import { getPromotionMoney, getSubscription, type Subscription } from '@studio/d
 import type { ReactElement } from 'react';
 import { useMayCall } from '../../accounts/hooks.ts';
 import { useRead } from '../../api/queries.ts';
+import { LinkButton } from '../../navigation/LinkButton.tsx';
 import { Button, QueryView } from '../../ui/index.ts';
 import { ContractsSection } from '../contracts/ContractsSection.tsx';
 import { newContractLink } from '../contracts/links.ts';
@@ -26,9 +27,7 @@ function Actions({ subscription: { id, name, status } }: { subscription: Subscri
 
   return (
     <>
-      {mayPay && (
-        <Button icon={payLink.icon} label={t(payLink.label)} onPress={() => payLink.open(navigation)} />
-      )}
+      {mayPay && <LinkButton link={payLink} />}
       {mayIssue && (
         <Button
           icon={newReceiptLink.icon}

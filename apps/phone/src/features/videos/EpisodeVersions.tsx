@@ -7,7 +7,7 @@ import { Button, Inline, Text } from '../../ui/index.ts';
 import { UploadVideoButton } from '../uploads/UploadVideoButton.tsx';
 import { OpenRequestsBadge } from './editRequests/listParts.tsx';
 import { RequestEditButton } from './editRequests/RequestEditButton.tsx';
-import { Poster } from './posters.tsx';
+import { Poster } from './Poster.tsx';
 import { ReadyMessageButton } from './ReadyMessageButton.tsx';
 import { useText } from './text.ts';
 import { VersionSummary } from './VersionSummary.tsx';

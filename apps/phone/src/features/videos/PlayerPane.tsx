@@ -6,7 +6,7 @@ import { useDevice } from '../../device/device.ts';
 import type { VideoPlayerProps } from '../../device/VideoPlayer.tsx';
 import { AlertText, Button, Stack, useColors, useCommonText } from '../../ui/index.ts';
 import { FixedScheme } from '../../ui/theme.ts';
-import { NotPlayable } from './posters.tsx';
+import { NotPlayable } from './Poster.tsx';
 import { useText } from './text.ts';
 
 /** An upright video takes no more than this, to leave room for the requests under it. */

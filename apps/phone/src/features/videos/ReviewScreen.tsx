@@ -5,7 +5,6 @@ import { isOpenToEdits, leadVersion } from '@studio/domain/videos/video';
 import Film from 'lucide-react-native/icons/film';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useMayCall } from '../../accounts/hooks.ts';
-import { isRefusal } from '../../api/http.ts';
 import { useList, useRead } from '../../api/queries.ts';
 import type { PlayerControls } from '../../device/VideoPlayer.tsx';
 import {
@@ -106,7 +105,7 @@ export function ReviewScreen({ route }: StaticScreenProps<ReviewPlace>): ReactEl
   const { episodeId, videoId, cue } = route.params;
   const query = useRead(getReview, { episodeId });
 
-  const review = isRefusal(query.error) ? undefined : query.data;
+  const review = query.data;
   const video = review && (review.versions.find(({ id }) => id === videoId) ?? leadVersion(review.versions));
   if (video) return <VersionReview review={review} video={video} cue={cue} />;
 

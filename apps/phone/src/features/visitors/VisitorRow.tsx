@@ -37,7 +37,7 @@ export function VisitorRow({ visitor }: { visitor: Visitor }): ReactElement {
   const cameToday = dayOf(inAt, useAccount().timeZone) === useToday();
 
   const stay = outAt
-    ? t('stay', { from: format.time(inAt), until: format.time(outAt) })
+    ? format.span(format.time(inAt), format.time(outAt))
     : t('since', { time: cameToday ? format.time(inAt) : format.dateTime(inAt) });
 
   return (

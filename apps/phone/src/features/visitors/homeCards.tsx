@@ -1,10 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { MAX_PAGE_SIZE } from '@studio/domain/api/paging';
+import { formatNumber } from '@studio/domain/language/typing';
 import { countVisitors, listVisitors } from '@studio/domain/visitors/endpoints';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useRead } from '../../api/queries.ts';
-import { EmptyRow, QueryView, RowGroup, Section, ShortList, space, Text } from '../../ui/index.ts';
+import {
+  EmptyRow,
+  LeadFigure,
+  QueryView,
+  RowGroup,
+  Section,
+  ShortList,
+  space,
+  Stack,
+} from '../../ui/index.ts';
 import { visitorsLink } from './links.ts';
 import { useText } from './text.ts';
 import { VisitorRow } from './VisitorRow.tsx';
@@ -26,17 +36,6 @@ export function VisitorsInside(): ReactElement {
   );
 }
 
-function Count({ label, count }: { label: string; count: number }): ReactElement {
-  return (
-    <View accessible aria-label={`${label}: ${count}`} style={{ flex: 1 }}>
-      <Text variant="secondary" color="muted">
-        {label}
-      </Text>
-      <Text variant="figure">{count}</Text>
-    </View>
-  );
-}
-
 export function TodaysVisitorsCard(): ReactElement {
   const t = useText();
   const navigation = useNavigation();
@@ -48,8 +47,12 @@ export function TodaysVisitorsCard(): ReactElement {
         {({ inside, today }) => (
           <RowGroup>
             <View style={{ flexDirection: 'row', paddingHorizontal: space.lg, paddingVertical: space.md }}>
-              <Count label={t('insideNow')} count={inside} />
-              <Count label={t('cameToday')} count={today} />
+              <Stack grow>
+                <LeadFigure label={t('insideNow')} value={formatNumber(inside)} />
+              </Stack>
+              <Stack grow>
+                <LeadFigure label={t('cameToday')} value={formatNumber(today)} />
+              </Stack>
             </View>
             {latest?.map((visitor) => (
               <VisitorRow key={visitor.id} visitor={visitor} />

@@ -15,7 +15,6 @@ export const useText = defineText({
   nobodyInside: { en: 'No visitor is inside', ar: 'لا زوار في الداخل' },
   cameToday: { en: 'Came today', ar: 'مجموع اليوم' },
   since: { en: 'In since {{time}}', ar: 'دخل {{time}}' },
-  stay: { en: '{{from}} to {{until}}', ar: 'من {{from}} إلى {{until}}' },
   inside: { en: 'Inside', ar: 'في الداخل' },
   left: { en: 'Left', ar: 'غادر' },
   cameIn: { en: 'Came in', ar: 'وقت الدخول' },

@@ -18,10 +18,10 @@ import {
   Row,
   RowGroup,
   Text,
+  Thumbnail,
   useCommonText,
   type Order,
 } from '../../ui/index.ts';
-import { Thumbnail } from '../videos/posters.tsx';
 import { VersionBadge } from '../videos/VersionBadge.tsx';
 import { workloadLink } from './links.ts';
 import { useText } from './text.ts';

@@ -27,8 +27,10 @@ export function ZoneFormScreen({ route }: StaticScreenProps<{ zone?: Zone }>): R
   const t = useText();
   const navigation = useNavigation();
   const { zone } = route.params;
-  const close = (): void => navigation.goBack();
-  const form = useWriteForm(saveZone, { defaults: { id: useNewId(), ...NEW_ZONE, ...zone }, onSaved: close });
+  const form = useWriteForm(saveZone, {
+    defaults: { id: useNewId(), ...NEW_ZONE, ...zone },
+    onSaved: navigation.goBack,
+  });
   const { control } = form;
 
   return (
@@ -38,7 +40,7 @@ export function ZoneFormScreen({ route }: StaticScreenProps<{ zone?: Zone }>): R
       <NumberField control={control} name="radiusM" label={t('radius')} hint={t('radiusHint')} />
       <TimeField control={control} name="shiftStart" label={t('shiftStart')} />
       <TimeField control={control} name="shiftEnd" label={t('shiftEnd')} hint={zone && t('shiftHint')} />
-      {zone && <DeleteButton zoneId={zone.id} onTrashed={close} />}
+      {zone && <DeleteButton zoneId={zone.id} onTrashed={navigation.goBack} />}
     </FormScreen>
   );
 }

@@ -23,10 +23,7 @@ export function ZonesScreen(): ReactElement {
   }
 
   function renderZone(zone: Zone): ReactElement {
-    const hours = t('hours', {
-      start: format.timeOfDay(zone.shiftStart),
-      end: format.timeOfDay(zone.shiftEnd),
-    });
+    const hours = format.span(format.timeOfDay(zone.shiftStart), format.timeOfDay(zone.shiftEnd));
 
     return (
       <Row

@@ -6,7 +6,6 @@ export const useText = defineText({
     en: 'Staff check in inside a zone. The first one you add sets the hours of everyone who has no other.',
     ar: 'يسجّل الموظفون حضورهم داخل الموقع. أول موقع تضيفه يحدد دوام كل من ليس له موقع آخر.',
   },
-  hours: { en: '{{start}} to {{end}}', ar: 'من {{start}} إلى {{end}}' },
   within: { en: 'within {{metres}} m', ar: 'ضمن {{metres}} متر' },
   name: { en: 'Name', ar: 'الاسم' },
   centre: { en: 'Centre', ar: 'مركز الموقع' },

@@ -22,13 +22,11 @@ export function PrivateNoteFormScreen({
 }: StaticScreenProps<{ note?: PrivateNote; subject?: NoteSubject }>): ReactElement {
   const t = useText();
   const navigation = useNavigation();
-  const add = useCall(addPrivateNote);
-  const edit = useCall(editPrivateNote);
   const { note, subject } = route.params;
   const form = useSavingForm({
     schema: addPrivateNote.input,
     defaults: { id: useNewId(), text: '', remindAt: null, episodeId: null, ...subject, ...note },
-    save: (values): Promise<unknown> => (note ? edit(values) : add(values)),
+    save: useCall(note ? editPrivateNote : addPrivateNote),
     onSaved: navigation.goBack,
   });
   const { control } = form;

@@ -1,24 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { MediaLink } from '@studio/domain/media/endpoints';
 import { formatMoment } from '@studio/domain/videos/moment';
 import type { Video } from '@studio/domain/videos/video';
-import type { LucideIcon } from 'lucide-react-native';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { IconTile, MediaImage, radius, space, Text, Touchable, useColors } from '../../ui/index.ts';
+import { MediaImage, radius, space, Text, Touchable, useColors } from '../../ui/index.ts';
 import { FixedScheme } from '../../ui/theme.ts';
 import { useText } from './text.ts';
-
-const THUMBNAIL_SIZE = 56;
-
-/** Leads a row. The icon stands in while there is no poster. */
-export function Thumbnail({ link, icon }: { link: MediaLink | null; icon: LucideIcon }): ReactElement {
-  const backgroundColor = useColors().fill;
-
-  if (!link) return <IconTile icon={icon} tone="muted" size={THUMBNAIL_SIZE} />;
-  return <MediaImage link={link} style={[styles.thumbnail, { backgroundColor }]} />;
-}
 
 /** Says why a version has no picture yet. */
 export function NotPlayable({ video }: { video: Video }): ReactElement {
@@ -78,7 +66,6 @@ export function Poster({ video }: { video: Video }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radius.thumbnail },
   poster: {
     aspectRatio: 16 / 10,
     alignItems: 'center',
