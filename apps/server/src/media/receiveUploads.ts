@@ -1,4 +1,5 @@
 import type { IncomingMessage } from 'node:http';
+import { Readable } from 'node:stream';
 import { finishUpload } from '@studio/domain/media/endpoints';
 import { UPLOADS_PATH, uploadTarget } from '@studio/domain/media/tus';
 import { ALL_ROLES } from '@studio/domain/people/roles';
@@ -35,7 +36,7 @@ function readMetadata(header: string): unknown {
 /** Tus words its errors as plain text, which the phone could not tell from a proxy's. */
 function refusalFor(error: Error | { status_code: number }): Refusal {
   if (error === ERRORS.FILE_WRITE_ERROR) return mediaRefusal('storage_full');
-  if (error === ERRORS.INVALID_OFFSET) return mediaRefusal('upload_out_of_step');
+  if (error === ERRORS.INVALID_OFFSET || error === ERRORS.ABORTED) return mediaRefusal('upload_out_of_step');
   if (!('status_code' in error) || error.status_code >= 500) return refusal('server_error');
   if (error.status_code === 413) return refusal('too_large');
   return [404, 410].includes(error.status_code) ? notFound() : refusal('bad_request');
@@ -51,16 +52,27 @@ async function* bodyOf(request: IncomingMessage): AsyncGenerator<Buffer> {
 }
 
 /**
- * Tus's own conversion copies every byte. Tus takes the upload's id from the end of the whole address, so it is
+ * Tus's own `handle` copies every byte. Tus takes the upload's id from the end of the whole address, so it is
  * given only the path that was checked.
  */
-function asWebRequest({ method, headers, raw }: FastifyRequest, checkedPath: string): Request {
-  return new Request(new URL(checkedPath, 'http://localhost'), {
-    method,
-    headers: Object.entries(headers).map(([name, value]) => [name, String(value)]),
-    body: method === 'PATCH' ? ReadableStream.from(bodyOf(raw)) : null,
-    duplex: 'half',
-  });
+async function passTo(
+  tus: Server,
+  { method, headers, raw }: FastifyRequest,
+  checkedPath: string,
+): Promise<Response> {
+  const body = bodyOf(raw);
+  const response = await tus.handleWeb(
+    new Request(new URL(checkedPath, 'http://localhost'), {
+      method,
+      headers: Object.entries(headers).map(([name, value]) => [name, String(value)]),
+      body: method === 'PATCH' ? ReadableStream.from(body) : null,
+      duplex: 'half',
+    }),
+  );
+
+  // Whatever tus left unread is thrown away, since a phone may not look at the reply until it has sent everything.
+  Readable.from(body).resume();
+  return response;
 }
 
 async function noteActivity({ db, now }: RequestContext, media: Media): Promise<void> {
@@ -105,7 +117,7 @@ export function receiveUploads(
     const target = validate(uploadTarget, readMetadata(headers['upload-metadata']), context.language);
 
     await beginUpload(context, purposeNamed(purposes, target.purpose), target, headers['upload-length']);
-    return tus.handleWeb(asWebRequest(request, UPLOADS_PATH));
+    return passTo(tus, request, UPLOADS_PATH);
   });
 
   app.route({
@@ -120,7 +132,7 @@ export function receiveUploads(
 
       await noteActivity(context, media);
       request.raw.setTimeout(SILENCE_LIMIT_MS);
-      return tus.handleWeb(asWebRequest(request, `${UPLOADS_PATH}/${media.id}`));
+      return passTo(tus, request, `${UPLOADS_PATH}/${media.id}`);
     },
   });
 }

@@ -1,4 +1,4 @@
-import { MemoryLocker, type Locker } from '@tus/server';
+import type { Locker, RequestRelease } from '@tus/server';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
@@ -6,11 +6,11 @@ const CHUNKS_AT_ONCE = 20;
 const LOCK_TIMEOUT_MS = 90_000;
 
 /**
- * Tus's own lock knows only this process, so a request that had stalled in another could wake and write over
- * newer bytes. This adds a PostgreSQL lock, on connections of its own since a chunk can take minutes.
+ * A PostgreSQL lock for each upload, on connections of its own since a chunk can take minutes. Tus's own lock knows
+ * only one process, and waits in a busy loop that fills the memory within seconds.
  */
 export function openUploadLocker(databaseUrl: string, log: Logger): Locker & { close(): Promise<void> } {
-  const inProcess = new MemoryLocker();
+  const newestRequests = new Map<string, { askToRelease: RequestRelease }>();
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: CHUNKS_AT_ONCE,
@@ -28,12 +28,17 @@ export function openUploadLocker(databaseUrl: string, log: Logger): Locker & { c
       let held = new AsyncDisposableStack();
 
       return {
-        async lock(signal, askToRelease) {
+        async lock(_signal, askToRelease) {
           await using taken = new AsyncDisposableStack();
 
-          const local = inProcess.newLock(uploadId);
-          await local.lock(signal, askToRelease);
-          taken.defer(() => local.unlock());
+          // A phone sends one request at a time, so it has given up on any earlier one.
+          void newestRequests.get(uploadId)?.askToRelease();
+
+          const request = { askToRelease };
+          newestRequests.set(uploadId, request);
+          taken.defer(() => {
+            if (newestRequests.get(uploadId) === request) newestRequests.delete(uploadId);
+          });
 
           const client = await pool.connect();
           taken.defer(() => client.release());

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { request } from 'node:http';
+import type { HttpRequest } from '@studio/domain/api/request';
 import { STAMP_UPLOAD } from '@studio/domain/company/endpoints';
 import { finishUpload } from '@studio/domain/media/endpoints';
 import { createUploadRequest, uploadChunkRequest, uploadOffsetRequest } from '@studio/domain/media/tus';
@@ -12,6 +13,8 @@ import { test } from '../../test/companyTest.ts';
 import { picture } from '../../test/pictures.ts';
 import type { Company } from '../../test/startCompany.ts';
 import { bytesReceived } from './ownMedia.ts';
+
+const LARGEST_CHUNK_BYTES = 16 * 1024 * 1024;
 
 const jpeg = await picture().jpeg().toBuffer();
 
@@ -27,20 +30,21 @@ async function sendFirstBytes(company: Company, byteCount: number) {
   return { manager, target, mediaId: target.id, offset };
 }
 
+/** Leaves the body for the test to write. */
+function openChunk(company: Company, accessToken: string, { method, path, headers, body }: HttpRequest) {
+  return request(company.url + path, {
+    method,
+    headers: { ...headers, authorization: `Bearer ${accessToken}`, 'content-length': body.length },
+  });
+}
+
 /** After the first 100 bytes, begins a chunk with all the rest, and goes silent 50 bytes into it. */
 async function stallInSecondChunk(company: Company) {
   const upload = await sendFirstBytes(company, 100);
-  const { method, path, headers, body } = uploadChunkRequest(upload.mediaId, 100, jpeg.subarray(100));
+  const chunk = uploadChunkRequest(upload.mediaId, 100, jpeg.subarray(100));
 
-  const stalled = request(company.url + path, {
-    method,
-    headers: {
-      ...headers,
-      authorization: `Bearer ${upload.manager.accessToken}`,
-      'content-length': body.length,
-    },
-  });
-  stalled.write(body.subarray(0, 50));
+  const stalled = openChunk(company, upload.manager.accessToken, chunk);
+  stalled.write(jpeg.subarray(100, 150));
   await expect.poll(() => bytesReceived(company.services.media, upload.mediaId)).toBe(150);
 
   return { ...upload, stalled };
@@ -65,7 +69,7 @@ test('a chunk that has stalled gives way to its retry', async ({ company }) => {
 test('a large chunk that runs past the end of the file is refused', async ({ company }) => {
   const { manager, mediaId } = await sendFirstBytes(company, 100);
 
-  const response = await manager.send(uploadChunkRequest(mediaId, 100, Buffer.alloc(16 * 1024 * 1024)));
+  const response = await manager.send(uploadChunkRequest(mediaId, 100, Buffer.alloc(LARGEST_CHUNK_BYTES)));
 
   expect(await response.json()).toMatchObject({ code: 'too_large' });
 });
@@ -168,6 +172,18 @@ test('a disk that fills during an upload is named as the cause', async ({ compan
   vi.spyOn(company.services.media.uploads, 'write').mockRejectedValueOnce(ERRORS.FILE_WRITE_ERROR);
 
   expect(await (await upload.sendAt(10)).json()).toMatchObject({ code: 'storage_full' });
+});
+
+test('a phone can finish sending a chunk that the disk had no room for', async ({ company }) => {
+  const manager = await company.hire('management');
+  const target = { id: randomUUID(), purpose: STAMP_UPLOAD };
+  const bytes = Buffer.alloc(LARGEST_CHUNK_BYTES);
+  await manager.send(createUploadRequest(target, bytes.length));
+  vi.spyOn(company.services.media.uploads, 'write').mockRejectedValueOnce(ERRORS.FILE_WRITE_ERROR);
+
+  const sending = openChunk(company, manager.accessToken, uploadChunkRequest(target.id, 0, bytes)).end(bytes);
+
+  await expect.poll(() => sending.writableFinished).toBe(true);
 });
 
 test('what had arrived before the disk filled stays', async ({ company }) => {
