@@ -11,4 +11,4 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ place: { flexGrow: 1, minWidth: '46%', maxWidth: '100%' } });
+const styles = StyleSheet.create({ place: { flexGrow: 1, minWidth: '43%', maxWidth: '100%' } });

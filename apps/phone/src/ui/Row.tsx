@@ -23,6 +23,8 @@ interface RowProps {
   /** More lines, under the subtitle. */
   children?: ReactNode;
   onPress?(): void;
+  /** Cuts no text short, because no other screen shows the rest. Any row that cannot be pressed does so. */
+  showsAll?: boolean;
 }
 
 /** One line of a `RowGroup` or a `QueryList`. */
@@ -34,6 +36,7 @@ export function Row({
   action,
   children,
   onPress,
+  showsAll = !onPress,
 }: RowProps): ReactElement {
   const { share, titleLines, subtitleLines } = TEXT_ROOM[useIsTextLarge() ? 'large' : 'usual'];
   const line = { borderTopWidth: StyleSheet.hairlineWidth, borderColor: useColors().hairline };
@@ -45,11 +48,11 @@ export function Row({
       {leading}
       <View style={styles.body}>
         <View style={{ flexGrow: 1, flexBasis: share }}>
-          <Text weight="medium" lines={titleLines}>
+          <Text weight="medium" lines={showsAll ? undefined : titleLines}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="secondary" color="muted" lines={subtitleLines}>
+            <Text variant="secondary" color="muted" lines={showsAll ? undefined : subtitleLines}>
               {subtitle}
             </Text>
           ) : null}

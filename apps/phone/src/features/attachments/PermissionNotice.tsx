@@ -12,7 +12,7 @@ export function PermissionNotice({ permission }: { permission: PermissionState }
   return (
     <Inline wrap>
       <View style={{ flexGrow: 1, flexBasis: '40%' }}>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" room="tight">
           {t(`${permission.name}Denied`)}
         </Text>
       </View>

@@ -22,9 +22,10 @@ function FilterChips({ filters, onChange }: FilterChipsProps): ReactElement {
   const { stage, overdue, unassigned, completed } = filters;
   const open = { stage, overdue, unassigned };
 
-  // The person's own stages, and the one that the list opened on, come first so that they are in view.
-  const [leading] = useState(() => STAGES.filter((each) => each === stage || STAGE_OWNERS[each] === role));
-  const stages = [...new Set([...leading, ...STAGES])];
+  // The stage that the list opened on comes first, then the person's own, so that they are in view.
+  const [openedOn] = useState(stage ? [stage] : []);
+  const ownStages = STAGES.filter((each) => STAGE_OWNERS[each] === role);
+  const stages = [...new Set([...openedOn, ...ownStages, ...STAGES])];
 
   return (
     <ChipStrip>

@@ -11,7 +11,17 @@ import { useToday } from '../../accounts/clock.ts';
 import { useRead } from '../../api/queries.ts';
 import { useFormat } from '../../language/useFormat.ts';
 import type { Link } from '../../navigation/links.ts';
-import { Card, Icon, IconTile, Inline, QueryView, Stack, Text, Touchable } from '../../ui/index.ts';
+import {
+  Card,
+  Icon,
+  IconTile,
+  Inline,
+  QueryView,
+  Stack,
+  Text,
+  Touchable,
+  useIsTextLarge,
+} from '../../ui/index.ts';
 import { expensesLink } from '../expenses/links.ts';
 import { hospitalityLink } from '../hospitality/links.ts';
 import { reportLinks } from '../reports/links.ts';
@@ -27,11 +37,12 @@ interface FigureProps {
 
 function Figure({ link, label, value, detail }: FigureProps): ReactElement {
   const navigation = useNavigation();
+  const hasRoomForIcon = !useIsTextLarge();
 
   return (
     <Touchable onPress={() => link.open(navigation)}>
       <Inline gap="md">
-        <IconTile icon={link.icon} />
+        {hasRoomForIcon && <IconTile icon={link.icon} />}
         <Stack gap="none" grow>
           <Text variant="secondary" color="muted">
             {label}

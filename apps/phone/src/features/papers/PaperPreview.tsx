@@ -39,16 +39,16 @@ function Page({ paper }: { paper: Paper }): ReactElement {
     <View style={{ direction }}>
       <Card>
         <View style={[styles.letterhead, { borderColor: colors.accent }]}>
-          <Inline spread wrap>
+          <Inline wrap>
             <Text variant="heading">{isolateIn(language, companyName)}</Text>
-            <Stack gap="none" align="flex-end">
+            <View style={styles.titleAndNumber}>
               <Text variant="secondary" weight="semibold">
                 {title}
               </Text>
               <Text variant="secondary" color="muted" selectable>
                 {isolateIn(language, number)}
               </Text>
-            </Stack>
+            </View>
           </Inline>
         </View>
         {warning ? (
@@ -96,6 +96,7 @@ export function PaperPreview({ paper }: { paper: Paper }): ReactElement {
 
 const styles = StyleSheet.create({
   letterhead: { paddingBottom: space.md, borderBottomWidth: 2 },
+  titleAndNumber: { flexGrow: 1, alignItems: 'flex-end' },
   signatures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', gap: space.md },
   signature: { width: '46%' },
   signatureLine: { marginBottom: space.xs, borderBottomWidth: StyleSheet.hairlineWidth },

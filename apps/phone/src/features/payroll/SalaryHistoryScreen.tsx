@@ -93,6 +93,7 @@ function SalaryRow({
   return (
     <>
       <Row
+        showsAll
         title={title}
         subtitle={
           commissionBasisPoints > 0 ? t('commissionOf', { percent: commissionBasisPoints / 100 }) : null

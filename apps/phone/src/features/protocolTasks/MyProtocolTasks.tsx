@@ -24,7 +24,8 @@ export function MyProtocolTasks(): ReactElement | null {
   return (
     <RowGroup>
       <Row
-        title={format.line(t('task'), first.title)}
+        title={format.line(first.title)}
+        subtitle={t('task')}
         leading={<IconTile icon={myProtocolTasksLink.icon} tone="warning" size={36} />}
         trailing={hasSeveral ? <CountBadge count={tasks.length} /> : undefined}
         onPress={() =>

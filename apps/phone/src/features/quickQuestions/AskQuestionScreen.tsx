@@ -40,6 +40,7 @@ export function AskQuestionScreen({
                   onPress={() => field.onChange(id)}
                 >
                   <Row
+                    showsAll
                     title={t({ en: textEn, ar: textAr })}
                     subtitle={t('goesTo', { department: t(ROLE_NAMES[department]) })}
                     leading={
