@@ -16,7 +16,7 @@ export function useUnreadCount(accountId: string): number {
       await accounts.noteUnread(accountId, bell + assistant);
     }
 
-    if (isUsable) void Promise.allSettled([refresh()]);
+    if (isUsable) refresh().catch(() => undefined);
   }, [accounts, accountId, isUsable]);
 
   return isUsable ? (saved.unreadCounts[accountId] ?? 0) : 0;

@@ -67,9 +67,10 @@ export function useSavingForm<Values extends FieldValues, Result>({
   }
 
   function showFailure(failure: unknown): void {
-    const [[name, message] = []] = failure instanceof ApiError ? Object.entries(failure.fields) : [];
+    const fields = failure instanceof ApiError ? failure.fields : {};
+    const [name] = Object.keys(fields);
 
-    if (name && isField(name)) form.setError(name, { message }, { shouldFocus: true });
+    if (name && isField(name)) form.setError(name, { message: fields[name] }, { shouldFocus: true });
     else setError(failure);
   }
 

@@ -27,7 +27,7 @@ function shareOfLargest({ value }: Bar, bars: Bar[]): number {
 interface BarChartProps {
   /** Up to six, so that each is wide enough for a thumb. */
   bars: Bar[];
-  /** The one that was tapped, or else the last, unless it is given. */
+  /** Without it, the bar that was tapped is selected, and at first the last one. */
   selectedKey?: string;
   onSelect?(key: string): void;
 }
@@ -37,6 +37,11 @@ export function BarChart({ bars, selectedKey, onSelect }: BarChartProps): ReactE
   const colors = useColors();
   const [tappedKey, setTappedKey] = useState<string>();
   const selected = bars.find((bar) => bar.key === (selectedKey ?? tappedKey)) ?? bars.at(-1);
+
+  function select(key: string): void {
+    setTappedKey(key);
+    onSelect?.(key);
+  }
 
   function renderColumn(bar: Bar): ReactElement {
     const isSelected = bar === selected;
@@ -51,7 +56,7 @@ export function BarChart({ bars, selectedKey, onSelect }: BarChartProps): ReactE
         key={bar.key}
         aria-label={`${bar.label}: ${bar.valueText}`}
         aria-selected={isSelected}
-        onPress={() => (onSelect ?? setTappedKey)(bar.key)}
+        onPress={() => select(bar.key)}
         style={styles.column}
       >
         <View style={[styles.plot, { borderColor: colors.hairline }]}>

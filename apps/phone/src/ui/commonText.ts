@@ -37,7 +37,7 @@ export const useCommonText = defineText({
   },
   unexpected: { en: 'Something went wrong. Try again.', ar: 'حدث خطأ. حاول مجدداً.' },
   unavailable: { en: 'Unavailable. {{reason}}', ar: 'غير متاح. {{reason}}' },
-  checkFields: { en: 'Check the fields marked in red.', ar: 'راجع الحقول المعلّمة بالأحمر.' },
+  checkFields: { en: 'Check the fields marked in red.', ar: 'راجع الحقول المحددة بالأحمر.' },
   discardTitle: { en: 'Discard your changes?', ar: 'هل تتجاهل تعديلاتك؟' },
   discardMessage: { en: 'What you entered has not been saved.', ar: 'لم يُحفظ ما أدخلته.' },
   discard: { en: 'Discard', ar: 'تجاهل' },

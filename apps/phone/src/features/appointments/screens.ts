@@ -1,19 +1,19 @@
 import { AgendaScreen } from './AgendaScreen.tsx';
 import { AppointmentScreen } from './AppointmentScreen.tsx';
 import { AppointmentsScreen } from './AppointmentsScreen.tsx';
-import { BoardScreen } from './BoardScreen.tsx';
+import { BookAppointmentScreen } from './BookAppointmentScreen.tsx';
+import { BookingBoardScreen } from './BookingBoardScreen.tsx';
 import { BookingSettingsScreen } from './BookingSettingsScreen.tsx';
-import { BookScreen } from './BookScreen.tsx';
-import { ConfirmScreen } from './ConfirmScreen.tsx';
-import { PostponeScreen } from './PostponeScreen.tsx';
+import { ConfirmAppointmentScreen } from './ConfirmAppointmentScreen.tsx';
+import { PostponeAppointmentScreen } from './PostponeAppointmentScreen.tsx';
 
 export const appointmentScreens = {
   Agenda: AgendaScreen,
   Appointment: AppointmentScreen,
   Appointments: AppointmentsScreen,
-  BookAppointment: BookScreen,
-  BookingBoard: BoardScreen,
+  BookAppointment: BookAppointmentScreen,
+  BookingBoard: BookingBoardScreen,
   BookingSettings: BookingSettingsScreen,
-  ConfirmAppointment: ConfirmScreen,
-  PostponeAppointment: PostponeScreen,
+  ConfirmAppointment: ConfirmAppointmentScreen,
+  PostponeAppointment: PostponeAppointmentScreen,
 };

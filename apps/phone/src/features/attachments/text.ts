@@ -3,20 +3,20 @@ import { defineText } from '../../language/defineText.ts';
 export const useText = defineText({
   cameraDenied: {
     en: 'The camera is turned off for this app. Allow it in Settings to take photos.',
-    ar: 'الكاميرا غير مسموحة لهذا التطبيق. اسمح بها من الإعدادات لالتقاط الصور.',
+    ar: 'لا يملك التطبيق إذن الكاميرا. امنحه الإذن من الإعدادات لالتقاط الصور.',
   },
   locationDenied: {
     en: 'Location is turned off for this app. Allow it in Settings. It is read only when you tap.',
-    ar: 'الموقع غير مسموح لهذا التطبيق. اسمح به من الإعدادات، ولن يُقرأ إلا عندما تضغط الزر.',
+    ar: 'لا يملك التطبيق إذن الموقع. امنحه الإذن من الإعدادات، ولن يُحدَّد موقعك إلا عندما تضغط الزر.',
   },
   microphoneDenied: {
     en: 'The microphone is turned off for this app. Allow it in Settings to record.',
-    ar: 'الميكروفون غير مسموح لهذا التطبيق. اسمح به من الإعدادات للتسجيل.',
+    ar: 'لا يملك التطبيق إذن الميكروفون. امنحه الإذن من الإعدادات للتسجيل.',
   },
   openSettings: { en: 'Open Settings', ar: 'فتح الإعدادات' },
-  addImages: { en: 'Add images', ar: 'أضف صوراً' },
-  takePhoto: { en: 'Take a photo', ar: 'التقط صورة' },
-  removeImage: { en: 'Remove image {{number}}', ar: 'احذف الصورة {{number}}' },
+  addImages: { en: 'Add images', ar: 'إضافة صور' },
+  takePhoto: { en: 'Take a photo', ar: 'التقاط صورة' },
+  removeImage: { en: 'Remove image {{number}}', ar: 'حذف الصورة {{number}}' },
   imageLimit: { en: 'Up to {{limit}} images', ar: 'حتى {{limit}} صور' },
   recording: { en: 'Recording', ar: 'جارٍ التسجيل' },
   cancelRecording: { en: 'Cancel the recording', ar: 'إلغاء التسجيل' },

@@ -22,7 +22,8 @@ import { useMayActOn } from '../employment/useMayActOn.ts';
 import { WhoseMonth, type MonthParams } from '../employment/WhoseMonth.tsx';
 import { LeaveBalanceCard } from '../requests/LeaveBalanceCard.tsx';
 import { CountTile } from './CountTile.tsx';
-import { DayRow, STATUS_TONES } from './DayRow.tsx';
+import { STATUS_TONES } from './DayBadge.tsx';
+import { DayRow } from './DayRow.tsx';
 import { attendanceLink, myAttendanceLink } from './links.ts';
 import { useText } from './text.ts';
 

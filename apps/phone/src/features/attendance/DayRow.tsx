@@ -1,30 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { AttendanceDay, DayStatus } from '@studio/domain/attendance/endpoints';
+import type { AttendanceDay } from '@studio/domain/attendance/endpoints';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../language/useFormat.ts';
-import { Avatar, Badge, Row, type Tone } from '../../ui/index.ts';
+import { Avatar, Row } from '../../ui/index.ts';
+import { DayBadge } from './DayBadge.tsx';
 import { useText } from './text.ts';
-
-export const STATUS_TONES: Record<DayStatus, Tone> = {
-  present: 'success',
-  late: 'danger',
-  missing: 'warning',
-  leave: 'accent',
-  excused: 'muted',
-  absent: 'danger',
-  off: 'muted',
-};
-
-export function DayBadge({ entry: { status, lateMinutes } }: { entry: AttendanceDay }): ReactElement {
-  const t = useText();
-
-  return (
-    <Badge
-      tone={STATUS_TONES[status]}
-      label={status === 'late' ? t('minutesLate', { minutes: lateMinutes }) : t(status)}
-    />
-  );
-}
 
 interface DayRowProps {
   entry: AttendanceDay;

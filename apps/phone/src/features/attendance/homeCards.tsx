@@ -20,7 +20,8 @@ import {
   Section,
 } from '../../ui/index.ts';
 import { CountTile } from './CountTile.tsx';
-import { DayRow, STATUS_TONES } from './DayRow.tsx';
+import { STATUS_TONES } from './DayBadge.tsx';
+import { DayRow } from './DayRow.tsx';
 import { overtimeLink, settleLink } from './links.ts';
 import { useText } from './text.ts';
 

@@ -1,6 +1,7 @@
-import { AttendanceDayScreen, NotifiedDayScreen } from './AttendanceDayScreen.tsx';
+import { AttendanceDayScreen } from './AttendanceDayScreen.tsx';
 import { AttendanceMonthScreen } from './AttendanceMonthScreen.tsx';
 import { AttendanceScreen } from './AttendanceScreen.tsx';
+import { NotifiedDayScreen } from './NotifiedDayScreen.tsx';
 import { SettleScreen } from './SettleScreen.tsx';
 
 export const attendanceScreens = {

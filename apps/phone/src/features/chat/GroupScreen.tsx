@@ -1,30 +1,14 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { Conversation } from '@studio/domain/chat/conversation';
-import { createGroup, getConversation, leaveGroup, updateGroup } from '@studio/domain/chat/endpoints';
+import { getConversation, leaveGroup, updateGroup } from '@studio/domain/chat/endpoints';
 import type { ReactElement } from 'react';
 import { useAccount } from '../../accounts/hooks.ts';
 import { useRead } from '../../api/queries.ts';
-import { FormScreen, LoadedForm, TextField, useNewId, useWriteForm } from '../../forms/index.ts';
+import { FormScreen, LoadedForm, TextField, useWriteForm } from '../../forms/index.ts';
 import { useStack } from '../../navigation/useStack.ts';
 import { WriteButton } from '../../ui/index.ts';
 import { MembersField } from './MembersField.tsx';
 import { useText } from './text.ts';
-
-export function NewGroupScreen(): ReactElement {
-  const t = useText();
-  const stack = useStack();
-  const form = useWriteForm(createGroup, {
-    defaults: { id: useNewId(), title: '', memberIds: [] },
-    onSaved: ({ id }) => stack.replace('Chat', { conversationId: id }),
-  });
-
-  return (
-    <FormScreen title={t('newGroup')} form={form}>
-      <TextField control={form.control} name="title" label={t('groupName')} />
-      <MembersField control={form.control} name="memberIds" label={t('members')} initial={[]} />
-    </FormScreen>
-  );
-}
 
 function GroupForm({ group }: { group: Conversation }): ReactElement {
   const t = useText();

@@ -1,6 +1,8 @@
-import { ChatScreen, ChatWithScreen } from './ChatScreen.tsx';
-import { GroupScreen, NewGroupScreen } from './GroupScreen.tsx';
+import { ChatScreen } from './ChatScreen.tsx';
+import { ChatWithScreen } from './ChatWithScreen.tsx';
+import { GroupScreen } from './GroupScreen.tsx';
 import { NewChatScreen } from './NewChatScreen.tsx';
+import { NewGroupScreen } from './NewGroupScreen.tsx';
 
 export const chatScreens = {
   Chat: ChatScreen,

@@ -48,6 +48,7 @@ export const useText = defineText({
   editMessage: { en: 'Edit the message', ar: 'تعديل الرسالة' },
   newText: { en: 'Text', ar: 'النص' },
   deleteQuestion: { en: 'Delete this message for everyone?', ar: 'هل تحذف هذه الرسالة لدى الجميع؟' },
+  discardQuestion: { en: 'Delete this unsent message?', ar: 'هل تحذف هذه الرسالة التي لم تُرسل؟' },
   emailStays: {
     en: 'The email that was sent cannot be taken back.',
     ar: 'لا يمكن استرجاع البريد الذي أُرسل.',

@@ -4,12 +4,7 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { FieldProps } from '../../forms/Field.tsx';
 import { PickerField } from '../../forms/index.ts';
-import { defineText } from '../../language/defineText.ts';
-
-const useText = defineText({
-  client: { en: 'Client', ar: 'العميل' },
-  noClients: { en: 'Add the client first, under Clients.', ar: 'أضف العميل أولاً من قائمة العملاء.' },
-});
+import { useText } from './text.ts';
 
 interface ClientFieldProps<Values extends FieldValues> extends Omit<FieldProps<Values>, 'label'> {
   /** "Client" unless it is given. */

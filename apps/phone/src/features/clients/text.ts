@@ -17,4 +17,6 @@ export const useText = defineText({
     en: 'A client is added here, or made from a lead in the sales inbox.',
     ar: 'يُضاف العميل من هنا، أو يُحوَّل من عميل محتمل في رسائل المبيعات.',
   },
+  client: { en: 'Client', ar: 'العميل' },
+  noClients: { en: 'Add the client first, under Clients.', ar: 'أضف العميل أولاً من قائمة العملاء.' },
 });

@@ -20,6 +20,7 @@ import { settingsLink } from './links.ts';
 import { StampField } from './StampField.tsx';
 import { useText } from './text.ts';
 
+/** Monday is 1. */
 const WEEK_FROM_SATURDAY = [6, 7, 1, 2, 3, 4, 5];
 
 const TIME_ZONES = {

@@ -5,35 +5,10 @@ import { useState, type ReactElement } from 'react';
 import { useToday } from '../../accounts/clock.ts';
 import { useAccount } from '../../accounts/hooks.ts';
 import { useFormat } from '../../language/useFormat.ts';
-import {
-  Badge,
-  Button,
-  ButtonRow,
-  Card,
-  Fact,
-  Inline,
-  ProgressBar,
-  Section,
-  Stack,
-  Text,
-} from '../../ui/index.ts';
+import { Badge, Button, ButtonRow, Card, Fact, Inline, Section, Text } from '../../ui/index.ts';
 import { openContract } from './links.ts';
+import { PostsProgress } from './PostsProgress.tsx';
 import { useText } from './text.ts';
-
-export function PostsProgress({
-  contract: { postsDone, postsRequired },
-}: {
-  contract: ContractSummary;
-}): ReactElement {
-  const t = useText();
-
-  return (
-    <Stack gap="xs">
-      <Fact label={t('posts')} value={t('postsDone', { done: postsDone, required: postsRequired })} />
-      <ProgressBar label={t('posts')} fraction={postsDone / postsRequired} />
-    </Stack>
-  );
-}
 
 function ContractCard({ contract }: { contract: ContractSummary }): ReactElement {
   const t = useText();

@@ -20,7 +20,7 @@ import {
   ViewableImage,
 } from '../../ui/index.ts';
 import { TrashButton } from '../trash/TrashButton.tsx';
-import { StatusBadge, TaskState } from './DesignTaskRow.tsx';
+import { StatusBadge, TaskState } from './TaskState.tsx';
 import { TaskSteps } from './TaskSteps.tsx';
 import { useText } from './text.ts';
 

@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { z } from 'zod';
 import { Field, type FieldProps } from '../../forms/Field.tsx';
+import { AttachedImages } from '../attachments/AttachedImages.tsx';
 import { attachment, useSendAttachments } from '../attachments/attachment.ts';
-import { AttachedImages, ImageTools } from '../attachments/images.tsx';
+import { ImageTools } from '../attachments/ImageTools.tsx';
 
 /** Each is still on the phone, or already saved. */
 export const formImages = z.array(z.union([attachment, mediaLink])).max(MAX_DESIGN_IMAGES);

@@ -27,7 +27,7 @@ export const useText = defineText({
   deliverAgain: { en: 'Deliver another version', ar: 'تسليم نسخة أخرى' },
   accept: { en: 'Accept', ar: 'قبول' },
   return: { en: 'Return for changes', ar: 'إعادة للتعديل' },
-  whatToChange: { en: 'What should change?', ar: 'ما المطلوب تعديله؟' },
+  whatToChange: { en: 'What should change?', ar: 'ما التعديل المطلوب؟' },
   dueToday: { en: 'Due today', ar: 'للتسليم اليوم' },
   dueLater: { en: 'Coming up', ar: 'المهام القادمة' },
   nothingDue: { en: 'Nothing is due today', ar: 'لا شيء للتسليم اليوم' },

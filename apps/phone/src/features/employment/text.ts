@@ -14,7 +14,7 @@ export const useText = defineText({
   overtimeFactor: { en: 'Overtime factor', ar: 'معامل الوقت الإضافي' },
   overtimeFactorHint: { en: '1.5 pays time and a half.', ar: '1.5 تعني أن الساعة تُحسب بساعة ونصف.' },
   leaveDays: { en: 'Days of leave a year', ar: 'أيام الإجازة السنوية' },
-  zone: { en: 'Zone and shift', ar: 'الموقع والدوام' },
+  zone: { en: 'Zone and shift', ar: 'موقع العمل والدوام' },
   zoneHint: {
     en: 'It sets the hours. A check-in counts in any zone.',
     ar: 'يحدد ساعات الدوام. يُقبل الحضور في أي موقع.',

@@ -23,8 +23,8 @@ export function NewEpisodesScreen({ route }: StaticScreenProps<{ client?: Named 
 
   const form = useWriteForm(createEpisodes, {
     defaults: { id: useNewId(), clientId: client?.id, titles: [''], team: {} },
-    onSaved({ episodeIds: [episodeId, second] }) {
-      if (episodeId && !second) stack.replace('Episode', { episodeId });
+    onSaved({ episodeIds: [episodeId, ...others] }) {
+      if (episodeId && others.length === 0) stack.replace('Episode', { episodeId });
       else stack.replace('Episodes', { clientId: form.getValues('clientId'), stage: 'prep' });
     },
   });

@@ -68,3 +68,8 @@ export function OverdueEpisodes(): ReactElement {
 
   return <EpisodeSection title={t('overdue')} filters={{ overdue: true }} emptyTitle={t('nothingOverdue')} />;
 }
+
+export function FilmingSchedule(): ReactElement {
+  const t = useText();
+  return <EpisodeSection title={t('filmingSchedule')} filters={{ stage: 'filming' }} />;
+}

@@ -4,7 +4,7 @@ export const useText = defineText({
   add: { en: 'Add an expense', ar: 'إضافة مصروف' },
   expense: { en: 'Expense', ar: 'مصروف' },
   totalExpenses: { en: 'Total expenses', ar: 'إجمالي المصروفات' },
-  payrollPaid: { en: 'Payroll paid', ar: 'الرواتب المصروفة' },
+  payrollPaid: { en: 'Payroll paid', ar: 'الرواتب المدفوعة' },
   moneyOut: { en: 'All money out', ar: 'مجموع الإنفاق' },
   emptyHint: { en: 'No expense was entered for this month.', ar: 'لم يُسجَّل أي مصروف في هذا الشهر.' },
   note: { en: 'What was it for?', ar: 'بيان المصروف' },

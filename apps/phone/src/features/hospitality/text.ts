@@ -29,7 +29,7 @@ export const useText = defineText({
   name: { en: 'Name', ar: 'الاسم' },
   time: { en: 'Time', ar: 'الوقت' },
   partySize: { en: 'Party size', ar: 'عدد الأشخاص' },
-  host: { en: 'Host', ar: 'المستضيف' },
+  host: { en: 'Host', ar: 'المضيف' },
   refreshments: { en: 'Refreshments', ar: 'الضيافة المطلوبة' },
   remove: { en: 'Take off the list', ar: 'إزالة من القائمة' },
   removeTitle: { en: 'Take this guest off the list?', ar: 'هل تزيل هذا الضيف من القائمة؟' },

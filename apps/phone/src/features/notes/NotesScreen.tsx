@@ -3,8 +3,8 @@ import { listNotes, type NoteSubject } from '@studio/domain/notes/endpoints';
 import type { ReactElement } from 'react';
 import { useList } from '../../api/queries.ts';
 import { EmptyState, QueryList, Screen } from '../../ui/index.ts';
+import { AddNoteButton } from './AddNoteButton.tsx';
 import { NoteCard } from './NoteCard.tsx';
-import { AddNoteButton } from './NotesSection.tsx';
 import { useText } from './text.ts';
 
 export function NotesScreen({ route: { params: subject } }: StaticScreenProps<NoteSubject>): ReactElement {

@@ -1,28 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { listNotes, type NoteSubject } from '@studio/domain/notes/endpoints';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useMayCall } from '../../accounts/hooks.ts';
 import { useRead } from '../../api/queries.ts';
-import { QueryView, Section, SheetButton } from '../../ui/index.ts';
+import { QueryView, Section } from '../../ui/index.ts';
+import { AddNoteButton } from './AddNoteButton.tsx';
 import { NoteCard } from './NoteCard.tsx';
-import { NoteSheet } from './NoteSheet.tsx';
 import { useText } from './text.ts';
 
 const NOTES_SHOWN = 3;
-
-export function AddNoteButton({ subject, look }: { subject: NoteSubject; look?: 'secondary' }): ReactElement {
-  const t = useText();
-
-  return (
-    <SheetButton
-      look={look}
-      icon={Plus}
-      label={t('addNote')}
-      renderSheet={(close) => <NoteSheet subject={subject} onClose={close} />}
-    />
-  );
-}
 
 /** The newest notes, with a way to the rest. Shows nothing to a role that may not read them. */
 export function NotesSection(subject: NoteSubject): ReactElement | null {

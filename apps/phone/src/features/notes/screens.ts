@@ -1,11 +1,11 @@
 import { NotesScreen } from './NotesScreen.tsx';
-import { ArchiveScreen } from './private/ArchiveScreen.tsx';
 import { PrivateNoteFormScreen } from './private/PrivateNoteFormScreen.tsx';
 import { PrivateNoteScreen } from './private/PrivateNoteScreen.tsx';
+import { PrivateNotesScreen } from './private/PrivateNotesScreen.tsx';
 
 export const noteScreens = {
   Notes: NotesScreen,
-  PrivateNotes: ArchiveScreen,
+  PrivateNotes: PrivateNotesScreen,
   PrivateNote: PrivateNoteScreen,
   PrivateNoteForm: PrivateNoteFormScreen,
 };

@@ -8,6 +8,6 @@ export const useText = defineText({
     en: 'Messages about your attendance, requests and pay come here.',
     ar: 'تصلك هنا رسائل الحضور والطلبات والراتب.',
   },
-  markAllRead: { en: 'Mark all as read', ar: 'تعليم الكل كمقروء' },
+  markAllRead: { en: 'Mark all as read', ar: 'تحديد الكل كمقروء' },
   unread: { en: 'New', ar: 'جديد' },
 });

@@ -7,13 +7,10 @@ import type { Link } from '../../navigation/links.ts';
 import { VisitedRole } from '../../panels/panelRole.ts';
 import { PANELS } from '../../panels/panels.ts';
 import { Shortcuts } from '../../panels/Shortcuts.tsx';
-import { PanelTasks } from '../../panels/TasksTab.tsx';
 import { Screen, useCommonText } from '../../ui/index.ts';
 
-type RoleScreenProps = StaticScreenProps<{ role: StaffRole }>;
-
 /** A role's Home as management sees it, with the way to that role's Tasks. */
-export function RolePanelScreen({ route: { params } }: RoleScreenProps): ReactElement {
+export function RolePanelScreen({ route: { params } }: StaticScreenProps<{ role: StaffRole }>): ReactElement {
   const t = useCommonText();
   const { lead: Lead, shortcuts, cards } = PANELS[params.role];
 
@@ -33,16 +30,6 @@ export function RolePanelScreen({ route: { params } }: RoleScreenProps): ReactEl
           <RoleCard key={position} />
         ))}
       </Screen>
-    </VisitedRole>
-  );
-}
-
-export function RoleTasksScreen({ route: { params } }: RoleScreenProps): ReactElement {
-  const t = useCommonText();
-
-  return (
-    <VisitedRole value={params.role}>
-      <PanelTasks title={t(ROLE_NAMES[params.role])} />
     </VisitedRole>
   );
 }

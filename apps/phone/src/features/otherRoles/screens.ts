@@ -1,5 +1,6 @@
 import { OtherRolesScreen } from './OtherRolesScreen.tsx';
-import { RolePanelScreen, RoleTasksScreen } from './RolePanelScreen.tsx';
+import { RolePanelScreen } from './RolePanelScreen.tsx';
+import { RoleTasksScreen } from './RoleTasksScreen.tsx';
 
 export const otherRoleScreens = {
   OtherRoles: OtherRolesScreen,

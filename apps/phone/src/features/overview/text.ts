@@ -1,7 +1,7 @@
 import { defineText } from '../../language/defineText.ts';
 
 export const useText = defineText({
-  income: { en: 'Collected this month', ar: 'المحصّل هذا الشهر' },
+  income: { en: 'Collected this month', ar: 'المقبوض هذا الشهر' },
   promotion: { en: 'Promotion money, apart: {{amount}}', ar: 'مبالغ الترويج على حدة: {{amount}}' },
   expenses: { en: 'Total expenses this month', ar: 'إجمالي مصروفات هذا الشهر' },
   payroll: { en: 'Payroll paid, apart: {{amount}}', ar: 'الرواتب المدفوعة على حدة: {{amount}}' },

@@ -52,15 +52,13 @@ function Offers({ subscription }: { subscription: Subscription }): ReactElement 
   function renderOffer({ purpose, contract }: Offer): ReactElement {
     const key = `${purpose} ${contract.id}`;
     const price = priceOf(purpose, contract);
-    const detail = { remaining: contract.number, renewal: t('anotherTerm'), promotion: t('yourChoice') }[
-      purpose
-    ];
+    const subtitles = { remaining: contract.number, renewal: t('anotherTerm'), promotion: t('yourChoice') };
 
     return (
       <RowGroup key={key}>
         <Row
           title={t(PURPOSE_NAMES[purpose])}
-          subtitle={detail}
+          subtitle={subtitles[purpose]}
           leading={<IconTile icon={ICONS[purpose]} />}
           trailing={key === chosen ? null : undefined}
           onPress={() => setChosen(key)}

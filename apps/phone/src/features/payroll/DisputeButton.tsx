@@ -10,7 +10,7 @@ import { useText } from './text.ts';
 
 interface DisputeSheetProps {
   month: Month;
-  /** The days that can be disputed, and last of all null, for anything else. */
+  /** The days that can be disputed, then null for "Something else". */
   subjects: { value: Day | null; label: string }[];
   onClose(): void;
 }

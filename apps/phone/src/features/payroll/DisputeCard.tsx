@@ -72,7 +72,6 @@ export function DisputeCard({
       )}
       {mayAnswer && (
         <SheetButton
-          key={id}
           look="secondary"
           label={t('answer')}
           renderSheet={(close) => <AnswerSheet dispute={dispute} onClose={close} />}

@@ -5,14 +5,7 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { FieldProps } from '../../forms/Field.tsx';
 import { PickerField } from '../../forms/index.ts';
-import { defineText } from '../../language/defineText.ts';
-
-const useText = defineText({
-  nobody: {
-    en: 'Nobody has this role yet. Management adds staff.',
-    ar: 'لا أحد يشغل هذا الدور بعد. الإدارة تضيف الموظفين.',
-  },
-});
+import { useText } from './text.ts';
 
 interface StaffFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   /** Any member of staff unless it is given. */

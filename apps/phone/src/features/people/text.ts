@@ -20,7 +20,7 @@ export const useText = defineText({
   resetTitle: { en: 'Reset the password of {{name}}?', ar: 'إعادة تعيين كلمة مرور {{name}}؟' },
   resetMessage: {
     en: 'They are signed out everywhere, and you get a one-use password to give them.',
-    ar: 'سيُسجَّل الخروج من كل الأجهزة، وتحصل على كلمة مرور مؤقتة لتسليمها.',
+    ar: 'سيُسجَّل الخروج من كل الأجهزة، وتحصل على كلمة مرور لمرة واحدة لتسليمها.',
   },
   deactivate: { en: 'Deactivate', ar: 'تعطيل الحساب' },
   deactivateTitle: { en: 'Deactivate {{name}}?', ar: 'تعطيل حساب {{name}}؟' },
@@ -34,7 +34,7 @@ export const useText = defineText({
     en: 'Their pay counts as if they had never left. For someone who is hired again, add a new login.',
     ar: 'سيُحتسب الراتب كأن الموظف لم يترك العمل. من يُعيَّن من جديد يُضاف له حساب جديد.',
   },
-  oneUsePassword: { en: 'One-use password', ar: 'كلمة مرور مؤقتة' },
+  oneUsePassword: { en: 'One-use password', ar: 'كلمة مرور لمرة واحدة' },
   handOver: {
     en: 'Pass this on now: it is not shown again. It works until {{time}}, and the app then asks them to choose their own.',
     ar: 'سلّمها الآن فلن تظهر مرة أخرى. تعمل حتى {{time}}، وعند الدخول يطلب التطبيق اختيار كلمة مرور خاصة.',
@@ -47,5 +47,9 @@ export const useText = defineText({
   clientInTrash: {
     en: 'Its client is in the trash. Restore the client, or edit the login to choose another.',
     ar: 'عميل هذا الحساب في سلة المحذوفات. استعده، أو عدّل الحساب واختر عميلاً آخر.',
+  },
+  nobody: {
+    en: 'Nobody has this role yet. Management adds staff.',
+    ar: 'لا أحد يشغل هذا الدور بعد. الإدارة تضيف الموظفين.',
   },
 });

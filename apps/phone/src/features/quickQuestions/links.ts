@@ -3,7 +3,7 @@ import Question from 'lucide-react-native/icons/message-circle-question-mark';
 import type { Link } from '../../navigation/links.ts';
 
 export const openQuestionsLink: Link = {
-  label: { en: 'Unanswered questions', ar: 'أسئلة بلا جواب' },
+  label: { en: 'Unanswered questions', ar: 'أسئلة بلا رد' },
   icon: Question,
   open: (navigation) => navigation.navigate('OpenQuestions'),
 };

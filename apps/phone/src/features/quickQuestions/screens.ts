@@ -1,11 +1,11 @@
 import { AskQuestionScreen } from './AskQuestionScreen.tsx';
 import { OpenQuestionsScreen } from './OpenQuestionsScreen.tsx';
-import { TemplateFormScreen } from './TemplateFormScreen.tsx';
-import { TemplatesScreen } from './TemplatesScreen.tsx';
+import { QuestionTemplateFormScreen } from './QuestionTemplateFormScreen.tsx';
+import { QuestionTemplatesScreen } from './QuestionTemplatesScreen.tsx';
 
 export const quickQuestionScreens = {
   AskQuestion: AskQuestionScreen,
   OpenQuestions: OpenQuestionsScreen,
-  QuestionTemplates: TemplatesScreen,
-  QuestionTemplateForm: TemplateFormScreen,
+  QuestionTemplates: QuestionTemplatesScreen,
+  QuestionTemplateForm: QuestionTemplateFormScreen,
 };

@@ -1,4 +1,4 @@
-import type { Page } from '@studio/domain/api/paging';
+import { MAX_PAGE_SIZE, type Page } from '@studio/domain/api/paging';
 import type { Stage } from '@studio/domain/episodes/stages';
 import {
   askQuestion,
@@ -9,9 +9,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useMayCall } from '../../accounts/hooks.ts';
 import { useRead } from '../../api/queries.ts';
 
-const MOST_OFFERED = 100;
-
 /** Reads nothing for a person who may not ask. */
 export function useQuestionsOf(stage: Stage): UseQueryResult<Page<QuestionTemplate>> {
-  return useRead(listQuestionTemplates, useMayCall(askQuestion) ? { stage, limit: MOST_OFFERED } : null);
+  return useRead(listQuestionTemplates, useMayCall(askQuestion) ? { stage, limit: MAX_PAGE_SIZE } : null);
 }

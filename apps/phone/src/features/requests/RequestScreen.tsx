@@ -10,8 +10,9 @@ import { useFormat } from '../../language/useFormat.ts';
 import { Button, Card, Fact, Icon, Inline, QueryView, Screen, Stack, Text } from '../../ui/index.ts';
 import { assistantPanelLink } from './links.ts';
 import { RequestActions } from './RequestActions.tsx';
-import { useWhatWasAsked, VERDICT_TONES } from './RequestRow.tsx';
+import { VERDICT_TONES } from './RequestRow.tsx';
 import { useText } from './text.ts';
+import { useWhatWasAsked } from './useWhatWasAsked.ts';
 
 function Remark({ speaker, words }: { speaker: string; words: string }): ReactElement {
   return (

@@ -9,7 +9,7 @@ import { advancesLink, assistantPanelLink } from './links.ts';
 import { RequestRow } from './RequestRow.tsx';
 import { useText } from './text.ts';
 
-const SHOWN = 3;
+const ROWS_SHOWN = 3;
 
 interface WaitingRequestsProps {
   title: string;
@@ -20,7 +20,7 @@ interface WaitingRequestsProps {
 /** Shows nothing while none is waiting. */
 function WaitingRequests({ title, filter, seeAll }: WaitingRequestsProps): ReactElement | null {
   const navigation = useNavigation();
-  const requests = useRead(listRequests, { ...filter, limit: SHOWN }).data?.items ?? [];
+  const requests = useRead(listRequests, { ...filter, limit: ROWS_SHOWN }).data?.items ?? [];
   if (requests.length === 0) return null;
 
   return (

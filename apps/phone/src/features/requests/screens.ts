@@ -1,6 +1,11 @@
-import { AdvanceFormScreen, ExceptionFormScreen, LeaveFormScreen } from './formScreens.tsx';
-import { AdvancesScreen, AssistantPanelScreen, MyRequestsScreen, RequestsScreen } from './listScreens.tsx';
+import { AdvanceFormScreen } from './AdvanceFormScreen.tsx';
+import { AdvancesScreen } from './AdvancesScreen.tsx';
+import { AssistantPanelScreen } from './AssistantPanelScreen.tsx';
+import { ExceptionFormScreen } from './ExceptionFormScreen.tsx';
+import { LeaveFormScreen } from './LeaveFormScreen.tsx';
+import { MyRequestsScreen } from './MyRequestsScreen.tsx';
 import { RequestScreen } from './RequestScreen.tsx';
+import { RequestsScreen } from './RequestsScreen.tsx';
 
 export const requestScreens = {
   MyRequests: MyRequestsScreen,

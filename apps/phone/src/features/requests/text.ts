@@ -57,7 +57,7 @@ export const useText = defineText({
   remove: { en: 'Take away', ar: 'خصم' },
   days: { en: 'Days', ar: 'عدد الأيام' },
   reopen: { en: 'Reopen the request', ar: 'إعادة فتح الطلب' },
-  reopenQuestion: { en: 'Take the rejection back?', ar: 'هل تريد التراجع عن الرفض؟' },
+  reopenQuestion: { en: 'Take the rejection back?', ar: 'هل تتراجع عن الرفض؟' },
   reopenConsequence: {
     en: 'The request then waits for a decision again.',
     ar: 'يعود الطلب بعدها إلى انتظار القرار.',

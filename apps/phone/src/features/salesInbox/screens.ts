@@ -2,8 +2,8 @@ import { LeadFormScreen } from './LeadFormScreen.tsx';
 import { LeadScreen } from './LeadScreen.tsx';
 import { MakeClientScreen } from './MakeClientScreen.tsx';
 import { MonitoringScreen } from './MonitoringScreen.tsx';
-import { ReminderSettingScreen } from './ReminderSettingScreen.tsx';
 import { SalesInboxScreen } from './SalesInboxScreen.tsx';
+import { SalesReminderSettingScreen } from './SalesReminderSettingScreen.tsx';
 
 export const salesInboxScreens = {
   SalesInbox: SalesInboxScreen,
@@ -11,5 +11,5 @@ export const salesInboxScreens = {
   LeadForm: LeadFormScreen,
   MakeClient: MakeClientScreen,
   Monitoring: MonitoringScreen,
-  SalesReminderSetting: ReminderSettingScreen,
+  SalesReminderSetting: SalesReminderSettingScreen,
 };

@@ -19,7 +19,7 @@ export const useText = defineText({
   salaries: { en: 'A salary for everyone', ar: 'راتب لكل موظف' },
   salariesHint: {
     en: 'A payslip is held without one. Accounts can enter them too.',
-    ar: 'يُعلّق كشف الراتب من دونه، ويمكن للحسابات إدخاله.',
+    ar: 'تُعلَّق القسيمة من دونه، ويمكن للحسابات إدخاله.',
   },
   studioPlace: { en: "The studio's location", ar: 'موقع الاستوديو' },
   studioPlaceHint: {

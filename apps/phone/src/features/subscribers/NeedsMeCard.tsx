@@ -4,26 +4,15 @@ import { listAwaitingReview } from '@studio/domain/videos/endpoints';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
 import { useRead } from '../../api/queries.ts';
-import { defineText } from '../../language/defineText.ts';
 import { useFormat } from '../../language/useFormat.ts';
 import { IconTile, QueryView, Row, RowGroup, Section } from '../../ui/index.ts';
 import { useClientId } from '../clients/useClientId.ts';
 import { payLink } from '../payments/links.ts';
 import { AwaitingReviewCards } from '../videos/AwaitingReviewCards.tsx';
 import { renewalsLink } from './links.ts';
+import { useText } from './text.ts';
 
 const VIDEOS_SHOWN = 3;
-
-const useText = defineText({
-  needsMe: { en: 'What needs you', ar: 'ما ينتظرك' },
-  expiring: { en: 'Your subscription ends soon', ar: 'اشتراكك ينتهي قريباً' },
-  expired: { en: 'Your subscription has ended', ar: 'انتهى اشتراكك' },
-  renewHint: { en: 'Renew it to keep booking shoots', ar: 'جدّده لتواصل حجز التصوير' },
-  payBalance: { en: 'Pay your balance', ar: 'سدّد المبلغ المتبقي' },
-  owed: { en: '{{amount}} is still due', ar: 'بقي {{amount}}' },
-  allClear: { en: 'Nothing needs you now', ar: 'لا شيء ينتظرك الآن' },
-  allClearHint: { en: 'We will tell you when a video is ready.', ar: 'سنخبرك حين يجهز فيديو.' },
-});
 
 function Dues({
   subscription: { status, debts },
@@ -45,7 +34,7 @@ function Dues({
     <RowGroup>
       {needsRenewal && (
         <Row
-          title={t(status)}
+          title={t(status === 'expired' ? 'yoursHasEnded' : 'yoursEndsSoon')}
           subtitle={t('renewHint')}
           leading={<IconTile icon={renewalsLink.icon} tone="warning" />}
           onPress={pay}

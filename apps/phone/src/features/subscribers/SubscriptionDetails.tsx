@@ -12,7 +12,7 @@ import { ContractsSection } from '../contracts/ContractsSection.tsx';
 import { newContractLink } from '../contracts/links.ts';
 import { payLink } from '../payments/links.ts';
 import { newReceiptLink } from '../receipts/links.ts';
-import { PromotionMoneyCard } from './moneyCards.tsx';
+import { PromotionMoneyCard } from './PromotionMoneyCard.tsx';
 import { SubscriptionCard } from './SubscriptionCard.tsx';
 import { useText } from './text.ts';
 

@@ -40,7 +40,7 @@ export const useText = defineText({
   noneExpiring: { en: 'No subscription ends this week', ar: 'لا اشتراك ينتهي هذا الأسبوع' },
 
   collected: { en: 'Collected this month', ar: 'المقبوض هذا الشهر' },
-  promotionApart: { en: 'Promotion money, apart', ar: 'مبالغ الترويج، منفصلة' },
+  promotionApart: { en: 'Promotion money, apart', ar: 'مبالغ الترويج على حدة' },
   owedByClients: { en: 'Owed by all clients', ar: 'ديون جميع العملاء' },
   promotionThisMonth: { en: 'Promotion money this month', ar: 'مبالغ الترويج هذا الشهر' },
   promotionTotal: { en: 'Received in total', ar: 'مجموع المستلم' },
@@ -49,4 +49,13 @@ export const useText = defineText({
     en: 'Clients are listed here with their subscription and what they owe.',
     ar: 'يظهر العملاء هنا مع اشتراكاتهم والمبالغ المتبقية عليهم.',
   },
+
+  needsMe: { en: 'What needs you', ar: 'ما ينتظرك' },
+  yoursEndsSoon: { en: 'Your subscription ends soon', ar: 'اشتراكك ينتهي قريباً' },
+  yoursHasEnded: { en: 'Your subscription has ended', ar: 'انتهى اشتراكك' },
+  renewHint: { en: 'Renew it to keep booking shoots', ar: 'جدّده لتواصل حجز التصوير' },
+  payBalance: { en: 'Pay your balance', ar: 'سدّد المبلغ المتبقي' },
+  owed: { en: '{{amount}} is still due', ar: 'بقي {{amount}}' },
+  allClear: { en: 'Nothing needs you now', ar: 'لا شيء ينتظرك الآن' },
+  allClearHint: { en: 'We will tell you when a video is ready.', ar: 'سنخبرك حين يجهز فيديو.' },
 });

@@ -37,7 +37,6 @@ function TrashedCard({ record }: { record: Trashed }): ReactElement {
         </Text>
       </Stack>
       <WriteButton
-        key={id}
         look="secondary"
         icon={Undo}
         label={t('restore')}

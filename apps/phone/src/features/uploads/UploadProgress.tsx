@@ -26,6 +26,7 @@ export const UPLOAD_TONES: Record<VideoUpload['state'], Tone> = {
   failed: 'danger',
 };
 
+/** "0.42", "7.5" or "310". */
 function megabytes(bytes: number): string {
   const amount = bytes / BYTES_PER_MEGABYTE;
   return amount < 10 ? String(Number(amount.toPrecision(2))) : amount.toFixed();

@@ -3,9 +3,9 @@ import type { listAwaitingReview } from '@studio/domain/videos/endpoints';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../language/useFormat.ts';
 import { Card, LeadHeading } from '../../ui/index.ts';
-import { WatchAndReviewButton } from './EpisodeVersions.tsx';
 import { Poster } from './Poster.tsx';
 import { useText } from './text.ts';
+import { WatchAndReviewButton } from './WatchAndReviewButton.tsx';
 
 export function AwaitingReviewCards({
   waiting,

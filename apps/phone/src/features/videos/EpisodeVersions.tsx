@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { sendReadyMessage, type Review } from '@studio/domain/videos/endpoints';
 import { isOpenToEdits, leadVersion, type Video } from '@studio/domain/videos/video';
 import type { ReactElement } from 'react';
 import { useAccount, useMayCall } from '../../accounts/hooks.ts';
-import { Button, Inline, Text } from '../../ui/index.ts';
+import { Inline, Text } from '../../ui/index.ts';
 import { UploadVideoButton } from '../uploads/UploadVideoButton.tsx';
 import { OpenRequestsBadge } from './editRequests/listParts.tsx';
 import { RequestEditButton } from './editRequests/RequestEditButton.tsx';
@@ -11,18 +10,7 @@ import { Poster } from './Poster.tsx';
 import { ReadyMessageButton } from './ReadyMessageButton.tsx';
 import { useText } from './text.ts';
 import { VersionSummary } from './VersionSummary.tsx';
-
-export function WatchAndReviewButton({ video }: { video: Video }): ReactElement {
-  const t = useText();
-  const navigation = useNavigation();
-
-  return (
-    <Button
-      label={t('watchAndReview')}
-      onPress={() => navigation.navigate('Review', { episodeId: video.episodeId, videoId: video.id })}
-    />
-  );
-}
+import { WatchAndReviewButton } from './WatchAndReviewButton.tsx';
 
 function EditorActions({ review, lead }: { review: Review; lead?: Video }): ReactElement {
   const t = useText();

@@ -1,4 +1,4 @@
-import { OpenEditRequestsScreen } from './editRequests/OpenEditRequests.tsx';
+import { OpenEditRequestsScreen } from './editRequests/OpenEditRequestsScreen.tsx';
 import { ReviewScreen } from './ReviewScreen.tsx';
 
 export const videoScreens = { Review: ReviewScreen, OpenEditRequests: OpenEditRequestsScreen };

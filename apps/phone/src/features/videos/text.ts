@@ -34,7 +34,7 @@ export const useText = defineText({
   withdrawTitle: { en: 'Withdraw version {{number}}?', ar: 'هل تسحب النسخة {{number}}؟' },
   withdrawMessage: {
     en: 'Nobody will see it or its edit requests any more.',
-    ar: 'لن تظهر هي ولا طلبات تعديلها لأحد بعد الآن.',
+    ar: 'لن يرى أحد هذه النسخة ولا طلبات تعديلها بعد الآن.',
   },
 
   approve: { en: 'Approve', ar: 'اعتماد' },

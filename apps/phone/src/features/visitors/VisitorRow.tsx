@@ -20,7 +20,6 @@ function Whereabouts({ visitor: { id, outAt } }: { visitor: Visitor }): ReactEle
   if (!mayCheckOut) return <Badge tone="success" label={t('inside')} />;
   return (
     <WriteButton
-      key={id}
       look="secondary"
       endpoint={checkOutVisitor}
       input={{ visitorId: id }}

@@ -11,8 +11,8 @@ import { receiptsLink } from '../../features/receipts/links.ts';
 import { reportLinks } from '../../features/reports/links.ts';
 import { AdvancesToPayOut } from '../../features/requests/homeCards.tsx';
 import { advancesLink, requestsLink } from '../../features/requests/links.ts';
+import { IncomeCard } from '../../features/subscribers/homeCards.tsx';
 import { debtsLink, subscribersLink } from '../../features/subscribers/links.ts';
-import { IncomeCard } from '../../features/subscribers/moneyCards.tsx';
 import { accountsTrashLink } from '../../features/trash/links.ts';
 import type { Panel } from '../panel.ts';
 

@@ -1,4 +1,4 @@
-import { DesignTaskList } from '../../features/designTasks/DesignTasksScreen.tsx';
+import { DesignTaskList } from '../../features/designTasks/DesignTaskList.tsx';
 import { DesignsDueLater, DesignsDueToday, ReturnedDesigns } from '../../features/designTasks/homeCards.tsx';
 import type { Panel } from '../panel.ts';
 

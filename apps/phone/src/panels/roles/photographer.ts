@@ -1,7 +1,7 @@
 import { agendaLink, appointmentsLink } from '../../features/appointments/links.ts';
 import { NextShootCard } from '../../features/appointments/NextShootCard.tsx';
 import { MyEpisodeQueue } from '../../features/episodes/EpisodeList.tsx';
-import { FilmingSchedule } from '../../features/episodes/FilmingSchedule.tsx';
+import { FilmingSchedule } from '../../features/episodes/homeCards.tsx';
 import type { Panel } from '../panel.ts';
 
 export const photographerPanel: Panel = {

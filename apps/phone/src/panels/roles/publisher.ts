@@ -5,7 +5,7 @@ import { stageLink } from '../../features/episodes/links.ts';
 import { TodaysPosts } from '../../features/episodes/TodaysPosts.tsx';
 import { privateNotesLink } from '../../features/notes/links.ts';
 import { NoteReminders } from '../../features/notes/private/NoteReminders.tsx';
-import { PromotionMoneyCard } from '../../features/subscribers/moneyCards.tsx';
+import { PromotionMoneyCard } from '../../features/subscribers/PromotionMoneyCard.tsx';
 import { MyTargetCard } from '../../features/targets/MyTargetCard.tsx';
 import type { Panel } from '../panel.ts';
 

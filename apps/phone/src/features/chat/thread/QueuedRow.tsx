@@ -38,8 +38,12 @@ export const QueuedRow = memo(function QueuedRow({ message }: { message: QueuedM
   const { id, failure } = message;
 
   async function discard(): Promise<void> {
-    if (!(await confirm({ title: t('deleteQuestion'), confirmLabel: t('delete'), isDestructive: true })))
-      return;
+    const isWanted = await confirm({
+      title: t('discardQuestion'),
+      confirmLabel: t('delete'),
+      isDestructive: true,
+    });
+    if (!isWanted) return;
 
     removeFromOutbox(outbox, id);
     if (message.type !== 'text') files.discard(keptNameOf(message));

@@ -34,7 +34,7 @@ export function setFailure(outbox: Outbox, id: string, failure: QueuedMessage['f
 }
 
 /** A sign-in that has ended counts too, since the message can go once the person has signed in again. */
-function mayPass(error: unknown): boolean {
+function isTemporary(error: unknown): boolean {
   return (
     error instanceof Unreachable ||
     (error instanceof ApiError && (error.status >= 500 || error.status === 401))
@@ -51,7 +51,7 @@ export function runOutbox(
   deliver: (message: QueuedMessage) => Promise<void>,
 ): () => void {
   const sending = new Set<string>();
-  const resting = new Set<string>();
+  const awaitingRetry = new Set<string>();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
   let isStopped = false;
@@ -59,17 +59,18 @@ export function runOutbox(
   function sendWhatIsNext(): void {
     for (const message of outbox.getState().queue) {
       const { conversationId, failure } = message;
-      if (!failure && !sending.has(conversationId) && !resting.has(conversationId)) void attempt(message);
+      if (!failure && !sending.has(conversationId) && !awaitingRetry.has(conversationId))
+        void attempt(message);
     }
   }
 
   function retryNow(): void {
-    resting.clear();
+    awaitingRetry.clear();
     sendWhatIsNext();
   }
 
   function retryLater(conversationId: string): void {
-    resting.add(conversationId);
+    awaitingRetry.add(conversationId);
     clearTimeout(retryTimer);
     retryTimer = setTimeout(retryNow, Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS));
     failures += 1;
@@ -84,7 +85,7 @@ export function runOutbox(
     if (outcome.status === 'fulfilled') {
       failures = 0;
       removeFromOutbox(outbox, message.id);
-    } else if (mayPass(outcome.reason)) {
+    } else if (isTemporary(outcome.reason)) {
       retryLater(message.conversationId);
     } else {
       const reason = outcome.reason instanceof ApiError ? outcome.reason.message : undefined;

@@ -1,7 +1,8 @@
 import type { finishPreparation } from '@studio/domain/episodes/steps';
 import type { ReactElement } from 'react';
-import { FormSheet, TextField, useWriteForm } from '../../../forms/index.ts';
+import { FormSheet, useWriteForm } from '../../../forms/index.ts';
 import { SheetButton } from '../../../ui/index.ts';
+import { NoteField } from './NoteField.tsx';
 import { useText } from './text.ts';
 
 interface FinishProps {
@@ -23,14 +24,7 @@ function FinishSheet({
 
   return (
     <FormSheet title={label} form={form} submitLabel={t('confirm')} onClose={onClose}>
-      <TextField
-        control={form.control}
-        name="note"
-        kind="paragraph"
-        optional
-        label={t('note')}
-        hint={t('noteHint')}
-      />
+      <NoteField control={form.control} name="note" />
     </FormSheet>
   );
 }

@@ -10,7 +10,7 @@ import { useMayCall } from '../../../accounts/hooks.ts';
 import { FormSheet, MoneyField, useWriteForm } from '../../../forms/index.ts';
 import { useFormat } from '../../../language/useFormat.ts';
 import { Fact, SheetButton, WriteButton } from '../../../ui/index.ts';
-import { PromotionMoneyCard } from '../../subscribers/moneyCards.tsx';
+import { PromotionMoneyCard } from '../../subscribers/PromotionMoneyCard.tsx';
 import { FinishStageButton } from './FinishStageButton.tsx';
 import type { StageProps } from './StageFrame.tsx';
 import { useText } from './text.ts';

@@ -6,6 +6,7 @@ import { Linking } from 'react-native';
 import { useMayCall } from '../../../accounts/hooks.ts';
 import { DateTimeField, FormSheet, TextField, useWriteForm } from '../../../forms/index.ts';
 import { Button, SheetButton } from '../../../ui/index.ts';
+import { NoteField } from './NoteField.tsx';
 import type { StageProps } from './StageFrame.tsx';
 import { useText } from './text.ts';
 
@@ -43,14 +44,7 @@ function PostponeSheet({ episode: { id, dueAt }, onClose }: SheetProps): ReactEl
   return (
     <FormSheet title={t('postpone')} form={form} submitLabel={t('confirm')} onClose={onClose}>
       <DateTimeField control={form.control} name="dueAt" label={t('newTime')} />
-      <TextField
-        control={form.control}
-        name="note"
-        kind="paragraph"
-        optional
-        label={t('note')}
-        hint={t('noteHint')}
-      />
+      <NoteField control={form.control} name="note" />
     </FormSheet>
   );
 }

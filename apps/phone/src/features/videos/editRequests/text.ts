@@ -21,7 +21,7 @@ export const useText = defineText({
   },
   version: { en: 'Version {{number}}', ar: 'النسخة {{number}}' },
   done: { en: 'Done', ar: 'أُنجز' },
-  voiceNote: { en: 'Voice note', ar: 'ملاحظة صوتية' },
+  voiceNote: { en: 'Voice note', ar: 'رسالة صوتية' },
   image: { en: 'Image {{number}}', ar: 'الصورة {{number}}' },
   withdraw: { en: 'Withdraw the request', ar: 'سحب الطلب' },
   withdrawTitle: { en: 'Withdraw this request?', ar: 'هل تسحب هذا الطلب؟' },
@@ -32,6 +32,6 @@ export const useText = defineText({
   wholeVideo: { en: 'The whole video', ar: 'الفيديو كله' },
   send: { en: 'Send the request', ar: 'أرسل الطلب' },
   sent: { en: 'The editor has your request', ar: 'وصل طلبك إلى المونتير' },
-  record: { en: 'Record a voice note', ar: 'سجّل ملاحظة صوتية' },
-  removeVoice: { en: 'Remove the voice note', ar: 'احذف الملاحظة الصوتية' },
+  record: { en: 'Record a voice note', ar: 'سجّل رسالة صوتية' },
+  removeVoice: { en: 'Remove the voice note', ar: 'احذف الرسالة الصوتية' },
 });

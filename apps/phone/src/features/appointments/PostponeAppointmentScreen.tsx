@@ -8,7 +8,7 @@ import { Card, Fact, Text } from '../../ui/index.ts';
 import { StartField } from './StartField.tsx';
 import { useText } from './text.ts';
 
-export function PostponeScreen({
+export function PostponeAppointmentScreen({
   route,
 }: StaticScreenProps<{ appointmentId: string; startsAt: Instant }>): ReactElement {
   const t = useText();

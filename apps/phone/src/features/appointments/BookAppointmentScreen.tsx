@@ -48,7 +48,7 @@ function BookingForm(): ReactElement {
 }
 
 /** The studio can book for a client whose subscription has ended, but the client cannot. */
-export function BookScreen(): ReactElement {
+export function BookAppointmentScreen(): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const { clientId } = useAccount();

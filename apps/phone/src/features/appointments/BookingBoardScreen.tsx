@@ -52,7 +52,7 @@ function RequestCard({ appointment }: { appointment: Appointment }): ReactElemen
   );
 }
 
-export function BoardScreen({ route }: StaticScreenProps<{ view: AppointmentView }>): ReactElement {
+export function BookingBoardScreen({ route }: StaticScreenProps<{ view: AppointmentView }>): ReactElement {
   const t = useText();
   const [view, setView] = useState(route.params.view);
   const link = view === 'postponements' ? postponementBoardLink : bookingRequestsLink;

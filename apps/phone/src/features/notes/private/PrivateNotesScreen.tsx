@@ -19,7 +19,7 @@ import { privateNotesLink } from '../links.ts';
 import { PrivateNoteRow } from './PrivateNoteRow.tsx';
 import { useText } from './text.ts';
 
-export function ArchiveScreen(): ReactElement {
+export function PrivateNotesScreen(): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const [day, setDay] = useState(useToday());

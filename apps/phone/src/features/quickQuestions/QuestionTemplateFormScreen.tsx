@@ -13,7 +13,7 @@ import { WriteButton } from '../../ui/index.ts';
 import { useText } from './text.ts';
 
 /** Edits the question that it is given, or else adds one. */
-export function TemplateFormScreen({
+export function QuestionTemplateFormScreen({
   route,
 }: StaticScreenProps<{ template?: QuestionTemplate }>): ReactElement {
   const t = useText();

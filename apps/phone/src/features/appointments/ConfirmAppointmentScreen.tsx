@@ -107,7 +107,9 @@ function ConfirmForm({ appointment }: { appointment: Appointment }): ReactElemen
   );
 }
 
-export function ConfirmScreen({ route }: StaticScreenProps<{ appointmentId: string }>): ReactElement {
+export function ConfirmAppointmentScreen({
+  route,
+}: StaticScreenProps<{ appointmentId: string }>): ReactElement {
   const t = useText();
 
   return (

@@ -26,7 +26,7 @@ function SettingForm({ reminderMinutes }: { reminderMinutes: number }): ReactEle
   );
 }
 
-export function ReminderSettingScreen(): ReactElement {
+export function SalesReminderSettingScreen(): ReactElement {
   const t = useText();
 
   return (
