@@ -4,7 +4,7 @@ import type { Phone } from './phone.tsx';
 export async function openFromInbox(phone: Phone, name: RegExp) {
   await phone.tap(/^Inbox/);
   await phone.tap(name);
-  await phone.screen.findByLabelText('Message');
+  await phone.seeLabelled('Message');
 }
 
 export async function write(phone: Phone, text: string) {

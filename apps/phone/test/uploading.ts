@@ -32,7 +32,7 @@ export async function putImageInGallery(phone: Phone) {
 }
 
 /** The chunk that starts there never reaches the server, and gets no answer. */
-export function holdChunkAt(phone: Phone, offset: number) {
+function holdChunkAt(phone: Phone, offset: number) {
   phone.network.intercept((request, _response, forward) => {
     if (request.headers['upload-offset'] !== String(offset)) forward();
   });
@@ -49,4 +49,15 @@ export async function relaunchOnClearLink(phone: Phone) {
 export function chunkOffsetsFrom(phone: Phone) {
   const chunks = phone.network.requests.filter(({ method }) => method === 'PATCH');
   return chunks.map(({ headers }) => Number(headers['upload-offset']));
+}
+
+/** The next document that the phone's owner picks. */
+export function putDocumentOnPhone(phone: Phone, name: string, bytes: Uint8Array) {
+  phone.device.pickDocument.mockResolvedValueOnce({ name, size: bytes.length, bytes: async () => bytes });
+}
+
+export async function uploadUntilFortyPercent(phone: Phone, video: Uint8Array) {
+  holdChunkAt(phone, 4 * MIB);
+  await uploadFromGallery(phone, video);
+  await phone.see('Uploading, 40%');
 }

@@ -49,6 +49,6 @@ test("a real video goes through all six stages while the client's timeline follo
   await seeStage(clientsPhone, 'Promotion');
 
   await deliverResults(publishersPhone);
-  await clientsPhone.screen.findByRole('heading', { name: 'Results, finished' });
+  await clientsPhone.seeHeading('Results, finished');
   await clientsPhone.screen.findByRole('button', { name: 'Results image' });
 });

@@ -37,6 +37,6 @@ test('with both signatures, the preview shows the amount and the stamp', async (
   await signOn(phone, 'Salesperson’s signature');
   await phone.tap('Issue the receipt');
 
-  await phone.screen.findByLabelText('Company stamp');
+  await phone.seeLabelled('Company stamp');
   await phone.see('250,000 IQD');
 });

@@ -15,12 +15,12 @@ test("checking a visitor out records the time and updates sales' card", async ()
   await guardPhone.tap('Take the photo');
   await guardPhone.type("Visitor's name", 'Ahmed Sami');
   await guardPhone.tap('Send');
-  await salesPhone.screen.findByLabelText('Inside now: 1');
+  await salesPhone.seeLabelled('Inside now: 1');
 
   await guardPhone.tap('Check out');
 
-  await salesPhone.screen.findByLabelText('Inside now: 0');
-  await salesPhone.screen.findByLabelText('Came today: 1');
+  await salesPhone.seeLabelled('Inside now: 0');
+  await salesPhone.seeLabelled('Came today: 1');
   expect((await guard.call(listVisitors)).items).toMatchObject([
     { name: 'Ahmed Sami', outAt: company.clock.now() },
   ]);

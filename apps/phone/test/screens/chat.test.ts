@@ -1,12 +1,12 @@
 import { listMessages, markConversationRead } from '@studio/domain/chat/messageEndpoints';
 import { addDirectChat, addHistory, inboxOf, say, textsIn } from '@studio/server/test/builders/chats';
-import { makeClip } from '@studio/server/test/clips';
 import { act, fireEvent, waitFor } from '@testing-library/react-native/pure';
 import { tokenize } from 'linkifyjs';
 import { Linking } from 'react-native';
 import { openFromInbox, write } from '../chatting.ts';
 import { startCompany } from '../company.ts';
 import { phoneOf } from '../phone.tsx';
+import { putImageInGallery } from '../uploading.ts';
 
 // A row looks for links in its text each time it is drawn, so this library's calls tell which rows were.
 jest.mock('linkifyjs', () => ({ tokenize: jest.fn(jest.requireActual('linkifyjs').tokenize) }));
@@ -74,18 +74,18 @@ test('with four pages of history loaded, a new message fetches only what changed
 test('a message is marked as seen once the other person has read it', async () => {
   const { phone, omar, conversationId } = await openChatOf(1);
   await write(phone, 'At ten');
-  await phone.screen.findByLabelText(/, Sent$/);
+  await phone.seeLabelled(/, Sent$/);
 
   await omar.call(markConversationRead, { conversationId, position: 2 });
 
-  await phone.screen.findByLabelText(/, Seen$/);
+  await phone.seeLabelled(/, Seen$/);
 });
 
 test("a long press edits one's own message", async () => {
   const { phone, omar, conversationId } = await openChatOf(1);
   await write(phone, 'At ten');
 
-  await fireEvent(await phone.screen.findByLabelText(/, Sent$/), 'longPress');
+  await fireEvent(await phone.seeLabelled(/, Sent$/), 'longPress');
   await phone.tap('Edit');
   await phone.type('Text', 'At eleven');
   await phone.tap('Save');
@@ -117,11 +117,10 @@ test('a draft survives a restart', async () => {
 
 test('a chosen photo reaches the other person', async () => {
   const { phone, omar, conversationId } = await openChatOf(1);
-  const photo = await makeClip({ encoding: '-frames:v 1', extension: 'png' });
-  phone.device.photos.pick.mockResolvedValueOnce([phone.device.files.add(photo)]);
+  await putImageInGallery(phone);
 
   await phone.tap('Choose photos');
-  await phone.screen.findByLabelText(/, Sent$/);
+  await phone.seeLabelled(/, Sent$/);
 
   const { items } = await omar.call(listMessages, { conversationId });
   expect(items[0]).toMatchObject({ type: 'image', media: expect.anything() });
@@ -132,7 +131,7 @@ test('a voice message that was recorded and sent plays with its progress', async
   await phone.tap('Record a voice message');
   await phone.see('0:01');
   await phone.tap('Send');
-  await phone.screen.findByLabelText(/, Sent$/);
+  await phone.seeLabelled(/, Sent$/);
 
   await phone.tap('Play the voice message');
   const [, listener] = phone.device.audio.play.mock.lastCall;

@@ -16,10 +16,10 @@ test('a reply that could not be emailed is sent by its retry button', async () =
   await phone.tap(/Rana Aziz/);
   await phone.see('This could not be emailed.');
   await phone.tap('Try again');
-  await phone.screen.findByLabelText(/Waiting to send/);
+  await phone.seeLabelled(/Waiting to send/);
   await company.runQueuedJobs();
 
-  await phone.screen.findByLabelText(/^by email.*Sent$/);
+  await phone.seeLabelled(/^by email.*Sent$/);
 });
 
 test('a lead is made a client from their thread', async () => {

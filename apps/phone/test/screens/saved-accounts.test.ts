@@ -124,7 +124,7 @@ test('a tapped push opens its record although switching to its account restarts 
   phone.device.locale.setRightToLeft.mockReset();
   await phone.launch();
 
-  await phone.screen.findByRole('heading', { name: 'Filming, current stage' });
+  await phone.seeHeading('Filming, current stage');
 });
 
 test('an account removed offline gets no push once the phone is back online', async () => {
