@@ -13,6 +13,6 @@ export function collectPushes(serverUrl: string, show: (message: PushMessage) =>
   }
 
   // A round fails while the device is offline, and the next one makes up for it.
-  setInterval(() => void Promise.allSettled([collect()]), COLLECT_EVERY_MS);
+  setInterval(() => collect().catch(() => undefined), COLLECT_EVERY_MS);
   return token;
 }

@@ -4,6 +4,7 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import cors from '@fastify/cors';
 import { createServer } from '@studio/server/createServer';
+import { openDiskMediaStore } from '@studio/server/services/diskMediaStore';
 import { createLog } from '@studio/server/startup/createLog';
 import { openRuntime } from '@studio/server/startup/openRuntime';
 import { requireFfmpeg } from '@studio/server/startup/requireFfmpeg';
@@ -14,10 +15,9 @@ import { cardPagesUrl, serveCardPages } from './cardPages.ts';
 import { createDatabase, localDatabaseUrl, requireDatabaseServer } from './databases.ts';
 import { describeDemoSignIns } from './demo/people.ts';
 import { seedDemoCompany } from './demo/seedDemoCompany.ts';
-import { devServices } from './devServices.ts';
 import { fakeMessageChannel } from './fakeMessageChannel.ts';
 import { fakePaymentGateway } from './fakePaymentGateway.ts';
-import { serveLocalPushes } from './localPush.ts';
+import { localPushSender, serveLocalPushes } from './localPush.ts';
 import { simulateInboundMail } from './simulateInboundMail.ts';
 
 const DATA_FOLDER = path.join(import.meta.dirname, '../../../.data');
@@ -45,12 +45,12 @@ export async function startDevServer(host: string): Promise<number> {
   await requireFfmpeg();
   await createDatabase(databaseUrl);
 
-  const services = await devServices(mediaFolder);
+  const media = await openDiskMediaStore(mediaFolder);
   const paymentGateway = fakePaymentGateway(cardPagesUrl(host, port));
   const messageChannel = fakeMessageChannel(({ to, subject }) => console.log(`Email to ${to}: ${subject}`));
   const runtime = await openRuntime({
     databaseUrl,
-    services: { ...services, messageChannel, paymentGateway },
+    services: { media, push: localPushSender, messageChannel, paymentGateway },
     secretKey: await devSecretKey(),
     log: createLog('warn'),
   });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { shiftOn } from '@studio/domain/attendance/shifts';
-import { addDays, addMonths, addTime, dayOf, monthOf, type Day } from '@studio/domain/time/calendar';
+import { addDays, addMonths, addTime, monthOf, type Day } from '@studio/domain/time/calendar';
 import { daysIn, yearOf } from '@studio/domain/time/spans';
 import { instantAt } from '@studio/domain/time/timeOfDay';
 import { isWorkingDay } from '@studio/domain/time/workingDays';
@@ -21,8 +21,7 @@ const EDITORS_LATES = [12, 20, 40, 5];
 /** Gives the working days since going live on the 1st, two months ago, latest first and without today. */
 async function goLive(demo: Demo): Promise<Day[]> {
   const context = demo.as(demo.people.management, demo.at(-100, 9));
-  const { tx, timeZone } = context;
-  const today = dayOf(demo.now, timeZone);
+  const { tx, today } = demo;
   const startDay = `${addMonths(monthOf(today), -2)}-01`;
 
   await updateStaffPolicy(context, { ...(await readStaffPolicy(tx)), startDay });
@@ -46,12 +45,13 @@ async function goLive(demo: Demo): Promise<Day[]> {
 
 /** Fills every day that has no story of its own. About one arrival in 23 is late. */
 async function seedRoutine(demo: Demo, staff: Actor[], days: Day[]): Promise<void> {
-  const { tx, timeZone } = demo.as(demo.people.hr);
+  const { tx, timeZone } = demo;
 
   const arrivals = days.flatMap((day, dayNumber) => {
     const shift = shiftOn(day, HOURS, timeZone);
 
     return staff.map(({ id: userId }, personNumber) => {
+      // A formula in place of chance keeps the demo the same each time. Turn 0 is the late one.
       const turn = (dayNumber * 5 + personNumber * 7 + 9) % 23;
       const minutes = turn === 0 ? 6 + personNumber : -turn;
       return {
@@ -75,8 +75,7 @@ async function seedRoutine(demo: Demo, staff: Actor[], days: Day[]): Promise<voi
 
 export async function seedAttendance(demo: Demo): Promise<void> {
   const { hr, editor, photographer, marketing, designer, preparer } = demo.people;
-  const { timeZone } = demo.as(hr);
-  const today = dayOf(demo.now, timeZone);
+  const { staff, timeZone, today } = demo;
   const days = await goLive(demo);
   const workingDaysAgo = (count: number): Day => days[count - 1] ?? today;
 
@@ -125,15 +124,12 @@ export async function seedAttendance(demo: Demo): Promise<void> {
     reason: 'His phone was being repaired.',
   });
 
-  const staff = [...Object.values(demo.people), ...Object.values(demo.colleagues)].filter(
-    ({ role }) => role !== 'client',
-  );
   const everyoneBut = (...people: Actor[]): Actor[] => staff.filter((person) => !people.includes(person));
   await seedRoutine(demo, staff, days.slice(1));
   await seedRoutine(demo, everyoneBut(marketing), days.slice(0, 1));
 
   // These have yet to check in today, so that there is a check-in to try.
   const yetToCome = [editor, photographer, designer, demo.people.management, demo.colleagues.publisher];
-  if (isWorkingDay(today, await readWorkCalendar(demo.as(hr).tx)))
+  if (isWorkingDay(today, await readWorkCalendar(demo.tx)))
     await seedRoutine(demo, everyoneBut(...yetToCome), [today]);
 }

@@ -39,7 +39,7 @@ function signatureOf(name: string): string {
 const CLIENT_SIGNATURE = signatureOf('Samer');
 
 async function seedRates(demo: Demo): Promise<void> {
-  const departments = await demo.as(demo.people.accounts).tx.selectFrom('departments').selectAll().execute();
+  const departments = await demo.tx.selectFrom('departments').selectAll().execute();
 
   for (const { id: departmentId, name } of departments) {
     const isSales = name === 'Sales';
@@ -87,19 +87,17 @@ export async function seedClientMoney(demo: Demo): Promise<void> {
     paid: Money,
     replacesId?: string,
   ): Promise<string> {
-    const signatures = {
-      clientSignature: CLIENT_SIGNATURE,
-      issuerSignature: signatureOf(people.sales.name),
-    };
-    const receipt = {
+    const receipt = await issueReceipt(demo.as(people.sales, when(daysAgo, 11)), {
       id: randomUUID(),
       clientId,
       purpose,
       paid,
       replacesId,
-      ...signatures,
-    };
-    return (await issueReceipt(demo.as(people.sales, when(daysAgo, 11)), { ...receipt, method: 'cash' })).id;
+      method: 'cash',
+      clientSignature: CLIENT_SIGNATURE,
+      issuerSignature: signatureOf(people.sales.name),
+    });
+    return receipt.id;
   }
 
   async function payByCard(daysAgo: number, paid: Money, outcome: 'paid' | 'failed'): Promise<void> {
@@ -117,7 +115,7 @@ export async function seedClientMoney(demo: Demo): Promise<void> {
 
   await seedRates(demo);
 
-  const today = inZone(demo.now, demo.as(people.sales).timeZone).startOf('day');
+  const today = inZone(demo.now, demo.timeZone).startOf('day');
   for (const { monthsAgo, name, price } of YEARLY_DEALS) {
     const daysAgo = today.diff(today.startOf('month').minus({ months: monthsAgo }), 'days').days;
     const { id } = await createClient(demo.as(people.operations, when(daysAgo, 9)), {

@@ -1,8 +1,7 @@
 import type { Demo } from './demo.ts';
 
 export async function episodeIdOf(demo: Demo, title: string): Promise<string> {
-  const { tx } = demo.as(demo.people.operations);
-  const episode = await tx
+  const episode = await demo.tx
     .selectFrom('episodes')
     .select('id')
     .where('title', '=', title)

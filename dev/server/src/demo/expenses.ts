@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Money } from '@studio/domain/money/money';
-import { addDays, addMonths, dayOf, monthOf, type Day } from '@studio/domain/time/calendar';
+import { addDays, addMonths, monthOf, type Day } from '@studio/domain/time/calendar';
 import { monthsFrom } from '@studio/domain/time/spans';
 import { addExpense } from '@studio/server/features/expenses/saveExpense';
 import { trashExpense } from '@studio/server/features/expenses/trashExpense';
@@ -9,7 +9,7 @@ import { dinars, dollars } from './money.ts';
 
 export async function seedExpenses(demo: Demo): Promise<void> {
   const context = demo.as(demo.people.accounts);
-  const today = dayOf(demo.now, context.timeZone);
+  const { today } = demo;
   const daysAgo = (days: number): Day => addDays(today, -days);
 
   async function spend(spentOn: Day, departmentName: string, note: string, spent: Money): Promise<string> {

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { addTime } from '@studio/domain/time/calendar';
 import type { Actor, WriteContext } from '@studio/server/context';
 import { addGuest, markGuestServed } from '@studio/server/features/hospitality/guests';
 import { checkOutVisitor, logVisitor } from '@studio/server/features/visitors/gate';
@@ -25,8 +24,7 @@ function drawPortrait(shirt: string): string {
 
 export async function seedFrontOffice(demo: Demo): Promise<void> {
   const { guard, pr, management } = demo.people;
-  const earlier = (actor: Actor, minutes: number): WriteContext =>
-    demo.as(actor, addTime(demo.now, { minutes: -minutes }));
+  const earlier = (actor: Actor, minutes: number): WriteContext => demo.as(actor, demo.minutesAgo(minutes));
 
   for (const { name, minutesAgo, stayMinutes, shirt } of VISITORS) {
     const gate = earlier(guard, minutesAgo);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setLeadReminder } from '@studio/server/features/salesInbox/reminders';
 import { createLead } from '@studio/server/features/salesInbox/saveLead';
 import type { Demo } from './demo.ts';
-import { minutesAgo, readAndSend } from './messages.ts';
+import { readAndSend } from './messages.ts';
 
 interface Story {
   name: string;
@@ -62,10 +62,10 @@ export async function seedLeads(demo: Demo): Promise<void> {
   for (const { askedMinutesAgo, isColleagues, reply, followUp, ...details } of STORIES) {
     const seller = isColleagues ? demo.colleagues.sales : demo.people.sales;
     const lead = { id: randomUUID(), ownerId: seller.id, phone: null, email: null, ...details };
-    await createLead(demo.as(seller, minutesAgo(demo, askedMinutesAgo)), lead);
+    await createLead(demo.as(seller, demo.minutesAgo(askedMinutesAgo)), lead);
 
     if (reply) {
-      const replying = demo.as(seller, minutesAgo(demo, askedMinutesAgo - reply.afterMinutes));
+      const replying = demo.as(seller, demo.minutesAgo(askedMinutesAgo - reply.afterMinutes));
       await readAndSend(replying, lead.id, { body: reply.body });
     }
     if (followUp)

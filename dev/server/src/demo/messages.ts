@@ -4,7 +4,6 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import type { InputOf } from '@studio/domain/api/endpoint';
 import type * as endpoints from '@studio/domain/chat/messageEndpoints';
-import { addTime, type Instant } from '@studio/domain/time/calendar';
 import type { Actor, WriteContext } from '@studio/server/context';
 import { afterMessage } from '@studio/server/features/afterMessage';
 import { chatImage, chatVoice } from '@studio/server/features/chat/attachments';
@@ -15,6 +14,7 @@ import { sendMessages } from '@studio/server/features/chat/sendMessages';
 import { askQuestion } from '@studio/server/features/quickQuestions/askQuestion';
 import { withScratchFolder } from '@studio/server/media/scratchFolder';
 import type { Demo } from './demo.ts';
+import { episodeIdOf } from './episodeIdOf.ts';
 import { storeDrawing, storeFile } from './media.ts';
 
 const MINUTES_BETWEEN_LINES = 4;
@@ -29,10 +29,6 @@ const LANTERNS = `
   </svg>`;
 
 type Content = Partial<InputOf<typeof endpoints.sendMessage>>;
-
-export function minutesAgo(demo: Demo, minutes: number): Instant {
-  return addTime(demo.now, { minutes: -minutes });
-}
 
 export async function readAndSend(
   context: WriteContext,
@@ -51,19 +47,14 @@ async function converse(
   lines: [Actor, string][],
 ): Promise<void> {
   for (const [index, [speaker, body]] of lines.entries()) {
-    const time = minutesAgo(demo, beganMinutesAgo - index * MINUTES_BETWEEN_LINES);
+    const time = demo.minutesAgo(beganMinutesAgo - index * MINUTES_BETWEEN_LINES);
     await readAndSend(demo.as(speaker, time), conversationId, { body });
   }
 }
 
-async function episodeNamed({ tx }: WriteContext, title: string): Promise<string> {
-  return (await tx.selectFrom('episodes').select('id').where('title', '=', title).executeTakeFirstOrThrow())
-    .id;
-}
-
 async function seedPreparationChat(demo: Demo): Promise<void> {
   const { client, preparer } = demo.people;
-  const subjectId = await episodeNamed(demo.as(client), 'Ramadan evenings teaser');
+  const subjectId = await episodeIdOf(demo, 'Ramadan evenings teaser');
   const { id } = await openConversation(demo.as(client), { kind: 'preparation', subjectId });
 
   await converse(demo, id, 600, [
@@ -72,7 +63,7 @@ async function seedPreparationChat(demo: Demo): Promise<void> {
     [preparer, 'Of course. Send me a picture of it and I will add it to the shot list.'],
   ]);
 
-  const later = demo.as(client, minutesAgo(demo, 40));
+  const later = demo.as(client, demo.minutesAgo(40));
   await readAndSend(later, id, {
     type: 'image',
     mediaId: await storeDrawing(later, chatImage, id, LANTERNS),
@@ -86,16 +77,17 @@ async function seedPreparationChat(demo: Demo): Promise<void> {
   });
 }
 
-async function ask(context: WriteContext, episodeTitle: string, question: string): Promise<string> {
+async function ask(demo: Demo, minutesAgo: number, episodeTitle: string, question: string): Promise<string> {
   const id = randomUUID();
-  const episodeId = await episodeNamed(context, episodeTitle);
-  const template = await context.tx
+  const episodeId = await episodeIdOf(demo, episodeTitle);
+  const template = await demo.tx
     .selectFrom('questionTemplates')
     .select('id')
     .where('textEn', '=', question)
     .executeTakeFirstOrThrow();
 
-  await askQuestion(context, { id, episodeId, templateId: template.id, details: '' });
+  const asking = demo.as(demo.people.client, demo.minutesAgo(minutesAgo));
+  await askQuestion(asking, { id, episodeId, templateId: template.id, details: '' });
   return id;
 }
 
@@ -109,13 +101,9 @@ async function seedClientChats(demo: Demo): Promise<void> {
     [operations, 'Good morning, Samer. Yes, we will plan the next shoot for nine.'],
   ]);
 
-  const answered = await ask(
-    demo.as(client, minutesAgo(demo, 200)),
-    'The winter menu',
-    'Can we change the music?',
-  );
+  const answered = await ask(demo, 200, 'The winter menu', 'Can we change the music?');
   await converse(demo, answered, 185, [[editor, 'Yes. I will try a quieter oud track in the next version.']]);
-  await ask(demo.as(client, minutesAgo(demo, 25)), 'Meet the baker', 'When will it be published?');
+  await ask(demo, 25, 'Meet the baker', 'When will it be published?');
 
   const withPublisher = await openConversation(demo.as(client), { kind: 'publisher', subjectId });
   await converse(demo, withPublisher.id, 320, [
@@ -126,14 +114,11 @@ async function seedClientChats(demo: Demo): Promise<void> {
 
 async function seedStaffChats(demo: Demo): Promise<void> {
   const { management, operations, photographer, hr } = demo.people;
-  const staff = [...Object.values(demo.people), ...Object.values(demo.colleagues)].filter(
-    (person) => !person.clientId,
-  );
 
-  const everyone = await createGroup(demo.as(management, minutesAgo(demo, 3000)), {
+  const everyone = await createGroup(demo.as(management, demo.minutesAgo(3000)), {
     id: randomUUID(),
     title: 'Studio team',
-    memberIds: staff.map((person) => person.id),
+    memberIds: demo.staff.map((person) => person.id),
   });
   await converse(demo, everyone.id, 1500, [
     [management, 'Well done on the showroom tour, everyone. The client has asked for more.'],

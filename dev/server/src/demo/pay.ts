@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Money } from '@studio/domain/money/money';
 import { latestMonthToIssue, paydayOf } from '@studio/domain/payroll/payday';
 import type { StaffRole } from '@studio/domain/people/roles';
-import { addDays, addMonths, dayOf, monthOf, type Month } from '@studio/domain/time/calendar';
+import { addDays, addMonths, monthOf, type Month } from '@studio/domain/time/calendar';
 import { monthsFrom } from '@studio/domain/time/spans';
 import { instantAt } from '@studio/domain/time/timeOfDay';
 import { addAdjustment } from '@studio/server/features/payroll/addAdjustment';
@@ -36,7 +36,7 @@ const SALARIES: Record<StaffRole, Money> = {
 
 async function runPayrollOf(demo: Demo, month: Month): Promise<void> {
   const { accounts } = demo.people;
-  const { tx, timeZone } = demo.as(accounts);
+  const { tx, timeZone } = demo;
   const payday = paydayOf(month, PAYDAY);
   await issuePayroll(demo.as(accounts, instantAt(addDays(payday, -1), '00:00', timeZone)), { month });
 
@@ -50,7 +50,7 @@ async function runPayrollOf(demo: Demo, month: Month): Promise<void> {
 
 export async function seedPay(demo: Demo): Promise<void> {
   const { management, accounts, editor, guard, publisher, marketing } = demo.people;
-  const today = dayOf(demo.now, demo.as(accounts).timeZone);
+  const { today } = demo;
   const month = monthOf(today);
   const fromMonth = addMonths(month, -2);
 

@@ -1,4 +1,4 @@
-import { inZone, toInstant } from '@studio/domain/time/calendar';
+import { addTime, dayOf, inZone, toInstant } from '@studio/domain/time/calendar';
 import { inTransaction, systemContext, type ChangeContext, type Runtime } from '@studio/server/context';
 import { seedAppointments } from './appointments.ts';
 import { seedAttendance } from './attendance.ts';
@@ -41,13 +41,21 @@ const PARTS: ((demo: Demo) => Promise<void>)[] = [
 ];
 
 async function seed(context: ChangeContext): Promise<void> {
-  const { now, timeZone } = context;
-  const today = inZone(now, timeZone).startOf('day');
+  const { tx, now, timeZone } = context;
+  const { people, colleagues, clientIds } = await seedPeople(context);
+  const midnight = inZone(now, timeZone).startOf('day');
 
   const demo: Demo = {
-    ...(await seedPeople(context)),
+    people,
+    colleagues,
+    clientIds,
+    staff: [...Object.values(people), ...Object.values(colleagues)].filter(({ role }) => role !== 'client'),
+    tx,
+    timeZone,
     now,
-    at: (days, hour, minute = 0) => toInstant(today.plus({ days }).set({ hour, minute })),
+    today: dayOf(now, timeZone),
+    at: (days, hour, minute = 0) => toInstant(midnight.plus({ days }).set({ hour, minute })),
+    minutesAgo: (minutes) => addTime(now, { minutes: -minutes }),
     as: (actor, time = now) => ({ ...context, actor, now: time, language: 'en' }),
   };
 
