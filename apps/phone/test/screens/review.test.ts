@@ -75,6 +75,16 @@ test('a denied microphone disables its button and says why', async () => {
   expect(phone.screen.getByRole('button', { name: 'Record a voice note', disabled: true })).toBeTruthy();
 });
 
+test('a denied camera disables its button and says why', async () => {
+  const { phone } = await clientWatching();
+  phone.device.permissions.camera.changeInSettings('blocked');
+
+  await phone.tap('Request an edit');
+
+  await phone.see(/The camera is turned off/);
+  expect(phone.screen.getByRole('button', { name: 'Take a photo', disabled: true })).toBeTruthy();
+});
+
 test("tapping a request moves the editor's player to its version and moment", async () => {
   const { phone, videoId } = await editorWithRequest();
 
