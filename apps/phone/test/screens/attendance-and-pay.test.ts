@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { raiseDispute } from '@studio/domain/payroll/endpoints';
 import { dinars } from '@studio/server/test/builders/clientMoney';
 import { AT_THE_STUDIO, JANUARY, openStudio, type Studio } from '@studio/server/test/builders/staff';
 import { Linking } from 'react-native';
@@ -127,6 +129,22 @@ test('a person disputes a late arrival', async () => {
   await phone.tap('Send');
 
   await phone.see('Open');
+});
+
+test('a mistyped award does not block rejecting the dispute instead', async () => {
+  const phone = await phoneAtStudio('accounts', ({ worker }) =>
+    worker.call(raiseDispute, { id: randomUUID(), month: JANUARY, text: 'My raise is missing' }),
+  );
+  await phone.tap(/1 to answer/);
+  await phone.tap('Answer');
+  await phone.tap('Upheld');
+  await phone.type('Amount to add', '0');
+
+  await phone.tap('Rejected');
+  await phone.type('Your answer', 'It starts in February');
+  await phone.tap('Send');
+
+  await phone.see('Staff raise a dispute from their salary card.');
 });
 
 test('accounts marks the issued payroll as paid', async () => {

@@ -13,6 +13,10 @@ import { useText } from './text.ts';
 
 const THE_FORM_AND_ITS_EPISODE = 2;
 
+function ifChanged<Value>(value: Value, original: Value): Value | undefined {
+  return value === original ? undefined : value;
+}
+
 export function EditEpisodeScreen({ route }: StaticScreenProps<{ episode: Episode }>): ReactElement {
   const t = useText();
   const stack = useStack();
@@ -29,8 +33,15 @@ export function EditEpisodeScreen({ route }: StaticScreenProps<{ episode: Episod
       contractId,
       team: Object.fromEntries(SEATS.map((seat) => [seat, team[seat]?.id])),
     },
-    // An untouched deadline is left out, since the episode may have entered another stage meanwhile.
-    save: (values) => update({ ...values, dueAt: values.dueAt === dueAt ? undefined : values.dueAt }),
+    // What was not touched is left out, since a new stage or a confirmed shoot may have changed it meanwhile.
+    save: (values) =>
+      update({
+        episodeId: id,
+        title: ifChanged(values.title, title),
+        dueAt: ifChanged(values.dueAt, dueAt),
+        contractId: ifChanged(values.contractId, contractId),
+        team: Object.fromEntries(SEATS.map((seat) => [seat, ifChanged(values.team?.[seat], team[seat]?.id)])),
+      }),
     onSaved: stack.goBack,
   });
   const { control } = form;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { answerDispute, withdrawDispute } from '@studio/domain/payroll/endpoints';
 import { disputeOutcome, type Dispute } from '@studio/domain/payroll/payslip';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useAccount } from '../../accounts/hooks.ts';
 import { ChoiceField, FormSheet, MoneyField, TextField, useWriteForm } from '../../forms/index.ts';
@@ -19,8 +19,13 @@ function AnswerSheet({ dispute: { id, day }, onClose }: { dispute: Dispute; onCl
     defaults: { disputeId: id, answer: '', award: null },
     onSaved: onClose,
   });
-  const { control } = form;
+  const { control, resetField } = form;
   const isUpheld = useWatch({ control, name: 'outcome' }) === 'upheld';
+
+  // A mistyped award would otherwise block the form from a field that is no longer shown.
+  useEffect(() => {
+    if (!isUpheld) resetField('award');
+  }, [isUpheld, resetField]);
 
   return (
     <FormSheet title={t('answer')} form={form} submitLabel={t('send')} onClose={onClose}>

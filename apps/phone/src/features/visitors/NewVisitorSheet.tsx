@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCall } from '../../api/queries.ts';
 import { useDevice } from '../../device/device.ts';
+import type { LocalFile } from '../../device/files.ts';
 import { FormSheet, TextField, useNewId, useSavingForm } from '../../forms/index.ts';
 import { Button, Inline, radius, Stack, useToast } from '../../ui/index.ts';
 import { attach, useSendAttachments, type Attachment } from '../attachments/attachment.ts';
@@ -28,7 +29,7 @@ export function NewVisitorSheet({ isCameraDenied, onClose }: NewVisitorSheetProp
     defaults: { id: useNewId(), name: '' },
     async save(values) {
       if (photo) await sendPhotos([photo]);
-      return log({ ...values, photoId: photo?.id, hasNoCamera });
+      return log({ ...values, hasNoCamera });
     },
     onSaved() {
       toast(t('sent'));
@@ -36,10 +37,21 @@ export function NewVisitorSheet({ isCameraDenied, onClose }: NewVisitorSheetProp
     },
   });
 
+  function keepPhoto(file: LocalFile): void {
+    const taken = attach(file);
+    setPhoto(taken);
+    form.setValue('photoId', taken.id, { shouldDirty: true });
+  }
+
+  function dropPhoto(): void {
+    setPhoto(undefined);
+    form.setValue('photoId', undefined, { shouldDirty: true });
+  }
+
   const viewfinder = (
     <Viewfinder
       shutterLabel={t('takePhoto')}
-      onPhoto={(file) => setPhoto(attach(file))}
+      onPhoto={keepPhoto}
       fallback={<Button label={t('withoutPhoto')} onPress={() => setHasNoCamera(true)} />}
     />
   );
@@ -61,7 +73,7 @@ export function NewVisitorSheet({ isCameraDenied, onClose }: NewVisitorSheetProp
             style={styles.photo}
           />
           <Stack grow>
-            <Button look="plain" label={t('retake')} onPress={() => setPhoto(undefined)} />
+            <Button look="plain" label={t('retake')} onPress={dropPhoto} />
           </Stack>
         </Inline>
       )}
