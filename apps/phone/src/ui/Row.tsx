@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
-import { space, useColors, useIsTextLarge, type ColorName } from './theme.ts';
+import { space, useColors, useIsTextLarge } from './theme.ts';
 import { Touchable } from './Touchable.tsx';
 
 /** What trails goes under the text when it would leave the text less than its share of the width. */
@@ -81,28 +81,6 @@ export function Row({
   );
 }
 
-/** A label with its value opposite, for the inside of a card. */
-export function Fact({
-  label,
-  value,
-  color,
-}: {
-  label: string;
-  value: string;
-  color?: ColorName;
-}): ReactElement {
-  return (
-    <View accessible style={styles.fact}>
-      <Text variant="secondary" color="muted">
-        {label}
-      </Text>
-      <Text weight="medium" color={color}>
-        {value}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   row: {
     minHeight: 56,
@@ -123,11 +101,4 @@ const styles = StyleSheet.create({
   withAction: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   besideAction: { flexGrow: 1, flexBasis: '60%', paddingEnd: space.sm },
   action: { maxWidth: '90%', paddingEnd: space.md, paddingVertical: space.sm },
-  fact: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
 });

@@ -147,6 +147,16 @@ test('a mistyped award does not block rejecting the dispute instead', async () =
   await phone.see('Staff raise a dispute from their salary card.');
 });
 
+test('a search of the payroll that finds nobody says that nothing matches', async () => {
+  const phone = await phoneAtStudio('accounts');
+  await phone.tap('Tasks');
+  await phone.tap('Payroll');
+
+  await phone.type('Search', 'Zaid');
+
+  await phone.see('Nothing matches');
+});
+
 test('accounts marks the issued payroll as paid', async () => {
   const phone = await phoneAtStudio('accounts', ({ issue }) => issue(JANUARY));
 

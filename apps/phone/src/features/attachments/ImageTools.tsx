@@ -4,9 +4,9 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactElement, ReactNode } from 'react';
 import { useDevice } from '../../device/device.ts';
 import type { LocalFile } from '../../device/files.ts';
+import { PermissionNotice } from '../../permissions/PermissionNotice.tsx';
 import { ErrorText, IconButton, Inline, Stack, Text } from '../../ui/index.ts';
 import { attach, type Attachment } from './attachment.ts';
-import { PermissionNotice } from './PermissionNotice.tsx';
 import { useText } from './text.ts';
 import { useCamera } from './useCamera.ts';
 

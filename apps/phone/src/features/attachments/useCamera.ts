@@ -1,6 +1,6 @@
 import { useDevice } from '../../device/device.ts';
 import type { LocalFile } from '../../device/files.ts';
-import { usePermission, type PermissionState } from './usePermission.ts';
+import { usePermission, type PermissionState } from '../../permissions/usePermission.ts';
 
 interface Camera {
   permission: PermissionState;

@@ -78,6 +78,7 @@ function OneMonth({ switcher }: { switcher: ReactElement }): ReactElement {
         </>
       }
       empty={<EmptyState icon={attendanceLink.icon} title={t('nobody')} />}
+      isFiltered={Boolean(search)}
       renderRow={(person) => (
         <Row
           title={person.name}

@@ -12,6 +12,9 @@ import { useNow } from '../../accounts/clock.ts';
 import { useIsOnline } from '../../api/api.ts';
 import { useRead } from '../../api/queries.ts';
 import { useFormat } from '../../language/useFormat.ts';
+import { OpenSettingsButton } from '../../permissions/OpenSettingsButton.tsx';
+import { PermissionNotice } from '../../permissions/PermissionNotice.tsx';
+import { usePermission } from '../../permissions/usePermission.ts';
 import {
   AlertText,
   Button,
@@ -27,9 +30,6 @@ import {
   useIsTextLarge,
   WriteButton,
 } from '../../ui/index.ts';
-import { OpenSettingsButton } from '../attachments/OpenSettingsButton.tsx';
-import { PermissionNotice } from '../attachments/PermissionNotice.tsx';
-import { usePermission } from '../attachments/usePermission.ts';
 import { ExceptionButton } from '../requests/ExceptionButton.tsx';
 import { useText } from './text.ts';
 import { useCheckIn, type Attempt } from './useCheckIn.ts';

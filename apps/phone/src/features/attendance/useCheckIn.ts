@@ -4,8 +4,8 @@ import type { Place } from '@studio/domain/places/place';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useCall } from '../../api/queries.ts';
 import { useDevice } from '../../device/device.ts';
+import type { PermissionState } from '../../permissions/usePermission.ts';
 import { feelSuccess } from '../../ui/haptics.ts';
-import type { PermissionState } from '../attachments/usePermission.ts';
 
 export type Attempt = (Judgement | { outcome: 'denied' | 'no_position' }) & { place?: Place };
 

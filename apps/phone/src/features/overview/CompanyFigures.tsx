@@ -9,7 +9,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useToday } from '../../accounts/clock.ts';
 import { useRead } from '../../api/queries.ts';
-import { useFormat } from '../../language/useFormat.ts';
+import { NO_FIGURE, useFormat } from '../../language/useFormat.ts';
 import type { Link } from '../../navigation/links.ts';
 import {
   Card,
@@ -28,14 +28,14 @@ import { reportLinks } from '../reports/links.ts';
 import { monitoringLink } from '../salesInbox/links.ts';
 import { useText } from './text.ts';
 
-interface FigureProps {
+interface LinkedFigureProps {
   link: Link;
   label: string;
   value: string;
   detail: string;
 }
 
-function Figure({ link, label, value, detail }: FigureProps): ReactElement {
+function LinkedFigure({ link, label, value, detail }: LinkedFigureProps): ReactElement {
   const navigation = useNavigation();
   const hasRoomForIcon = !useIsTextLarge();
 
@@ -68,7 +68,7 @@ export function CompanyFigures(): ReactElement {
     <Card>
       <QueryView query={useRead(getIncome, {})} skeletonRows={1}>
         {({ collected, promotion }) => (
-          <Figure
+          <LinkedFigure
             link={reportLinks.money}
             label={t('income')}
             value={format.totals(collected)}
@@ -78,7 +78,7 @@ export function CompanyFigures(): ReactElement {
       </QueryView>
       <QueryView query={useRead(getExpenseTotals, { month: monthOf(today) })} skeletonRows={1}>
         {({ expenses, payroll }) => (
-          <Figure
+          <LinkedFigure
             link={expensesLink}
             label={t('expenses')}
             value={format.dinars(expenses)}
@@ -88,17 +88,17 @@ export function CompanyFigures(): ReactElement {
       </QueryView>
       <QueryView query={useRead(getResponseTimes, { days: 7 })} skeletonRows={1}>
         {({ everyone: { medianMinutes, waitingNow } }) => (
-          <Figure
+          <LinkedFigure
             link={monitoringLink}
             label={t('typicalReply')}
-            value={medianMinutes === null ? '—' : format.roughDuration(medianMinutes)}
+            value={medianMinutes === null ? NO_FIGURE : format.roughDuration(medianMinutes)}
             detail={t('waiting', { total: waitingNow })}
           />
         )}
       </QueryView>
       <QueryView query={useRead(listGuests, { day: today, limit: MAX_PAGE_SIZE })} skeletonRows={1}>
         {({ items }) => (
-          <Figure
+          <LinkedFigure
             link={hospitalityLink}
             label={t('guests')}
             value={String(items.length)}

@@ -30,7 +30,7 @@ function Signatures({ paper: { signatures, stamp, language } }: { paper: Paper }
   );
 }
 
-function Page({ paper }: { paper: Paper }): ReactElement {
+function PaperCard({ paper }: { paper: Paper }): ReactElement {
   const colors = useColors();
   const direction = useDirection();
   const { language, companyName, title, number, warning, amount, facts, terms } = paper;
@@ -88,7 +88,7 @@ export function PaperPreview({ paper }: { paper: Paper }): ReactElement {
   return (
     <FixedScheme value="light">
       <LanguageContext value={paper.language}>
-        <Page paper={paper} />
+        <PaperCard paper={paper} />
       </LanguageContext>
     </FixedScheme>
   );

@@ -113,6 +113,7 @@ export function PayrollScreen({ route }: StaticScreenProps<{ month?: Month }>): 
           </>
         }
         empty={<EmptyState icon={payrollLink.icon} title={t('noPayslip')} />}
+        isFiltered={Boolean(search)}
         renderRow={(payslip) => <PayslipRow payslip={payslip} month={month} />}
       />
     </Screen>

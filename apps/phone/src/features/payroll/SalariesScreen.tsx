@@ -42,6 +42,7 @@ export function SalariesScreen(): ReactElement {
       <QueryList
         query={useList(listSalaries, { search })}
         header={<SearchBar onSearch={setSearch} />}
+        isFiltered={Boolean(search)}
         renderRow={renderPerson}
       />
     </Screen>

@@ -3,8 +3,8 @@ import Download from 'lucide-react-native/icons/download';
 import Cross from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useDevice } from '../../device/device.ts';
+import { OpenSettingsButton } from '../../permissions/OpenSettingsButton.tsx';
 import { AlertText, Button, IconButton, Inline, ProgressBar, Stack, Text, useToast } from '../../ui/index.ts';
-import { OpenSettingsButton } from '../attachments/OpenSettingsButton.tsx';
 import { useText } from './text.ts';
 
 /** The download goes on, and reports how it ended, after the person has left the screen. */

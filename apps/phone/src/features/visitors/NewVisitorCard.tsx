@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { PermissionNotice } from '../../permissions/PermissionNotice.tsx';
+import { usePermission } from '../../permissions/usePermission.ts';
 import { Button, ErrorText, Icon, radius, space, Stack, Text, Touchable, useColors } from '../../ui/index.ts';
-import { PermissionNotice } from '../attachments/PermissionNotice.tsx';
-import { usePermission } from '../attachments/usePermission.ts';
 import { NewVisitorSheet } from './NewVisitorSheet.tsx';
 import { useText } from './text.ts';
 

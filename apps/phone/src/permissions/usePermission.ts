@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { useDevice } from '../../device/device.ts';
-import type { Permissions } from '../../device/permissions.ts';
-import type { PermissionStatus } from '../../device/permissionStatus.ts';
+import { useDevice } from '../device/device.ts';
+import type { Permissions } from '../device/permissions.ts';
+import type { PermissionStatus } from '../device/permissionStatus.ts';
 
 export interface PermissionState {
   name: keyof Permissions;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
-import { Button } from '../../ui/index.ts';
+import { Button } from '../ui/index.ts';
 import { useText } from './text.ts';
 
 export function OpenSettingsButton(): ReactElement {

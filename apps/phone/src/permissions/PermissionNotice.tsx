@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Linking, View } from 'react-native';
-import { Button, Inline, Text } from '../../ui/index.ts';
+import { View } from 'react-native';
+import { Inline, Text } from '../ui/index.ts';
+import { OpenSettingsButton } from './OpenSettingsButton.tsx';
 import { useText } from './text.ts';
 import type { PermissionState } from './usePermission.ts';
 
-/** Says why a button is disabled, and leads to Settings. Shows nothing unless the permission is denied. */
+/** Says which permission is missing, and leads to Settings. Shows nothing unless it is denied. */
 export function PermissionNotice({ permission }: { permission: PermissionState }): ReactElement | null {
   const t = useText();
   if (!permission.isDenied) return null;
@@ -16,7 +17,7 @@ export function PermissionNotice({ permission }: { permission: PermissionState }
           {t(`${permission.name}Denied`)}
         </Text>
       </View>
-      <Button look="plain" label={t('openSettings')} onPress={() => void Linking.openSettings()} />
+      <OpenSettingsButton />
     </Inline>
   );
 }
