@@ -1,9 +1,11 @@
+import { NO_BREAK_SPACE } from '@studio/domain/money/money';
 import type { ReactElement, ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
 import { useDirection } from '../language/language.ts';
 import { fontFamily, maxTextScale, typography, useColors, type ColorName } from './theme.ts';
 
 const MAX_SCALE_IN = { tight: 1.25, fixed: 1 };
+const HEADLINES = ['figure', 'title', 'heading'];
 
 interface TextProps {
   children: ReactNode;
@@ -19,6 +21,11 @@ interface TextProps {
   room?: keyof typeof MAX_SCALE_IN;
   /** That of the app's language unless it is given. */
   direction?: 'ltr' | 'rtl';
+}
+
+/** In a headline, an amount can be wider than the line. It should then break before its currency, not inside it. */
+function breakable(headline: ReactNode): ReactNode {
+  return typeof headline === 'string' ? headline.replaceAll(NO_BREAK_SPACE, ' ') : headline;
 }
 
 export function Text({
@@ -49,7 +56,7 @@ export function Text({
         centered && { textAlign: 'center' },
       ]}
     >
-      {children}
+      {HEADLINES.includes(variant) ? breakable(children) : children}
     </NativeText>
   );
 }

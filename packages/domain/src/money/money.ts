@@ -9,6 +9,8 @@ export const CURRENCY_DECIMALS: Record<Currency, number> = { IQD: 0, USD: 2 };
 
 const MAX_AMOUNT = 100_000_000_000;
 
+export const NO_BREAK_SPACE = '\u00a0';
+
 export const currency = z.enum(CURRENCIES);
 
 /** `amount` counts whole dinars or whole cents. */
@@ -32,5 +34,6 @@ export function formatMoney({ amount, currency }: Money, language: Language): st
     const dollars = `${sign}$${figure}`;
     return language === 'en' ? dollars : leftToRight(dollars);
   }
-  return language === 'en' ? `${sign}${figure} IQD` : `${leftToRight(sign + figure)} د.ع`;
+  const words = language === 'en' ? [sign + figure, 'IQD'] : [leftToRight(sign + figure), 'د.ع'];
+  return words.join(NO_BREAK_SPACE);
 }

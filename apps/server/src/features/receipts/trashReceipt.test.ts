@@ -27,7 +27,7 @@ test('a deleted receipt is listed in the trash with its reason', async ({ compan
   const { accounts } = await withTrashedReceipt(company);
 
   expect((await accounts.call(listTrash)).items).toMatchObject([
-    { title: 'R-2027-0001 · Dijla Café · 600,000 IQD', reason, deletedByName: accounts.name },
+    { title: 'R-2027-0001 · Dijla Café · 600,000\u00a0IQD', reason, deletedByName: accounts.name },
   ]);
 });
 
