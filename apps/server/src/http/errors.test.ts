@@ -15,6 +15,16 @@ test('invalid input names the field at fault', async ({ company }) => {
   await expect(attempt).rejects.toMatchObject({ status: 400, fields: { name: 'This is required.' } });
 });
 
+test("the message for invalid input holds no field's code name", async ({ company }) => {
+  const manager = await company.hire('management');
+
+  const attempt = manager.call(listEpisodes, { clientId: 'nobody' });
+
+  await expect(attempt).rejects.toMatchObject({
+    message: 'One of the details was not accepted. This is not valid.',
+  });
+});
+
 test('a fault is explained in the language that was asked for', async ({ company }) => {
   const manager = await company.hire('management');
   const inArabic = callerAt(company.url, manager.accessToken, { 'accept-language': 'ar' });

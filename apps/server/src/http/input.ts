@@ -5,19 +5,17 @@ import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 
 const MAX_FIELDS_REPORTED = 20;
+const NOT_ACCEPTED = { en: 'One of the details was not accepted.', ar: 'لم تُقبل إحدى المعلومات.' };
 
 export class InvalidInput extends Error {
   readonly body: ErrorBody;
 
-  constructor(issues: z.core.$ZodIssue[]) {
+  constructor(issues: z.core.$ZodIssue[], language: Language) {
     const fields: Record<string, string> = {};
     for (const issue of issues.slice(0, MAX_FIELDS_REPORTED)) fields[issue.path.join('.')] ??= issue.message;
 
-    super(
-      Object.entries(fields)
-        .map(([field, fault]) => `${field}: ${fault}`)
-        .join(' '),
-    );
+    // People read the message, so the fields' code names go only in `fields`.
+    super(`${NOT_ACCEPTED[language]} ${issues[0]?.message}`);
     this.body = { code: 'invalid_input', message: this.message, fields };
   }
 }
@@ -36,7 +34,7 @@ export function validate<Schema extends z.ZodType>(
   language: Language,
 ): z.output<Schema> {
   const result = schema.safeParse(value, explainIssuesIn(language));
-  if (!result.success) throw new InvalidInput(result.error.issues);
+  if (!result.success) throw new InvalidInput(result.error.issues, language);
   return result.data;
 }
 
