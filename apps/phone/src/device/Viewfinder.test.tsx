@@ -43,6 +43,14 @@ test('a camera that cannot start says so', async () => {
   expect(screen.getByText(/The camera did not start/)).toBeOnTheScreen();
 });
 
+test('a camera that cannot start leaves no empty frame above the explanation', async () => {
+  const camera = await openCamera();
+
+  await fireEvent(camera, 'mountError', { nativeEvent: { message: 'In use' } });
+
+  expect(camera).not.toBeOnTheScreen();
+});
+
 test('the fallback appears only once the camera has failed to start', async () => {
   const camera = await openCamera();
   expect(screen.queryByText('Skip the photo')).toBeNull();

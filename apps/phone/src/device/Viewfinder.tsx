@@ -41,14 +41,16 @@ export function Viewfinder({ shutterLabel, onPhoto, fallback }: ViewfinderProps)
 
   return (
     <>
-      <View style={{ aspectRatio: 1, borderRadius: radius.card, overflow: 'hidden' }}>
-        <CameraView
-          ref={setCamera}
-          onCameraReady={() => setIsReady(true)}
-          onMountError={() => setHasFailed(true)}
-          style={{ flex: 1 }}
-        />
-      </View>
+      {!hasFailed && (
+        <View style={{ aspectRatio: 1, borderRadius: radius.card, overflow: 'hidden' }}>
+          <CameraView
+            ref={setCamera}
+            onCameraReady={() => setIsReady(true)}
+            onMountError={() => setHasFailed(true)}
+            style={{ flex: 1 }}
+          />
+        </View>
+      )}
       <Button
         icon={Camera}
         label={shutterLabel}
