@@ -1,5 +1,6 @@
 import { configure } from '@testing-library/react-native/pure';
 import { runCleanUps } from './cleanUps.ts';
+import { setTextScale } from './textScale.ts';
 
 // The preset's own fetch answers nothing.
 Object.assign(globalThis, globalThis.outside.networking);
@@ -17,5 +18,8 @@ configure({ asyncUtilTimeout: 20_000 });
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// The preset's phone has its text at twice the usual size.
+beforeEach(() => setTextScale(1));
 
 afterEach(runCleanUps);

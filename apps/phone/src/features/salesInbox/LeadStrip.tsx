@@ -6,7 +6,7 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState, type ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { useRead } from '../../api/queries.ts';
-import { Chip, ChipStrip, space, Text, useColors } from '../../ui/index.ts';
+import { Chip, ChipStrip, space, Text, useColors, useIsTextLarge } from '../../ui/index.ts';
 import { LeadBadges } from './LeadBadges.tsx';
 import { followUpsLink } from './links.ts';
 import { ReminderSheet } from './ReminderSheet.tsx';
@@ -17,13 +17,15 @@ export function LeadStrip({ leadId }: { leadId: string }): ReactElement | null {
   const t = useText();
   const colors = useColors();
   const navigation = useNavigation();
+  // Large text needs the room for the messages, and the lead's details show the badges too.
+  const hasRoomForBadges = !useIsTextLarge();
   const [isSettingReminder, setIsSettingReminder] = useState(false);
   const { data: lead } = useRead(getLead, { leadId });
   if (!lead) return null;
 
   return (
     <View style={[styles.strip, { borderColor: colors.hairline }]}>
-      <LeadBadges lead={lead} />
+      {hasRoomForBadges && <LeadBadges lead={lead} />}
       <ChipStrip>
         {lead.phone ? (
           <Chip icon={Phone} label={t('call')} onPress={() => void Linking.openURL(`tel:${lead.phone}`)} />
@@ -39,12 +41,12 @@ export function LeadStrip({ leadId }: { leadId: string }): ReactElement | null {
         )}
       </ChipStrip>
       {lead.replyRoute === 'email' && (
-        <Text variant="caption" color="muted" lines={1}>
+        <Text variant="caption" color="muted" room="tight" lines={1}>
           {t('repliesGoTo', { address: lead.email ?? '' })}
         </Text>
       )}
       {lead.replyRoute === 'none' && (
-        <Text variant="caption" color="warning">
+        <Text variant="caption" color="warning" room="tight">
           {t('repliesGoNowhere')}
         </Text>
       )}

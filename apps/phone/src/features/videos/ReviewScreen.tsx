@@ -15,6 +15,7 @@ import {
   QueryList,
   QueryView,
   Screen,
+  useIsTextLarge,
   WriteButton,
 } from '../../ui/index.ts';
 import { EditRequestCard } from './editRequests/EditRequestCard.tsx';
@@ -64,6 +65,7 @@ function Verdicts({ review, video, pause }: VersionProps & { pause(): number }):
 
 function VersionReview({ review, video, cue }: VersionProps & Pick<ReviewPlace, 'cue'>): ReactElement {
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const player = useRef<PlayerControls>(null);
   const requests = useList(listEditRequests, { episodeId: review.episodeId });
   const isOpen = isOpenToEdits(review.stage);
@@ -73,20 +75,22 @@ function VersionReview({ review, video, cue }: VersionProps & Pick<ReviewPlace, 
   // A screen that opens over this one leaves it mounted, and the video would play on unseen.
   useEffect(() => navigation.addListener('blur', () => player.current?.pause()), [navigation]);
 
-  const footer = mayRelease ? (
+  const nextStep = mayRelease ? (
     <ReadyMessageButton review={review} video={video} />
   ) : (
     mayJudge && <Verdicts review={review} video={video} pause={() => player.current?.pause() ?? 0} />
   );
 
+  // With large text, a footer and the player would leave the list no room, so the buttons scroll with it.
   return (
-    <Screen holdsList title={review.title} footer={footer}>
+    <Screen holdsList title={review.title} footer={!isTextLarge && nextStep}>
       <PlayerPane key={video.id} ref={player} video={video} cue={cue} />
       <QueryList
         asCards
         query={requests}
         header={
           <>
+            {isTextLarge && nextStep}
             {review.versions.length > 1 && <VersionPicker review={review} video={video} />}
             <VersionCard review={review} video={video} />
             <RequestsHeading openCount={review.openRequestCount} />
