@@ -32,7 +32,11 @@ export async function startNetwork(serverUrl: string) {
         },
       );
       request.pipe(onward).on('error', () => response.destroy());
-      response.on('close', () => onward.destroy());
+      response.on('close', () => {
+        // After an early refusal, an unread body would hold up the next request on this connection.
+        request.unpipe(onward).resume();
+        onward.destroy();
+      });
     });
   });
 
