@@ -33,9 +33,11 @@ export interface LockedConversation extends Selectable<DB['conversations']> {
   readers: Reader[];
 }
 
-const isStaffOrItsClient = sql<SqlBool>`(
-  reader.client_id is null or reader.client_id = conversations.client_id
-)`;
+/** `person` is an alias of `users`, in a query on `conversations`. */
+export function isStaffOrItsClient(person: string): Expression<SqlBool> {
+  const clientId = sql.ref(`${person}.clientId`);
+  return sql`(${clientId} is null or ${clientId} = conversations.client_id)`;
+}
 
 /** Whoever may read a conversation may write in it too. */
 const mayRead = sql<SqlBool>`case conversations.kind
@@ -66,7 +68,9 @@ function readings(db: Database): Readings {
     .selectFrom('conversations')
     .leftJoin('clients', 'clients.id', 'conversations.clientId')
     .leftJoin('episodes', 'episodes.id', 'conversations.episodeId')
-    .innerJoin('users as reader', (join) => join.on('reader.active', 'is', true).on(isStaffOrItsClient))
+    .innerJoin('users as reader', (join) =>
+      join.on('reader.active', 'is', true).on(isStaffOrItsClient('reader')),
+    )
     .leftJoin('participants', (join) =>
       join
         .onRef('participants.conversationId', '=', 'conversations.id')

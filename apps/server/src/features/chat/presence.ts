@@ -3,7 +3,7 @@ import { addTime, type Instant } from '@studio/domain/time/calendar';
 import type { NotNull } from 'kysely';
 import type { RequestContext } from '../../context.ts';
 import type { Database } from '../../database/connect.ts';
-import { visibleConversations } from './access.ts';
+import { isStaffOrItsClient, visibleConversations } from './access.ts';
 
 const HEARTBEATS_OF_GRACE = 2.5;
 
@@ -23,28 +23,23 @@ export function onlineContactsOf(
     .select('userId')
     .where('confirmedAt', '>=', oldestLiveConfirmation(now));
 
-  return (
-    visibleConversations(db, person)
-      .innerJoin('participants as theirs', 'theirs.conversationId', 'conversations.id')
-      .innerJoin('users as other', 'other.id', 'theirs.userId')
-      .select(['theirs.userId', 'theirs.conversationId'])
-      .where('participants.userId', '=', person.id)
-      .where('other.id', '<>', person.id)
-      .where('other.id', 'in', online)
-      // A login that has moved to another client is no longer on the other side.
-      .where((where) =>
-        where('other.clientId', 'is', null).or('other.clientId', '=', where.ref('conversations.clientId')),
-      )
-      .where((where) =>
-        where('conversations.kind', '=', 'direct').or(
-          'other.clientId',
-          'is distinct from',
-          where.ref('reader.clientId'),
-        ),
-      )
-      .$narrowType<{ userId: NotNull; conversationId: NotNull }>()
-      .execute()
-  );
+  return visibleConversations(db, person)
+    .innerJoin('participants as theirs', 'theirs.conversationId', 'conversations.id')
+    .innerJoin('users as other', 'other.id', 'theirs.userId')
+    .select(['theirs.userId', 'theirs.conversationId'])
+    .where('participants.userId', '=', person.id)
+    .where('other.id', '<>', person.id)
+    .where('other.id', 'in', online)
+    .where(isStaffOrItsClient('other'))
+    .where((where) =>
+      where('conversations.kind', '=', 'direct').or(
+        'other.clientId',
+        'is distinct from',
+        where.ref('reader.clientId'),
+      ),
+    )
+    .$narrowType<{ userId: NotNull; conversationId: NotNull }>()
+    .execute();
 }
 
 export async function listOnlineConversations({

@@ -73,6 +73,10 @@ export async function keepsPaidCurrencies(
   });
 }
 
+export async function requirePaidCurrenciesKept(db: Database, userId: string): Promise<void> {
+  if (!(await keepsPaidCurrencies(db, await readSalaries(db, userId)))) throw refusal('currency_fixed');
+}
+
 export async function setSalary(
   context: WriteContext,
   input: InputOf<typeof endpoints.setSalary>,
@@ -91,7 +95,7 @@ export async function setSalary(
       conflict.columns(['userId', 'fromMonth']).where('deletedAt', 'is', null).doUpdateSet(pay),
     )
     .execute();
-  if (!(await keepsPaidCurrencies(tx, await readSalaries(tx, userId)))) throw refusal('currency_fixed');
+  await requirePaidCurrenciesKept(tx, userId);
 
   await recordAudit(context, 'salary_set', userId, input);
   await announcePay(tx, [userId]);

@@ -10,7 +10,7 @@ import { lockEmployee, lockPayroll, requireSomeoneElse } from '../employment/acc
 import { moveToTrash, type TrashKind } from '../trash/moveToTrash.ts';
 import { announcePay } from './access.ts';
 import { refusal } from './refusals.ts';
-import { keepsPaidCurrencies, readSalaries } from './salaries.ts';
+import { keepsPaidCurrencies, readSalaries, requirePaidCurrenciesKept } from './salaries.ts';
 
 type SalaryRow = Selectable<DB['salaries']>;
 
@@ -51,7 +51,7 @@ export const trashedSalary: TrashKind = {
       .where('id', '=', id)
       .execute()
       .catch(onViolation('one_salary_from_month', refusal('salary_replaced')));
-    if (!(await keepsPaidCurrencies(tx, await readSalaries(tx, userId)))) throw refusal('currency_fixed');
+    await requirePaidCurrenciesKept(tx, userId);
 
     await announcePay(tx, [userId]);
   },
