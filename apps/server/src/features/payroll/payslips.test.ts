@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { setEmployment, updateStaffPolicy } from '@studio/domain/employment/endpoints';
-import { answerDispute, getSalaryCard, raiseDispute } from '@studio/domain/payroll/endpoints';
+import { getSalaryCard } from '@studio/domain/payroll/endpoints';
 import { trashAdjustment } from '@studio/domain/payroll/salaryEndpoints';
 import { setLoginActive } from '@studio/domain/people/endpoints';
 import { trashReceipt } from '@studio/domain/receipts/endpoints';
@@ -10,33 +9,10 @@ import { daysIn, monthSpan } from '@studio/domain/time/spans';
 import { restoreFromTrash } from '@studio/domain/trash/endpoints';
 import { expect } from 'vitest';
 import { addSubscriber, dinars, dollars } from '../../../test/builders/clientMoney.ts';
-import { FEBRUARY, JANUARY, MARCH, openStudio, type Studio } from '../../../test/builders/staff.ts';
+import { eventfulJanuary } from '../../../test/builders/eventfulJanuary.ts';
+import { FEBRUARY, JANUARY, MARCH, openStudio } from '../../../test/builders/staff.ts';
 import { test } from '../../../test/companyTest.ts';
 import type { Company } from '../../../test/startCompany.ts';
-
-const DAY_ABSENT = '2027-01-09';
-
-async function eventfulJanuary(company: Company) {
-  const studio = await openStudio(company, dinars(1_200_000));
-
-  await studio.arriveLate(JANUARY, { 3: 5, 4: 5, 5: 5, 10: 37 });
-  await studio.grantOvertime('2027-01-05', 300);
-  await studio.rule(DAY_ABSENT, 'absent');
-  await studio.adjustPay(JANUARY, 'bonus', dinars(50_000));
-  await studio.adjustPay(JANUARY, 'deduction', dinars(10_000));
-  await studio.takeAdvance(dinars(240_000));
-  return studio;
-}
-
-async function disputeAbsence({ worker, accounts }: Studio, outcome: 'upheld' | 'rejected') {
-  const { id: disputeId } = await worker.call(raiseDispute, {
-    id: randomUUID(),
-    month: JANUARY,
-    day: DAY_ABSENT,
-    text: 'I was on a shoot',
-  });
-  await accounts.call(answerDispute, { disputeId, outcome, answer: 'We asked operations' });
-}
 
 test('a payslip holds every kind of line', async ({ company }) => {
   const { payslip } = await eventfulJanuary(company);
@@ -47,63 +23,6 @@ test('a payslip holds every kind of line', async ({ company }) => {
     lateDeduction: 3700,
     net: 993_300,
   });
-});
-
-test.for([
-  ['upheld', 1_041_300],
-  ['rejected', 993_300],
-] as const)(
-  'a disputed absence that is %s before payment leaves a net of %d',
-  async ([outcome, net], { company }) => {
-    const studio = await eventfulJanuary(company);
-    await studio.issue(JANUARY);
-
-    await disputeAbsence(studio, outcome);
-
-    expect(await studio.payslip(JANUARY)).toMatchObject({ status: 'issued', net });
-  },
-);
-
-test('a dispute upheld after payment is made good once, on the next payslip', async ({ company }) => {
-  const studio = await eventfulJanuary(company);
-  await studio.pay(JANUARY);
-
-  await disputeAbsence(studio, 'upheld');
-
-  await studio.pay(FEBRUARY);
-  const payslips = await Promise.all([JANUARY, FEBRUARY, MARCH].map((month) => studio.payslip(month)));
-  expect(payslips.map(({ net }) => net)).toEqual([993_300, 1_248_000, 1_200_000]);
-});
-
-test('an upheld dispute may award an amount', async ({ company }) => {
-  const { worker, accounts, payslip } = await openStudio(company);
-  const { id: disputeId } = await worker.call(raiseDispute, {
-    id: randomUUID(),
-    month: JANUARY,
-    text: 'My bonus is missing',
-  });
-
-  await accounts.call(answerDispute, {
-    disputeId,
-    outcome: 'upheld',
-    answer: 'So it is',
-    award: dinars(25_000),
-  });
-
-  expect(await payslip(JANUARY)).toMatchObject({ net: 925_000 });
-});
-
-test('an accountant cannot answer their own dispute', async ({ company }) => {
-  const { accounts } = await openStudio(company);
-  const { id: disputeId } = await accounts.call(raiseDispute, {
-    id: randomUUID(),
-    month: JANUARY,
-    text: 'Too low',
-  });
-
-  const attempt = accounts.call(answerDispute, { disputeId, outcome: 'upheld', answer: 'I agree' });
-
-  await expect(attempt).rejects.toMatchObject({ code: 'own_record' });
 });
 
 test.for([
@@ -244,14 +163,22 @@ test('a raise starts on the 1st of its month', async ({ company }) => {
   expect([(await payslip(JANUARY)).net, (await payslip(FEBRUARY)).net]).toEqual([900_000, 1_000_000]);
 });
 
-test('a bonus counts only while it is out of the trash', async ({ company }) => {
+test('a bonus in the trash does not count', async ({ company }) => {
   const { accounts, adjustPay, payslip } = await openStudio(company);
   const { id } = await adjustPay(JANUARY, 'bonus', dinars(50_000));
 
   await accounts.call(trashAdjustment, { id, reason: 'Wrong person' });
+
   expect(await payslip(JANUARY)).toMatchObject({ bonuses: 0 });
+});
+
+test('a restored bonus counts again', async ({ company }) => {
+  const { accounts, adjustPay, payslip } = await openStudio(company);
+  const { id } = await adjustPay(JANUARY, 'bonus', dinars(50_000));
+  await accounts.call(trashAdjustment, { id, reason: 'Wrong person' });
 
   await accounts.call(restoreFromTrash, { id });
+
   expect(await payslip(JANUARY)).toMatchObject({ bonuses: 50_000 });
 });
 
